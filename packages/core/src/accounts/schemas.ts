@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+import { problem } from '../api/problems';
+import { parseSignInCode } from '../codes/codes';
+import { LIMITS } from '../limits';
+import { PhoneSchema } from '../phones/phones';
+import { textSchema } from '../text/text';
+
+export const CodeRequestSchema = v.object({ phone: PhoneSchema });
+
+export const VerifySchema = v.object({
+	phone: PhoneSchema,
+	code: v.pipe(
+		v.string(problem('signInCodeShape')),
+		v.transform(parseSignInCode),
+		v.string(problem('signInCodeShape')),
+	),
+});
+
+export const RefreshSchema = v.object({ refreshToken: v.string() });
+
+export const ProfileSchema = v.object({
+	displayName: textSchema({
+		length: LIMITS.displayName,
+		tooShort: 'nameEmpty',
+		tooLong: 'nameLong',
+	}),
+});

@@ -1,0 +1,67 @@
+import * as v from 'valibot';
+import { LIMITS } from '../limits';
+import { DAY, MINUTE } from '../time';
+
+/** What can be wrong with a field. Schemas give the key; the server and the app give the words. */
+export const PROBLEMS = {
+	required: 'This is required',
+	invalid: 'This value is not valid',
+	controlCharacters: 'Remove line breaks and hidden control characters',
+	nameEmpty: 'Enter your name',
+	nameLong: `At most ${LIMITS.displayName.max} characters`,
+	titleShort: `At least ${LIMITS.title.min} characters`,
+	titleLong: `At most ${LIMITS.title.max} characters`,
+	descriptionLong: `At most ${LIMITS.description.max} characters`,
+	labelEmpty: 'An option needs a label',
+	labelLong: `At most ${LIMITS.optionLabel.max} characters`,
+	labelRepeated: 'Same as an earlier option',
+	optionsFew: `At least ${LIMITS.options.min} options`,
+	optionsMany: `At most ${LIMITS.options.max} options`,
+	abstainMisplaced: 'Only one option of a single choice election can be the abstention',
+	notForType: 'This type of election does not take this',
+	maxSelectionsRange: 'Choose from 1 up to the number of options',
+	votesPerVoterRange: `Choose from ${LIMITS.votesPerVoter.min} to ${LIMITS.votesPerVoter.max}`,
+	timeInvalid: 'Give a real ISO 8601 time with a zone',
+	votingShort: `Voting must last at least ${LIMITS.votingMs.min / MINUTE} minutes`,
+	votingLong: `Voting can last at most ${LIMITS.votingMs.max / DAY} days`,
+	closingPassed: 'The closing time has already passed',
+	phoneInvalid: 'This is not a valid phone number. Check the country and the digits.',
+	phonesFew: 'Add at least one phone number',
+	phonesMany: `At most ${LIMITS.phonesPerInvite} phone numbers at a time`,
+	signInCodeShape: 'Enter the 6 digits from the text message',
+	choicesFew: 'Choose at least one',
+	choicesMany: 'More choices than this election allows',
+	choiceUnknown: 'This choice is not on the ballot',
+	choiceRepeated: 'The same choice appears twice',
+	choiceSelf: 'You cannot vote for yourself',
+	ranksBroken: 'Ranks run from 1 without gaps or repeats',
+} as const;
+
+export type Problem = keyof typeof PROBLEMS;
+
+/** Keyed by field path, such as `options.2.label`. */
+export type FieldProblems = Readonly<Record<string, Problem>>;
+
+export type Checked<T> =
+	| { readonly ok: true; readonly value: T }
+	| { readonly ok: false; readonly problems: FieldProblems };
+
+/** Lets the compiler check a key that valibot takes as a plain message. */
+export const problem = (key: Problem): Problem => key;
+
+function problemOf(issue: v.BaseIssue<unknown>): Problem {
+	if (issue.message in PROBLEMS) return issue.message as Problem;
+	return issue.input === undefined ? 'required' : 'invalid';
+}
+
+/** Parses input and keeps each field's first problem. The input itself is never part of a problem. */
+export function check<S extends v.GenericSchema>(
+	schema: S,
+	input: unknown,
+): Checked<v.InferOutput<S>> {
+	const parsed = v.safeParse(schema, input);
+	if (parsed.success) return { ok: true, value: parsed.output };
+	const problems: Record<string, Problem> = {};
+	for (const issue of parsed.issues) problems[v.getDotPath(issue) ?? 'body'] ??= problemOf(issue);
+	return { ok: false, problems };
+}

@@ -1,0 +1,62 @@
+import type { Receipt } from '../ballots/types';
+import type { ParticipantState } from '../participants/types';
+import type { IsoTime } from '../time';
+
+export const ELECTION_TYPES = ['single', 'multiple', 'ranked', 'open'] as const;
+export type ElectionType = (typeof ELECTION_TYPES)[number];
+
+export const RESULT_VISIBILITIES = ['after_close', 'live'] as const;
+export type ResultVisibility = (typeof RESULT_VISIBILITIES)[number];
+
+export const HOME_TABS = ['to_vote', 'organizing', 'finished'] as const;
+export type HomeTab = (typeof HOME_TABS)[number];
+
+export type ElectionStatus = 'draft' | 'scheduled' | 'open' | 'closed' | 'cancelled';
+
+export interface Option {
+	readonly id: string;
+	readonly label: string;
+	readonly position: number;
+	readonly isAbstain: boolean;
+}
+
+export interface Turnout {
+	readonly admitted: number;
+	readonly voted: number;
+	readonly percent: number;
+}
+
+/** The caller's own place in an election. */
+export interface Membership {
+	readonly participantId: string;
+	readonly state: ParticipantState;
+	readonly hasVoted: boolean;
+	readonly receipt: Receipt | null;
+}
+
+export interface Election {
+	readonly id: string;
+	readonly organizerId: string;
+	readonly organizerName: string;
+	readonly title: string;
+	readonly description: string;
+	readonly type: ElectionType;
+	readonly status: ElectionStatus;
+	readonly opensAt: IsoTime;
+	readonly closesAt: IsoTime;
+	/** When it closed or was cancelled. */
+	readonly closedAt: IsoTime | null;
+	readonly maxSelections: number | null;
+	readonly votesPerVoter: number | null;
+	readonly resultVisibility: ResultVisibility;
+	readonly requireReview: boolean;
+	/** The code and its link are null for all but the organizer and admitted voters. */
+	readonly inviteCode: string | null;
+	readonly inviteLink: string | null;
+	readonly createdAt: IsoTime;
+	readonly options: readonly Option[];
+	readonly turnout: Turnout;
+	/** How many people wait to be admitted; null for all but the organizer. */
+	readonly awaitingReview: number | null;
+	readonly me: Membership | null;
+}

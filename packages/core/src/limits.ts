@@ -1,0 +1,32 @@
+import { DAY, HOUR, MINUTE, SECOND } from './time';
+
+export interface Bounds {
+	readonly min: number;
+	readonly max: number;
+}
+
+export const LIMITS = {
+	displayName: { min: 1, max: 40 },
+	title: { min: 3, max: 120 },
+	description: { min: 0, max: 2000 },
+	optionLabel: { min: 1, max: 100 },
+	options: { min: 2, max: 20 },
+	votesPerVoter: { min: 1, max: 5 },
+	votingMs: { min: 5 * MINUTE, max: 90 * DAY },
+	pageSize: 50,
+	phonesPerInvite: 25,
+	trustTableSize: 10,
+	jsonBytes: 64 * 1024,
+	selfieBytes: 10 * 1024 * 1024,
+	selfiePixels: 50_000_000,
+} as const;
+
+export const TIMING = {
+	signInCodeLifeMs: 10 * MINUTE,
+	resendGapMs: 30 * SECOND,
+	accessTokenLifeMs: 15 * MINUTE,
+	refreshTokenLifeMs: 30 * DAY,
+	liveResultsMs: 10 * SECOND,
+	closingSoonMs: HOUR,
+	staleOpeningMs: MINUTE,
+} as const;

@@ -1,0 +1,11 @@
+export const PARTICIPANT_STATES = ['awaiting_review', 'admitted', 'rejected'] as const;
+export type ParticipantState = (typeof PARTICIPANT_STATES)[number];
+
+/** A row of the organizer's list. It never says whether the person has voted. */
+export interface Participant {
+	readonly id: string;
+	readonly displayName: string;
+	readonly maskedPhone: string | null;
+	readonly selfieUrl: string | null;
+	readonly state: ParticipantState;
+}
