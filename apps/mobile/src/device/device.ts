@@ -1,0 +1,55 @@
+import type { SelfieCamera } from './camera';
+
+/** Holds one secret in the Keychain or Keystore. */
+export interface TokenVault {
+	read(): Promise<string | null>;
+	write(secret: string): Promise<void>;
+	clear(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+	getItem(key: string): Promise<string | null>;
+	setItem(key: string, value: string): Promise<void>;
+	removeItem(key: string): Promise<void>;
+	clear(): Promise<void>;
+}
+
+export interface Network {
+	/** Reports the current state and each change, until the returned function is called. */
+	watch(listener: (connected: boolean) => void): () => void;
+}
+
+export interface Locale {
+	/** The phone's region, as an ISO 3166 code such as `GB`. */
+	region(): string;
+	/** An IANA name such as `Europe/Berlin`. */
+	timeZone(): string;
+	uses24HourClock(): boolean;
+}
+
+export interface Contact {
+	readonly name: string;
+	/** As saved in the address book. */
+	readonly numbers: readonly string[];
+}
+
+export interface AddressBook {
+	/** Asks for permission if needed. Null when it is refused. */
+	list(): Promise<readonly Contact[] | null>;
+}
+
+/** Everything outside the app that it needs from the phone. Each entry point hands one to `<App>`. */
+export interface Device {
+	readonly camera: SelfieCamera;
+	readonly tokenVault: TokenVault;
+	readonly storage: KeyValueStorage;
+	readonly network: Network;
+	readonly locale: Locale;
+	readonly contacts: AddressBook;
+	/** Opens the share sheet. False when the user dismisses it. */
+	share(message: string): Promise<boolean>;
+	copy(text: string): Promise<void>;
+	haptic(kind: 'tick' | 'success' | 'refusal'): void;
+	/** Opens this app's page in the system settings. */
+	openSettings(): Promise<void>;
+}
