@@ -13,6 +13,7 @@ export * from './elections/schema';
 export * from './elections/types';
 export * from './invitations/types';
 export * from './limits';
+export * from './participants/names';
 export * from './participants/review';
 export * from './participants/types';
 export * from './phones/phones';

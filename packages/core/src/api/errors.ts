@@ -3,8 +3,7 @@ import type { Receipt } from '../ballots/types';
 /** Every refusal that the API gives, with its HTTP status. */
 export const ERRORS = {
 	invalid: { status: 400, message: 'Some fields need another look.' },
-	wrong_code: { status: 400, message: 'That code is not right. Check the text and try again.' },
-	code_expired: { status: 400, message: 'That code has expired or is used up. Ask for a new one.' },
+	wrong_code: { status: 400, message: 'That code is wrong, expired or used up.' },
 	signed_out: { status: 401, message: 'Sign in to continue.' },
 	selfie_required: { status: 403, message: 'Add a selfie first.' },
 	organizer_only: { status: 403, message: 'Only the organizer can do this.' },

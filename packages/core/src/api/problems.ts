@@ -6,6 +6,7 @@ import { DAY, MINUTE } from '../time';
 export const PROBLEMS = {
 	required: 'This is required',
 	invalid: 'This value is not valid',
+	jsonInvalid: 'Send a JSON object in UTF-8',
 	controlCharacters: 'Remove line breaks and hidden control characters',
 	nameEmpty: 'Enter your name',
 	nameLong: `At most ${LIMITS.displayName.max} characters`,
@@ -29,6 +30,10 @@ export const PROBLEMS = {
 	phonesFew: 'Add at least one phone number',
 	phonesMany: `At most ${LIMITS.phonesPerInvite} phone numbers at a time`,
 	signInCodeShape: 'Enter the 6 digits from the text message',
+	signInCodeWrong: 'That code is not right. Check the text message and try again.',
+	signInCodeSpent: 'That code has expired or is used up. Ask for a new one.',
+	selfieUnreadable: 'Send one whole JPEG photo',
+	selfieLarge: `At most ${LIMITS.selfieBytes / 2 ** 20} MB and ${LIMITS.selfiePixels / 1e6} megapixels`,
 	choicesFew: 'Choose at least one',
 	choicesMany: 'More choices than this election allows',
 	choiceUnknown: 'This choice is not on the ballot',

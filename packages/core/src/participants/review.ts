@@ -1,3 +1,5 @@
+import { isUnderway, statusAt, type Lifecycle } from '../elections/lifecycle';
+import type { Instant } from '../time';
 import type { ParticipantState } from './types';
 
 export type ReviewDecision = 'admit' | 'reject';
@@ -9,4 +11,12 @@ export function stateAfterReview(
 ): ParticipantState | null {
 	if (decision === 'admit') return 'admitted';
 	return state === 'admitted' ? null : 'rejected';
+}
+
+/** The time in which an organizer may see participants' selfies. */
+export function isUnderReview(
+	election: Lifecycle & { readonly requireReview: boolean },
+	now: Instant,
+): boolean {
+	return election.requireReview && isUnderway(statusAt(election, now));
 }

@@ -9,3 +9,9 @@ export interface Participant {
 	readonly selfieUrl: string | null;
 	readonly state: ParticipantState;
 }
+
+/** Someone who can be picked in open voting. */
+export interface Candidate {
+	readonly userId: string;
+	readonly displayName: string;
+}

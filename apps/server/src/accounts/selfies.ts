@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { isUnderReview, type User } from '@quorate/core';
+import type { Context } from '../context';
+import { asAccount } from '../http/authentication';
+import { Refusal } from '../http/refusal';
+import type { Account } from '../store/records';
+import { presentUser } from './profile';
+
+export function saveSelfie(context: Context, account: Account, jpeg: Buffer): Promise<User> {
+	const changes = { selfieId: randomUUID(), identityStatus: 'pending_selfie_ok' } as const;
+	return asAccount(context, account, async (tx, current) => {
+		await tx.selfies.save({ userId: account.id, id: changes.selfieId, jpeg });
+		await tx.users.update(account.id, changes);
+		return presentUser({ ...current, ...changes });
+	});
+}
+
+async function reviews(
+	{ store, clock }: Context,
+	reviewer: Account,
+	userId: string,
+): Promise<boolean> {
+	const joined = new Set((await store.participants.allOfUser(userId)).map((row) => row.electionId));
+	const organized = await store.elections.unfinishedOf(reviewer.id);
+	return organized.some(
+		(election) => joined.has(election.id) && isUnderReview(election, clock.now()),
+	);
+}
+
+export async function viewSelfie(context: Context, viewer: Account, id: string): Promise<Buffer> {
+	const selfie = await context.store.selfies.find(id);
+	if (selfie && (selfie.userId === viewer.id || (await reviews(context, viewer, selfie.userId)))) {
+		return selfie.jpeg;
+	}
+	throw new Refusal('not_found');
+}

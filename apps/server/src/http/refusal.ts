@@ -1,0 +1,32 @@
+import {
+	ERRORS,
+	PROBLEMS,
+	type ErrorBody,
+	type ErrorCode,
+	type FieldProblems,
+	type Receipt,
+} from '@quorate/core';
+
+interface Details {
+	readonly problems?: FieldProblems;
+	readonly receipt?: Receipt;
+	readonly retryAfterMs?: number;
+}
+
+/** An expected "no", which becomes the API's error answer. */
+export class Refusal extends Error {
+	constructor(
+		readonly code: ErrorCode,
+		readonly details: Details = {},
+	) {
+		super(ERRORS[code].message);
+	}
+
+	get body(): ErrorBody {
+		const { problems, receipt } = this.details;
+		const fields =
+			problems &&
+			Object.fromEntries(Object.entries(problems).map(([path, key]) => [path, PROBLEMS[key]]));
+		return { error: { code: this.code, message: this.message, fields }, receipt };
+	}
+}

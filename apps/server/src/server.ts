@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { SECOND } from '@quorate/core';
+import { createApp } from './app';
+import type { Context } from './context';
+import { Scheduler } from './lifecycle/scheduler';
+
+const DRAIN_MS = 20 * SECOND;
+// Longer than proxies keep an idle connection, so that they never reuse one that is closing.
+const KEEP_ALIVE_MS = 125 * SECOND;
+// A hall connects all at once.
+const BACKLOG = 4096;
+
+export interface RunningServer {
+	readonly port: number;
+	readonly scheduler: Scheduler;
+	/** Takes no more connections, and finishes the requests and jobs in flight. */
+	stop(): Promise<void>;
+}
+
+async function drain(server: Server): Promise<void> {
+	// `close` ends only the connections that are idle at that moment.
+	const sweep = setInterval(() => server.closeIdleConnections(), 20);
+	const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+	server.prependListener('request', (_req, res) => res.setHeader('Connection', 'close'));
+	await once(server.close(), 'close');
+	clearInterval(sweep);
+	clearTimeout(deadline);
+}
+
+export async function startServer(
+	context: Context,
+	host: string,
+	port: number,
+): Promise<RunningServer> {
+	const scheduler = new Scheduler(context);
+	const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, scheduler));
+	await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
+	scheduler.start();
+	return {
+		port: (server.address() as AddressInfo).port,
+		scheduler,
+		async stop() {
+			await drain(server);
+			await scheduler.stop();
+		},
+	};
+}

@@ -1,0 +1,81 @@
+import * as v from 'valibot';
+
+const urlWith = (protocols: RegExp, message: string): v.GenericSchema<string> =>
+	v.pipe(v.string(), v.url(message), v.regex(protocols, message));
+const webUrl = urlWith(/^https?:\/\//, 'must be an http:// or https:// address');
+
+function wholeNumber(min: number, max: number): v.GenericSchema<string, number> {
+	const message = `must be a whole number from ${min} to ${max}`;
+	return v.pipe(
+		v.string(),
+		v.digits(message),
+		v.transform(Number),
+		v.minValue(min, message),
+		v.maxValue(max, message),
+	);
+}
+
+const pattern = v.pipe(
+	v.string(),
+	v.rawTransform(({ dataset, addIssue, NEVER }) => {
+		try {
+			return new RegExp(dataset.value);
+		} catch {
+			addIssue({ message: 'must be a regular expression' });
+			return NEVER;
+		}
+	}),
+);
+
+const SettingsSchema = v.object(
+	{
+		DATABASE_URL: v.pipe(
+			v.string(),
+			v.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+		),
+		SERVER_SECRET: v.pipe(v.string(), v.minLength(32, 'must have 32 characters or more')),
+		PUBLIC_URL: v.pipe(
+			webUrl,
+			v.transform((url) => url.replace(/\/+$/, '')),
+		),
+		SMS_GATEWAY_URL: v.pipe(
+			webUrl,
+			v.includes('{to}', 'must contain {to}'),
+			v.regex(/\{text(Hex)?\}/, 'must contain {text} or {textHex}'),
+		),
+		TRUST_PROXY: wholeNumber(0, 10),
+		SMS_SUCCESS_PATTERN: v.optional(pattern),
+		SMS_DAILY_LIMIT: v.optional(wholeNumber(1, 1_000_000_000), '20000'),
+		SMTP_URL: v.optional(urlWith(/^smtps?:\/\//, 'must be an smtp:// or smtps:// address')),
+		MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'must hold an e-mail address'))),
+		OPERATOR_EMAIL: v.optional(v.pipe(v.string(), v.rfcEmail('must be an e-mail address'))),
+		HOST: v.optional(v.string(), '127.0.0.1'),
+		PORT: v.optional(wholeNumber(0, 65535), '4000'),
+		IOS_APP_URL: v.optional(webUrl),
+		ANDROID_APP_URL: v.optional(webUrl),
+	},
+	'is required',
+);
+
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+/** A reason not to start that the operator can fix. Its message names the setting. */
+export class SettingsError extends Error {}
+
+const MAIL_SETTINGS = ['SMTP_URL', 'MAIL_FROM', 'OPERATOR_EMAIL'];
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+	// A setting left blank in an env file counts as not set.
+	const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
+	const parsed = v.safeParse(SettingsSchema, given, { abortPipeEarly: true });
+	const faults = (parsed.issues ?? []).map((issue) => `${v.getDotPath(issue)} ${issue.message}.`);
+
+	const missingForMail = MAIL_SETTINGS.filter((name) => !(name in given));
+	if (missingForMail.length < MAIL_SETTINGS.length) {
+		faults.push(
+			...missingForMail.map((name) => `${name} is required with the other mail settings.`),
+		);
+	}
+	if (!parsed.success || faults.length > 0) throw new SettingsError(faults.join('\n'));
+	return parsed.output;
+}
