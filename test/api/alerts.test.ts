@@ -1,0 +1,90 @@
+import { HOUR, MINUTE } from '@quorate/core';
+import { expect, test } from 'vitest';
+import { newPhone, times } from '../support/people';
+import { allPages, serverForFile, statusOf } from './suite';
+
+const server = await serverForFile();
+const { fromNow } = server;
+const kindsOf = (...people) =>
+	Promise.all(
+		people.map(async (person) => (await person.ok('GET /alerts')).items.map(({ kind }) => kind)),
+	);
+
+test('each alert reaches the right people once, newest first', async () => {
+	const meeting = await server.meeting(3, {
+		requireReview: true,
+		opensAt: fromNow(MINUTE),
+		closesAt: fromNow(HOUR + 3 * MINUTE),
+	});
+	const {
+		chair,
+		voters: [keen, slow, waiting],
+		participantIds,
+		election,
+	} = meeting;
+	for (const id of participantIds.slice(0, 2)) await chair.ok(`POST /participants/${id}/admit`);
+	expect(await kindsOf(chair, keen)).toEqual([[], []]);
+
+	server.clock.advance(2 * MINUTE);
+	await times(2, () => server.scheduler.runDue());
+	await keen.vote(election, ['Yes']);
+	server.clock.advance(2 * MINUTE);
+	await times(2, () => server.scheduler.runDue());
+	await server.closeAndCount(meeting);
+
+	expect(await kindsOf(chair, keen, slow, waiting)).toEqual([
+		['results', 'opened'],
+		['results', 'opened'],
+		['results', 'closing_soon', 'opened'],
+		[],
+	]);
+});
+
+test('someone admitted while voting is open is told so, and a late joiner that it closes soon', async () => {
+	const reviewed = await server.meeting(1, { requireReview: true });
+	await reviewed.chair.ok(`POST /participants/${reviewed.participantIds[0]}/admit`);
+	const short = await server.meeting(1, { closesAt: fromNow(15 * MINUTE) });
+	await server.scheduler.runDue();
+	expect(await kindsOf(reviewed.voters[0], short.voters[0])).toEqual([
+		['opened'],
+		['closing_soon'],
+	]);
+});
+
+test('an invite alerts the account of that phone, also one made later', async () => {
+	const { chair, election, path } = await server.meeting();
+	const [known, phone] = [await server.member(), newPhone()];
+	await chair.ok(`POST ${path}/invitations`, { channel: 'sms', phones: [known.phone, phone] });
+	for (const person of [known, await server.signIn(phone)]) {
+		expect(await person.ok('GET /alerts')).toEqual({
+			items: [
+				{
+					id: expect.any(String),
+					userId: person.id,
+					kind: 'invite',
+					electionId: election.id,
+					electionTitle: election.title,
+					inviteCode: election.inviteCode,
+					read: false,
+					createdAt: expect.any(String),
+				},
+			],
+			nextCursor: null,
+			unreadCount: 1,
+		});
+	}
+});
+
+test('the unread count covers every page, and only its owner reads an alert', async () => {
+	const [chair, other] = await times(2, () => server.member());
+	await times(52, () => chair.publish(server.electionInput()));
+	const alerts = (await allPages(chair, '/alerts')).flat();
+	expect(new Set(alerts.map(({ id }) => id)).size).toBe(52);
+
+	expect(await statusOf(other.call(`POST /alerts/${alerts[1].id}/read`))).toBe(404);
+	expect(await times(2, () => statusOf(chair.call(`POST /alerts/${alerts[0].id}/read`)))).toEqual([
+		204, 204,
+	]);
+	const { items, unreadCount } = await chair.ok('GET /alerts');
+	expect([items[0].read, items[1].read, unreadCount]).toEqual([true, false, 51]);
+});

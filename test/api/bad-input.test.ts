@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { newPhone } from '../support/people';
+import { serverForFile, statusOf } from './suite';
+
+const server = await serverForFile();
+const { chair, election, path } = await server.meeting(0, { type: 'ranked' });
+const trust = await chair.join(await chair.publish(server.electionInput({ type: 'open' })));
+const draft = await chair.ok('POST /elections', server.electionInput());
+await chair.join(election);
+
+const awkward = fc.oneof(
+	fc.jsonValue({ maxDepth: 2 }),
+	fc.string({ unit: 'binary' }),
+	fc.constantFrom(
+		'abc\0',
+		'abc\ud800',
+		'0000-01-01T00:00Z',
+		'+275760-09-13T00:00Z',
+		'2027-13-45T00:00Z',
+		1e308,
+		-1,
+		2 ** 31,
+		[[]],
+		[null],
+		{ toString: 1 },
+	),
+);
+
+/** A good body with one value, at any depth, swapped for an awkward one. */
+function spoiled(good) {
+	if (typeof good !== 'object') return awkward;
+	const deeper = Object.keys(good).map((key) =>
+		spoiled(good[key]).map((value) => Object.assign(structuredClone(good), { [key]: value })),
+	);
+	return fc.oneof(awkward, ...deeper);
+}
+
+test.each([
+	['POST /auth/phone', { phone: newPhone() }],
+	['POST /auth/verify', { phone: newPhone(), code: '123456' }],
+	['POST /auth/refresh', { refreshToken: 'x' }],
+	['PATCH /me', { displayName: 'Ana' }],
+	['POST /me/selfie', { selfie: 'x' }],
+	[
+		'POST /elections',
+		server.electionInput({ type: 'multiple', description: '', requireReview: true }),
+	],
+	[
+		`PATCH /elections/${draft.id}`,
+		server.electionInput({ votesPerVoter: 1, resultVisibility: 'live' }),
+	],
+	['POST /join', { code: election.inviteCode }],
+	[
+		`POST ${path}/ballots`,
+		{ clientBallotId: randomUUID(), choices: [{ optionId: election.options[0].id, rank: 2 }] },
+	],
+	[
+		`POST /elections/${trust.id}/ballots`,
+		{ clientBallotId: randomUUID(), choices: [{ targetUserId: randomUUID() }] },
+	],
+	[`POST ${path}/invitations`, { channel: 'sms', phones: [newPhone()] }],
+])('no body gets a 500 from %s', async (route, good) => {
+	await fc.assert(
+		fc.asyncProperty(spoiled(good), async (body) => {
+			expect(await statusOf(chair.call(route, body))).toBeLessThan(500);
+		}),
+		{ seed: 2027, numRuns: 80 },
+	);
+});
+
+test('no cursor or search gets a 500', async () => {
+	const lists = [
+		'/elections?tab=finished&',
+		'/alerts?',
+		`${path}/participants?`,
+		`${path}/invitations?`,
+		`/elections/${trust.id}/candidates?`,
+	];
+	const key = fc.oneof(awkward, fc.maxSafeInteger(), fc.constantFrom(-2e14, 2e15));
+	await fc.assert(
+		fc.asyncProperty(
+			fc.constantFrom(...lists),
+			key,
+			fc.string({ unit: 'binary' }),
+			async (list, first, q) => {
+				const cursor = Buffer.from(JSON.stringify([first, election.id])).toString('base64url');
+				expect(
+					await statusOf(chair.call(`GET ${list}${new URLSearchParams({ cursor, q })}`)),
+				).toBeLessThan(500);
+			},
+		),
+		{ seed: 2027, numRuns: 150 },
+	);
+});
+
+test('broken JSON, a missing body and a broken path are 4xx', async () => {
+	const broken = await fetch(`${server.url}/auth/phone`, {
+		method: 'POST',
+		headers: { 'content-type': 'application/json' },
+		body: '{"phone":',
+	});
+	expect([broken.status, Object.keys((await broken.json()).error.fields)]).toEqual([400, ['body']]);
+	expect(await statusOf(chair.call('POST /elections'))).toBe(400);
+	for (const route of ['GET /elections/7', 'GET /join/%E0%A4%A', 'GET /join/%00', 'GET /nowhere']) {
+		expect(await statusOf(chair.call(route))).toBe(404);
+	}
+});

@@ -1,0 +1,72 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { portraitJpeg, selfieForm } from '../../dev/samples/api-client';
+import { portraitSvg } from '../../dev/samples/portrait';
+import { expectInvalid, serverForFile, statusOf } from './suite';
+
+const server = await serverForFile();
+const blank = (width, height, background = 'white') =>
+	sharp({ create: { width, height, channels: 3, background } });
+const upload = (person, image) => person.call('POST /me/selfie', selfieForm(image));
+
+test('a name is trimmed, composed and counted in code points', async () => {
+	const person = await server.signIn();
+	expect((await person.ok('PATCH /me', { displayName: ' Zoe\u0308 ' })).displayName).toBe('Zoë');
+	await person.ok('PATCH /me', { displayName: '😀'.repeat(40) });
+	for (const displayName of ['', '\u200b', 'x'.repeat(41), 'a\0b', 'a\ud800', 7]) {
+		await expectInvalid(person.call('PATCH /me', { displayName }), 'displayName');
+	}
+	expect((await person.ok('GET /me')).displayName).toBe('😀'.repeat(40));
+});
+
+test('a selfie is stored upright, square and without metadata', async () => {
+	const person = await server.signIn();
+	const blackOnTheLeft = await blank(1200, 800)
+		.composite([{ input: await blank(600, 800, 'black').png().toBuffer(), left: 0, top: 0 }])
+		.withExif({ IFD0: { Artist: 'private' } })
+		.withMetadata({ orientation: 6 })
+		.jpeg()
+		.toBuffer();
+	const { body: user } = await upload(person, blackOnTheLeft);
+	expect(user.identityStatus).toBe('pending_selfie_ok');
+
+	const stored = sharp(await person.ok(`GET ${user.selfieUrl}`));
+	const { format, width, height, exif } = await stored.metadata();
+	expect({ format, width, height, exif }).toEqual({ format: 'jpeg', width: 640, height: 640 });
+	const topRight = (await stored.greyscale().raw().toBuffer())[639];
+	expect(topRight).toBeLessThan(20);
+});
+
+test('a retake replaces the old photo and its address', async () => {
+	const person = await server.member();
+	const before = (await person.ok('GET /me')).selfieUrl;
+	const after = (await upload(person, await portraitJpeg(1))).body.selfieUrl;
+	expect(await statusOf(person.call(`GET ${before}`))).toBe(404);
+	expect(await statusOf(person.call(`GET ${after}`))).toBe(200);
+});
+
+test('anything but a whole JPEG is refused, and the old selfie stays', async () => {
+	const person = await server.member();
+	const before = await person.ok('GET /me');
+	const jpeg = await portraitJpeg(1);
+	for (const image of [
+		Buffer.from(portraitSvg(1)),
+		Buffer.from('hello'),
+		Buffer.alloc(0),
+		jpeg.subarray(0, jpeg.length / 2),
+	]) {
+		await expectInvalid(upload(person, image), 'selfie');
+	}
+	await expectInvalid(person.call('POST /me/selfie', {}), 'selfie');
+	await expectInvalid(person.call('POST /me/selfie', new FormData()), 'selfie');
+	expect(await person.ok('GET /me')).toEqual(before);
+});
+
+test('a selfie is limited to 10 MB and 50 megapixels', async () => {
+	const person = await server.signIn();
+	const padded = async (bytes) => Buffer.concat([await portraitJpeg(1)], bytes);
+	expect(await statusOf(upload(person, await padded(10 * 2 ** 20 - 1)))).toBe(200);
+	expect(await statusOf(upload(person, await padded(10 * 2 ** 20 + 1)))).toBe(413);
+	expect(await statusOf(upload(person, await padded(12 * 2 ** 20)))).toBe(413);
+	expect(await statusOf(upload(person, await blank(7100, 7100).jpeg().toBuffer()))).toBe(413);
+});

@@ -1,0 +1,72 @@
+/** Rows are never changed in place, so copying the arrays is a snapshot. */
+export class Table {
+	rows = [];
+
+	where(match) {
+		return this.rows.filter(matcher(match));
+	}
+
+	find(match) {
+		return this.rows.find(matcher(match)) ?? null;
+	}
+
+	insert(...rows) {
+		this.rows = [...this.rows, ...rows];
+	}
+
+	update(match, changes) {
+		const matches = matcher(match);
+		this.rows = this.rows.map((row) => (matches(row) ? { ...row, ...changes } : row));
+	}
+
+	remove(match) {
+		const matches = matcher(match);
+		this.rows = this.rows.filter((row) => !matches(row));
+	}
+
+	replace(match, row) {
+		this.remove(match);
+		this.insert(row);
+	}
+}
+
+/** A function, or an object whose values are each the one wanted or a list of those allowed. */
+function matcher(match) {
+	if (typeof match === 'function') return match;
+	const wanted = Object.entries(match).map(([key, value]) => [key, [value].flat()]);
+	return (row) => wanted.every(([key, values]) => values.includes(row[key]));
+}
+
+const TABLES = [
+	'users',
+	'selfies',
+	'signInCodes',
+	'sessions',
+	'refreshTokens',
+	'counters',
+	'elections',
+	'jobs',
+	'participants',
+	'headcounts',
+	'sealedBallots',
+	'piles',
+	'results',
+	'invitations',
+	'alerts',
+];
+
+export function emptyData() {
+	return Object.fromEntries(TABLES.map((name) => [name, new Table()]));
+}
+
+const compare = (a, b) => Number(a > b) - Number(a < b);
+
+export function sliceOf(rows, keyOf, { after, limit }, direction = 1) {
+	const order = ([keyA, idA], [keyB, idB]) =>
+		direction * (compare(keyA, keyB) || compare(idA, idB));
+	const cursorOf = (row) => [keyOf(row), row.id];
+	return rows
+		.filter((row) => !after || order(cursorOf(row), after) > 0)
+		.sort((a, b) => order(cursorOf(a), cursorOf(b)))
+		.slice(0, limit);
+}

@@ -1,0 +1,47 @@
+import { defineConfig } from 'vitest/config';
+
+const API_SUITE = 'test/api/*.test.ts';
+
+export default defineConfig({
+	test: {
+		testTimeout: 60_000,
+		hookTimeout: 60_000,
+		maxWorkers: '100%',
+		expect: { poll: { timeout: 15_000 } },
+		projects: [
+			{
+				extends: true,
+				test: {
+					name: 'rules',
+					include: ['{packages,apps}/*/test/*.test.ts', 'test/phones/*.test.ts'],
+				},
+			},
+			{
+				extends: true,
+				test: {
+					name: 'memory',
+					include: [API_SUITE],
+					provide: { store: 'memory' },
+					isolate: false,
+				},
+			},
+			{
+				extends: true,
+				test: {
+					name: 'postgres',
+					include: [API_SUITE, 'test/postgres/*.test.ts'],
+					provide: { store: 'postgres' },
+					isolate: false,
+				},
+			},
+			{
+				extends: true,
+				test: {
+					name: 'production',
+					include: ['test/production/*.test.ts'],
+					globalSetup: 'test/production/build.ts',
+				},
+			},
+		],
+	},
+});
