@@ -35,9 +35,13 @@ export async function runJob(
 			await countBallots(context, tx, election, 'final');
 			await tx.jobs.add([{ electionId, kind: 'announce_results', dueAt: now }]);
 			return;
-		case 'announce_results':
-			await tx.alerts.add([{ ...alert, kind: 'results', userId: election.organizerId }]);
+		case 'announce_results': {
+			// The close may have come from the organizer deleting their account.
+			const [organizer] = await tx.users.findAll([election.organizerId]);
+			if (organizer?.phone)
+				await tx.alerts.add([{ ...alert, kind: 'results', userId: organizer.id }]);
 			await tx.alerts.addForAdmitted({ ...alert, kind: 'results' }, 'all');
 			return;
+		}
 	}
 }

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { expect, onTestFinished, test } from 'vitest';
+import { gatewaySender } from '../src/messaging/sms-gateway';
+
+async function gateway(status, body, successPattern?) {
+	const queries = [];
+	const server = createServer((req, res) => {
+		queries.push(Object.fromEntries(new URL(req.url, 'http://127.0.0.1').searchParams));
+		res.writeHead(status, { location: '/login' }).end(body);
+	});
+	await once(server.listen(0, '127.0.0.1'), 'listening');
+	onTestFinished(() => void server.close());
+	const template = `http://127.0.0.1:${server.address().port}/?password=secret&to={to}&text={text}&hex={textHex}`;
+	return {
+		queries,
+		server,
+		send: (text = 'hello') => gatewaySender(template, successPattern).send('+447400123456', text),
+	};
+}
+
+test('a text reaches the gateway exactly as written', async () => {
+	const { queries, send } = await gateway(202, '');
+	await send('A&to=1 #50% {textHex} $&');
+	await send('é😀');
+	expect(queries).toMatchObject([
+		{ to: '+447400123456', text: 'A&to=1 #50% {textHex} $&' },
+		{ text: 'é😀', hex: '00e9d83dde00' },
+	]);
+});
+
+test.each([
+	[500, '', undefined, /answered 500/],
+	[302, '', undefined, /answered 302/],
+	[200, 'ERR no credit', /^OK/, /SMS_SUCCESS_PATTERN/],
+])('an answer of %i %j is a failure', async (status, body, pattern, message) => {
+	await expect((await gateway(status, body, pattern)).send()).rejects.toThrow(message);
+});
+
+test('an unreachable gateway fails without quoting its address', async () => {
+	const { server, send } = await gateway(200, '');
+	await once(server.close(), 'close');
+	await expect(send()).rejects.toThrow(new Error('The gateway did not answer (ECONNREFUSED).'));
+});

@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { CODE_ALPHABET, codeHalves, parseInviteCode, parseSignInCode } from '../src';
+import { forAll } from './seeded';
+
+const inviteCodes = fc.string({
+	unit: fc.constantFrom(...CODE_ALPHABET),
+	minLength: 8,
+	maxLength: 8,
+});
+const separators = fc.constantFrom('', ' ', '-', ' – ', '\u00a0', '\u200b', '\n');
+
+test('an invite code ignores case, spaces and dashes', () => {
+	forAll(fc.mixedCase(inviteCodes), separators, (code, separator) => {
+		expect(parseInviteCode(` ${codeHalves(code).join(separator)}\n`)).toBe(code.toUpperCase());
+	});
+});
+
+test('an invite code is found in its link, and in a message with the link', () => {
+	const wrappers = fc.constantFrom(
+		'https://vote.example.org/i/%',
+		'quorate://i/%',
+		'vote.example.org/app/i/%/?from=chat',
+		'Vote now (https://vote.example.org/i/%).',
+	);
+	forAll(inviteCodes, wrappers, (code, wrapper) => {
+		expect(parseInviteCode(wrapper.replace('%', code))).toBe(code);
+	});
+});
+
+test.each(['', 'ACDEFHJ', 'ACDEFHJKM', 'https://vote.example.org/i/ACDEFHJKM', '<script>'])(
+	'%j is no invite code',
+	(typed) => {
+		expect(parseInviteCode(typed)).toBeNull();
+	},
+);
+
+test.each([
+	['012345', '012345'],
+	[' 012 345 ', '012345'],
+	['٠١٢٣٤٥', '012345'],
+	['012345 is your Quorate sign-in code. It expires in 10 minutes.', '012345'],
+	['01234', null],
+	['0123456', null],
+])('sign-in code %j reads as %j', (typed, code) => {
+	expect(parseSignInCode(typed)).toBe(code);
+});
+
+test('any text gives a well-formed code or none', () => {
+	forAll(fc.string({ unit: 'binary' }), (typed) => {
+		expect(parseInviteCode(typed) ?? 'AAAAAAAA').toMatch(/^[A-Z0-9]{8}$/);
+		expect(parseSignInCode(typed) ?? '000000').toMatch(/^[0-9]{6}$/);
+	});
+});

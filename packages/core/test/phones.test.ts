@@ -1,0 +1,47 @@
+import fc from 'fast-check';
+import { getExampleNumber } from 'libphonenumber-js/max';
+import examples from 'libphonenumber-js/mobile/examples';
+import { expect, test } from 'vitest';
+import { getCountries, parsePhone, parsePhoneList } from '../src';
+import { forAll } from './seeded';
+import typedPhones from './typed-phones.json';
+
+test.each(typedPhones)('$country $typed: $note', ({ country, typed, e164 }) => {
+	expect(parsePhone(typed, country)).toBe(e164);
+});
+
+test("every country's mobile reads the same in any script and format, with hidden marks anywhere", () => {
+	const zeros = fc.constantFrom(0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10);
+	const marks = fc.constantFrom('\u200b', '\u200e', '\u202a', '\u2066', '\ufeff');
+	forAll(
+		fc.constantFrom(...getCountries()),
+		zeros,
+		marks,
+		fc.nat(12),
+		fc.constantFrom('NATIONAL', 'INTERNATIONAL'),
+		(country, zero, mark, at, format) => {
+			const phone = getExampleNumber(country, examples);
+			const typed = phone
+				.format(format)
+				.replace(/\d/g, (digit) => String.fromCodePoint(zero + Number(digit)));
+			expect(parsePhone(typed.slice(0, at) + mark + typed.slice(at), country)).toBe(phone.number);
+		},
+	);
+});
+
+test('a parsed number parses to itself', () => {
+	forAll(fc.stringMatching(/^\+(1|44|49|54|55)[0-9]{9,11}$/), (typed) => {
+		const phone = parsePhone(typed);
+		fc.pre(phone !== null);
+		expect(parsePhone(phone)).toBe(phone);
+	});
+});
+
+test('a pasted list keeps its good numbers, once each, and points out the others', () => {
+	const pasted =
+		'07400 123456, 07400 123457;\r\n\r\nAna: 07400 123458\n+44 7400 123456 +1 201 555 0123\t07400 123';
+	expect(parsePhoneList(pasted, 'GB')).toEqual({
+		phones: ['+447400123456', '+447400123457', '+447400123458', '+12015550123'],
+		rejected: ['07400 123'],
+	});
+});
