@@ -1,0 +1,33 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking } from 'react-native';
+import { getCountry, getTimeZone, uses24HourClock } from 'react-native-localize';
+import Share from 'react-native-share';
+import type { Device } from '../device';
+import { addressBook } from './address-book';
+import { haptic } from './haptics';
+import { network } from './network';
+import { selfieCamera } from './selfie-camera';
+import { removeLeftoverSelfies } from './selfie-files';
+import { tokenVault } from './token-vault';
+
+void removeLeftoverSelfies();
+
+export const nativeDevice: Device = {
+	camera: selfieCamera,
+	tokenVault,
+	storage: createAsyncStorage('quorate'),
+	network,
+	locale: { region: getCountry, timeZone: getTimeZone, uses24HourClock },
+	contacts: addressBook,
+	async share(message: string): Promise<boolean> {
+		const { success } = await Share.open({ message, failOnCancel: false });
+		return success;
+	},
+	copy(text: string): Promise<void> {
+		Clipboard.setString(text);
+		return Promise.resolve();
+	},
+	haptic,
+	openSettings: (): Promise<void> => Linking.openSettings(),
+};
