@@ -1,9 +1,24 @@
-<resources>
+<resources xmlns:tools="http://schemas.android.com/tools">
 
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+    <style name="Theme.Quorate" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="colorAccent">@color/brand_primary</item>
+        <item name="android:windowBackground">@color/brand_page</item>
+        <item name="android:statusBarColor">@color/brand_page</item>
+        <item name="android:windowLightStatusBar">@bool/light_page</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:textViewStyle">@style/Widget.Quorate.TextView</item>
+    </style>
+
+    <style name="Theme.Quorate.Splash" parent="Theme.SplashScreen">
+        <item name="windowSplashScreenBackground">@color/brand_page</item>
+        <item name="windowSplashScreenAnimatedIcon">@drawable/splash_mark</item>
+        <item name="postSplashScreenTheme">@style/Theme.Quorate</item>
+        <item name="android:windowLightStatusBar">@bool/light_page</item>
+    </style>
+
+    <!-- Android 15 measures text wider than React Native does, which clips a label's last word. -->
+    <style name="Widget.Quorate.TextView" parent="Widget.AppCompat.TextView">
+        <item name="android:useBoundsForWidth" tools:targetApi="35">false</item>
     </style>
 
 </resources>

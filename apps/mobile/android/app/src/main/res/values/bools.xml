@@ -1,0 +1,3 @@
+<resources>
+    <bool name="light_page">true</bool>
+</resources>

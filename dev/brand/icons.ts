@@ -1,0 +1,23 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { androidResources } from './android-resources';
+import { BRAND } from './colours';
+import { type Files, markAsSvg } from './drawing';
+import { iosAssets } from './ios-assets';
+
+const ROOT = path.resolve(import.meta.dirname, '../..');
+
+async function writeInto(folder: string, files: Files): Promise<void> {
+	for (const [name, contents] of Object.entries(files)) {
+		const file = path.join(ROOT, folder, name);
+		await mkdir(path.dirname(file), { recursive: true });
+		await writeFile(file, contents);
+		console.log(`${folder}/${name}`);
+	}
+}
+
+await writeInto('apps/mobile/android/app/src/main/res', androidResources());
+await writeInto('apps/mobile/ios/Quorate/Images.xcassets', await iosAssets());
+await writeInto('docs/images', {
+	'mark.svg': markAsSvg({ size: 96, share: 1, colour: BRAND.light.primary }),
+});
