@@ -114,7 +114,7 @@ export class BallotBox {
 		const ballotId = check(BallotIdSchema, submission.body);
 		if (ballotId.ok && ballotId.value.clientBallotId === election.me.clientBallotId) return receipt;
 
-		const obstacle = votingObstacle(statusAt(election, now), election.me, account.identityStatus);
+		const obstacle = votingObstacle(statusAt(election, now), election.me);
 		if (obstacle) throw new Refusal(obstacle, { receipt: receipt ?? undefined });
 		return null;
 	}

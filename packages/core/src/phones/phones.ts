@@ -41,6 +41,10 @@ export function parsePhoneList(typed: string, country?: CountryCode): PhoneList 
 	return { phones: [...phones], rejected };
 }
 
+export function countryOfPhone(e164: string): CountryCode | undefined {
+	return parsePhoneNumberFromString(e164)?.country;
+}
+
 export function formatPhone(e164: string): string {
 	return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 }

@@ -1,0 +1,45 @@
+import './i18n/setup';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Connection } from './api/connection';
+import type { Device } from './device/device';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ServicesContext, type Services } from './providers/services';
+import { watchConnection } from './providers/watch-connection';
+import { Session } from './session/session';
+import { DARK_LOOK, LIGHT_LOOK, LookContext } from './theme/useLook';
+
+export interface AppProps {
+	readonly device: Device;
+	readonly serverUrl: string;
+}
+
+export function App({ device, serverUrl }: AppProps): ReactNode {
+	const look = useColorScheme() === 'dark' ? DARK_LOOK : LIGHT_LOOK;
+	const services = useMemo((): Services => {
+		const connection = new Connection(serverUrl);
+		return { device, connection, session: new Session(device, connection) };
+	}, [device, serverUrl]);
+
+	useEffect(() => {
+		void services.session.restore();
+		return watchConnection(services);
+	}, [services]);
+
+	return (
+		<GestureHandlerRootView style={look.tw`flex-1 bg-page`}>
+			<SafeAreaProvider>
+				<ServicesContext value={services}>
+					<LookContext value={look}>
+						<PaperProvider theme={look.paper}>
+							<RootNavigator />
+						</PaperProvider>
+					</LookContext>
+				</ServicesContext>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	);
+}

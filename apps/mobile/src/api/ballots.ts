@@ -1,0 +1,46 @@
+import type { BallotSubmission, Candidate, Election, Receipt } from '@quorate/core';
+import { keepPreviousData, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useSignedIn } from '../providers/services';
+import { cacheElection, electionPath } from './elections';
+import { failedWith } from './failure';
+import { usePaged, type Paged } from './paged';
+import { IN_MEMORY_ONLY, POLL_MS } from './query-cache';
+
+export interface CastOutcome {
+	readonly receipt: Receipt;
+	/** The server refused this ballot, because another of this voter's had been cast. */
+	readonly votedBefore: boolean;
+}
+
+export function useCast(
+	election: Election,
+): UseMutationResult<CastOutcome, Error, BallotSubmission> {
+	const { api, queryClient } = useSignedIn();
+	return useMutation({
+		async mutationFn(ballot: BallotSubmission): Promise<CastOutcome> {
+			try {
+				return {
+					receipt: await api.post(`${electionPath(election.id)}/ballots`, ballot),
+					votedBefore: false,
+				};
+			} catch (error) {
+				if (!failedWith(error, 'already_voted') || !error.receipt) throw error;
+				return { receipt: error.receipt, votedBefore: true };
+			}
+		},
+		onSuccess: ({ receipt }) =>
+			cacheElection(queryClient, {
+				...election,
+				me: election.me && { ...election.me, hasVoted: true, receipt },
+			}),
+	});
+}
+
+export function useCandidates(electionId: string, q: string): Paged<Candidate> {
+	// What a voter searched for would hint at their picks.
+	return usePaged(
+		`${electionPath(electionId)}/candidates`,
+		{ q },
+		{ ...IN_MEMORY_ONLY, placeholderData: keepPreviousData, refetchInterval: POLL_MS },
+	);
+}

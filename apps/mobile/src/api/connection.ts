@@ -1,0 +1,44 @@
+import { ERRORS, SECOND, SERVER_TIME_HEADER } from '@quorate/core';
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { ApiFailure } from './failure';
+import { Observable } from './observable';
+
+const TIMEOUT_MS = 15 * SECOND;
+
+/** The line to the server: sends requests, and learns from each whether it answers and what time it has. */
+export class Connection {
+	readonly reachable = new Observable(true);
+	private readonly http: AxiosInstance;
+	private clockOffsetMs = 0;
+
+	constructor(serverUrl: string) {
+		this.http = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS, validateStatus: null });
+	}
+
+	/** The server's clock, which decides when voting opens and closes. */
+	now(): number {
+		return Date.now() + this.clockOffsetMs;
+	}
+
+	async send<T>(request: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+		const sentAt = Date.now();
+		const response = await this.http.request(request).catch(() => undefined);
+		const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
+		// An answer without the header is a proxy's or a Wi-Fi login page's, whatever its status.
+		if (!response || !serverTime) {
+			this.reachable.set(false);
+			throw new ApiFailure();
+		}
+		this.reachable.set(response.status !== ERRORS.unavailable.status);
+		this.syncClock(serverTime, sentAt);
+		if (response.status >= 400) throw new ApiFailure(response);
+		return response as AxiosResponse<T>;
+	}
+
+	// The server read its clock between sending and now. A slow answer must not undo a good estimate.
+	private syncClock(serverTime: number, sentAt: number): void {
+		const least = serverTime - Date.now();
+		const most = serverTime - sentAt;
+		if (this.clockOffsetMs < least || this.clockOffsetMs > most) this.clockOffsetMs = least;
+	}
+}

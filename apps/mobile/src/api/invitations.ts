@@ -1,0 +1,39 @@
+import type { Invitation, InviteRequest } from '@quorate/core';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useSignedIn } from '../providers/services';
+import type { ApiClient } from './client';
+import { electionPath } from './elections';
+import { usePaged, type Paged } from './paged';
+import { POLL_MS } from './query-cache';
+
+const listPath = (electionId: string): string => `${electionPath(electionId)}/invitations`;
+
+export function useInvitations(electionId: string): Paged<Invitation> {
+	return usePaged(listPath(electionId), {}, { refetchInterval: POLL_MS });
+}
+
+function useListChange<Answer, Variables>(
+	electionId: string,
+	change: (api: ApiClient, variables: Variables) => Promise<Answer>,
+): UseMutationResult<Answer, Error, Variables> {
+	const { api, queryClient } = useSignedIn();
+	return useMutation({
+		mutationFn: (variables: Variables) => change(api, variables),
+		onSuccess: () => queryClient.invalidateQueries({ queryKey: [listPath(electionId)] }),
+	});
+}
+
+export function useInvite(
+	electionId: string,
+): UseMutationResult<{ items: Invitation[] }, Error, InviteRequest> {
+	return useListChange(electionId, (api, request: InviteRequest) =>
+		api.post(listPath(electionId), request),
+	);
+}
+
+export function useRetryInvitation({
+	id,
+	electionId,
+}: Invitation): UseMutationResult<Invitation, Error, void> {
+	return useListChange(electionId, (api) => api.post(`/invitations/${id}/retry`));
+}

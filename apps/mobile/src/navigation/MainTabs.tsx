@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useAlerts } from '../api/alerts';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { MyElectionsScreen } from '../screens/home/MyElectionsScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+import { useArrival } from './useArrival';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function MainTabs(): ReactNode {
+	const alerts = useAlerts();
+	useArrival(alerts);
+	return (
+		<Tabs.Navigator
+			screenOptions={{ headerShown: false }}
+			tabBar={(props) => <TabBar {...props} unreadAlerts={alerts.unreadCount} />}
+		>
+			<Tabs.Screen name="Home" component={MyElectionsScreen} />
+			<Tabs.Screen name="Alerts" component={AlertsScreen} />
+			<Tabs.Screen name="Profile" component={ProfileScreen} />
+		</Tabs.Navigator>
+	);
+}

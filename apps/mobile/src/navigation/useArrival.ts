@@ -1,0 +1,60 @@
+import { hasSelfie } from '@quorate/core';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMarkAlertRead, type Alerts } from '../api/alerts';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { useFlash } from '../providers/FlashProvider';
+import { useServices, useSignedIn } from '../providers/services';
+import { useStack } from './routes';
+
+/** What greets someone who opens the app: the invite that brought them, or else their new alerts. */
+export function useArrival({ items, unreadCount, query }: Alerts): void {
+	const { t } = useTranslation();
+	const { session } = useServices();
+	const { isNew, user } = useSignedIn();
+	const navigation = useStack();
+	const flash = useFlash();
+	const markRead = useMarkAlertRead();
+	const isForeground = useIsForeground();
+	const followsInvite = useRef(isNew && !hasSelfie(user.identityStatus));
+	const openedAt = useRef<number | null>(null);
+	const announcedId = useRef<string | null>(null);
+
+	useEffect(() => {
+		const code = session.takeInvite();
+		if (!code) return;
+		followsInvite.current = false;
+		navigation.navigate('Join', { code });
+	}, [session, navigation]);
+
+	useEffect(() => {
+		if (isForeground) openedAt.current = Date.now();
+	}, [isForeground]);
+
+	useEffect(() => {
+		// Once for each opening, and only on a list fetched since.
+		if (openedAt.current === null || query.dataUpdatedAt < openedAt.current) return;
+		openedAt.current = null;
+		const unread = items.filter((alert) => !alert.read);
+		const invite = followsInvite.current ? unread.find((alert) => alert.inviteCode) : undefined;
+		followsInvite.current = false;
+		const [newest] = unread;
+		if (!newest || newest.id === announcedId.current || !navigation.isFocused()) return;
+		announcedId.current = newest.id;
+
+		if (invite?.inviteCode) {
+			markRead(invite.id);
+			navigation.navigate('Join', { code: invite.inviteCode });
+			return;
+		}
+		flash(
+			unreadCount > 1
+				? t('alerts.announceMany', { count: unreadCount })
+				: t('alerts.announceOne', {
+						kind: t(`alerts.kind.${newest.kind}`),
+						title: newest.electionTitle,
+					}),
+			{ label: t('alerts.view'), onPress: () => navigation.popTo('Tabs', { screen: 'Alerts' }) },
+		);
+	});
+}

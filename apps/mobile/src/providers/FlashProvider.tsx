@@ -1,0 +1,52 @@
+import {
+	createContext,
+	useCallback,
+	useState,
+	type PropsWithChildren,
+	type ReactNode,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useLook } from '../theme/useLook';
+import { useProvided } from './services';
+
+interface FlashAction {
+	readonly label: string;
+	readonly onPress: () => void;
+}
+
+type Flash = (text: string, action?: FlashAction) => void;
+
+const FlashContext = createContext<Flash | null>(null);
+
+/** Shows a short message that goes away by itself. */
+export const useFlash = (): Flash => useProvided(FlashContext);
+
+export function FlashProvider({ children }: PropsWithChildren): ReactNode {
+	const { tw } = useLook();
+	const [shown, setShown] = useState<{ text: string; action?: FlashAction } | null>(null);
+	const flash = useCallback<Flash>((text, action) => {
+		setShown({ text, action });
+		AccessibilityInfo.announceForAccessibility(text);
+	}, []);
+
+	return (
+		<FlashContext value={flash}>
+			{children}
+			{shown && (
+				<Snackbar
+					key={shown.text}
+					visible
+					duration={shown.action ? 6000 : 3000}
+					action={shown.action}
+					onDismiss={() => setShown(null)}
+					// Clear of a screen's footer and the tab bar.
+					wrapperStyle={tw`bottom-32 px-2`}
+					style={tw.style('rounded-xl', { pointerEvents: shown.action ? 'auto' : 'none' })}
+				>
+					{shown.text}
+				</Snackbar>
+			)}
+		</FlashContext>
+	);
+}

@@ -1,0 +1,76 @@
+import type { Alert, AlertKind } from '@quorate/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAlerts, useMarkAlertRead } from '../../api/alerts';
+import { AppText, Caption } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon, type IconName } from '../../components/Icon';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Tappable } from '../../components/Tappable';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useStack } from '../../navigation/routes';
+import { useLook } from '../../theme/useLook';
+
+const ICONS: Record<AlertKind, IconName> = {
+	invite: 'envelope',
+	opened: 'lock-open',
+	closing_soon: 'hourglass-end',
+	results: 'chart-simple',
+};
+
+function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	const { dayAndClock } = useTimeFormat();
+	const navigation = useStack();
+	const markRead = useMarkAlertRead();
+	const { id, kind, read, electionId, inviteCode } = alert;
+
+	function open(): void {
+		if (!read) markRead(id);
+		if (inviteCode) navigation.navigate('Join', { code: inviteCode });
+		else navigation.navigate('Overview', { electionId });
+	}
+
+	return (
+		<Tappable onPress={open} style={tw`flex-row gap-3 rounded-xl border border-line bg-card p-3`}>
+			<View
+				style={tw.style(
+					'h-10 w-10 items-center justify-center rounded-full',
+					read ? 'bg-mutedTint' : 'bg-primaryTint',
+				)}
+			>
+				<Icon name={ICONS[kind]} color={read ? 'muted' : 'primary'} />
+			</View>
+			<View style={tw`flex-1`}>
+				<AppText bold={!read}>{t(`alerts.kind.${kind}`)}</AppText>
+				<Caption color="ink">{alert.electionTitle}</Caption>
+				<Caption>{dayAndClock(alert.createdAt)}</Caption>
+			</View>
+			{!read && (
+				<View
+					role="img"
+					aria-label={t('alerts.unread')}
+					style={tw`m-1.5 h-2.5 w-2.5 rounded-full bg-primary`}
+				/>
+			)}
+		</Tappable>
+	);
+}
+
+export function AlertsScreen(): ReactNode {
+	const { t } = useTranslation();
+	const alerts = useAlerts();
+	return (
+		<Screen top="banner" title={t('tabs.Alerts')}>
+			<PagedList
+				list={alerts}
+				shape="rows"
+				row={(alert) => <AlertRow alert={alert} />}
+				empty={<EmptyState icon="bell" title={t('alerts.emptyTitle')} text={t('alerts.empty')} />}
+			/>
+		</Screen>
+	);
+}

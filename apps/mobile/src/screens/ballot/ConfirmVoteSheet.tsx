@@ -1,0 +1,63 @@
+import type { Election } from '@quorate/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { failedWith } from '../../api/failure';
+import { AppText } from '../../components/AppText';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Fact } from '../../components/Fact';
+import { useLook } from '../../theme/useLook';
+import type { BallotEntry } from './ballot-content';
+import type { Submission } from './useSubmission';
+
+interface Props {
+	readonly election: Election;
+	readonly picked: readonly BallotEntry[];
+	readonly submission: Submission;
+	readonly onDismiss: () => void;
+}
+
+export function ConfirmVoteSheet({ election, picked, submission, onDismiss }: Props): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	const isInDoubt = failedWith(submission.error, 'unreachable', 'unavailable', 'internal');
+	return (
+		<ConfirmSheet
+			title={t('ballot.confirmTitle')}
+			confirmLabel={t(isInDoubt ? 'common.retry' : 'ballot.cast')}
+			dismissLabel={t('ballot.change')}
+			request={submission}
+			failure={
+				isInDoubt && (
+					<Callout
+						tone="error"
+						title={t('ballot.unconfirmedTitle')}
+						text={t('ballot.unconfirmed')}
+					/>
+				)
+			}
+			onConfirm={submission.send}
+			onDismiss={onDismiss}
+		>
+			<AppText color="muted">{election.title}</AppText>
+			<Card style={tw`gap-2 bg-page`}>
+				{picked.map(({ id, label }, index) => (
+					<View key={id} style={tw`flex-row gap-2`}>
+						{election.type === 'ranked' && (
+							<AppText size="section" color="muted">
+								{index + 1}.
+							</AppText>
+						)}
+						<AppText size="section" bold style={tw`flex-1`}>
+							{label}
+						</AppText>
+					</View>
+				))}
+			</Card>
+			{!isInDoubt && <Fact large icon="hourglass-half" text={t('ballot.notCastYet')} />}
+			<Fact large icon="lock" text={t('ballot.final')} />
+		</ConfirmSheet>
+	);
+}

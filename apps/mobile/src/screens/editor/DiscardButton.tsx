@@ -1,0 +1,27 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+
+export function DiscardButton({ onDiscard }: { readonly onDiscard: () => void }): ReactNode {
+	const { t } = useTranslation();
+	const [isAsking, setAsking] = useState(false);
+	return (
+		<>
+			<Button kind="plain" label={t('editor.discard')} onPress={() => setAsking(true)} />
+			{isAsking && (
+				<ConfirmSheet
+					destructive
+					title={t('editor.discardTitle')}
+					confirmLabel={t('editor.discard')}
+					dismissLabel={t('editor.keepEditing')}
+					onConfirm={onDiscard}
+					onDismiss={() => setAsking(false)}
+				>
+					<AppText>{t('editor.discardText')}</AppText>
+				</ConfirmSheet>
+			)}
+		</>
+	);
+}

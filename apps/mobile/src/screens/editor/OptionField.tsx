@@ -1,0 +1,77 @@
+import { LIMITS } from '@quorate/core';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { ArrangeButtons } from '../../components/ArrangeButtons';
+import { IconButton } from '../../components/IconButton';
+import { TextField } from '../../components/TextField';
+import { useLook } from '../../theme/useLook';
+import type { OptionRow } from './option-rows';
+import type { Anchor } from './useErrorAnchors';
+import type { OptionActions } from './useOptionActions';
+
+interface Props {
+	readonly row: OptionRow;
+	readonly index: number;
+	readonly isLast: boolean;
+	readonly isAbstention: boolean;
+	readonly isReordering: boolean;
+	readonly error: string | undefined;
+	readonly focus: object | null;
+	readonly actions: OptionActions;
+	readonly anchor: Anchor;
+}
+
+export const OptionField = memo(function OptionField({
+	row,
+	index,
+	isLast,
+	isAbstention,
+	isReordering,
+	error,
+	focus,
+	actions,
+	anchor,
+}: Props): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	const input = useRef<TextInput>(null);
+	useEffect(() => {
+		if (focus) input.current?.focus();
+	}, [focus]);
+
+	const name = t('editor.option', { number: index + 1 });
+	const remove = (): void => actions.remove(index);
+	return (
+		<View ref={anchor(row.key)} style={tw`-mr-2 flex-row items-start`}>
+			<View style={tw`flex-1`}>
+				<TextField
+					ref={input}
+					compact
+					// A one-line field would flatten a pasted list.
+					multiline
+					submitBehavior="submit"
+					enterKeyHint="next"
+					label={name}
+					value={row.label}
+					onChangeText={(text) => actions.type(index, text)}
+					onSubmitEditing={() => actions.next(index)}
+					hint={isAbstention ? t('editor.abstainNote') : undefined}
+					error={error}
+					limit={LIMITS.optionLabel.max}
+				/>
+			</View>
+			{isReordering ? (
+				<ArrangeButtons
+					name={name}
+					isFirst={index === 0}
+					isLast={isLast}
+					onMove={(step) => actions.move(index, step)}
+					onRemove={remove}
+				/>
+			) : (
+				<IconButton icon="xmark" label={t('common.remove', { name })} onPress={remove} />
+			)}
+		</View>
+	);
+});

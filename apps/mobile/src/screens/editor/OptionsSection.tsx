@@ -1,0 +1,89 @@
+import { LIMITS } from '@quorate/core';
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Fact } from '../../components/Fact';
+import { FieldError } from '../../components/FieldError';
+import { useLook } from '../../theme/useLook';
+import { CountField } from './CountField';
+import { FormSection } from './FormSection';
+import { filledRows, presetRows, suitsPreset } from './option-rows';
+import { OptionField } from './OptionField';
+import type { SectionProps } from './section-props';
+import { useOptionActions } from './useOptionActions';
+
+export const OptionsSection = memo(function OptionsSection({
+	type,
+	options,
+	maxSelections,
+	errors,
+	change,
+	anchor,
+}: SectionProps<'type' | 'options' | 'maxSelections'>): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	const { actions, focus } = useOptionActions(change);
+	const [isReordering, setReordering] = useState(false);
+	const optionCount = Math.max(LIMITS.options.min, filledRows(options).length);
+
+	function applyPreset(): void {
+		Keyboard.dismiss();
+		change({ options: presetRows() });
+	}
+
+	return (
+		<FormSection title={t(type === 'ranked' ? 'editor.candidates' : 'editor.options')}>
+			{type === 'single' && suitsPreset(options) && (
+				<Button icon="bolt" label={t('editor.preset')} onPress={applyPreset} />
+			)}
+			<View style={tw`gap-2`}>
+				{options.map((row, index) => (
+					<OptionField
+						key={row.key}
+						row={row}
+						index={index}
+						isLast={index === options.length - 1}
+						isAbstention={row.isAbstain && type === 'single'}
+						isReordering={isReordering}
+						error={errors[row.key]}
+						focus={focus?.key === row.key ? focus : null}
+						actions={actions}
+						anchor={anchor}
+					/>
+				))}
+				<View ref={anchor('options')}>
+					<FieldError
+						message={
+							options.length > LIMITS.options.max ? t('problem.optionsMany') : errors.options
+						}
+					/>
+					<View style={tw`-mx-2 flex-row flex-wrap justify-between`}>
+						<Button
+							kind="plain"
+							icon="plus"
+							label={t('editor.addOption')}
+							disabled={options.length >= LIMITS.options.max}
+							onPress={() => actions.next(options.length - 1)}
+						/>
+						<Button
+							kind="plain"
+							icon={isReordering ? 'check' : 'up-down'}
+							label={t(isReordering ? 'common.done' : 'editor.reorder')}
+							onPress={() => setReordering(!isReordering)}
+						/>
+					</View>
+				</View>
+			</View>
+			{type === 'multiple' && (
+				<CountField
+					label={t('editor.maxSelections')}
+					value={Math.min(maxSelections, optionCount)}
+					max={optionCount}
+					onChange={(value) => change({ maxSelections: value })}
+				/>
+			)}
+			{type === 'ranked' && <Fact icon="circle-info" text={t('editor.tieBreakNote')} />}
+		</FormSection>
+	);
+});

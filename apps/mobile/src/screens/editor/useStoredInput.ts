@@ -1,0 +1,44 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useSignedIn } from '../../providers/services';
+import type { FormValues } from './form-values';
+
+export interface StoredInput {
+	/** What the form held when it was last left unsaved. */
+	readonly restored: FormValues | null;
+	readonly keep: (values: FormValues) => void;
+	readonly forget: () => void;
+	/** Forgets, and raises `discards` so that the form can start afresh. */
+	readonly discard: () => void;
+	readonly discards: number;
+}
+
+/** A form's unsaved input on this phone. Null until it has been read. */
+export function useStoredInput(formName: string): StoredInput | null {
+	const { storage } = useSignedIn();
+	const key = `form:${formName}`;
+	const [restored, setRestored] = useState<FormValues | null>();
+	const [discards, setDiscards] = useState(0);
+
+	useEffect(() => {
+		storage
+			.getItem(key)
+			.then((json) => setRestored(JSON.parse(json ?? 'null') as FormValues | null))
+			.catch(() => setRestored(null));
+	}, [storage, key]);
+
+	return useMemo(() => {
+		if (restored === undefined) return null;
+		const forget = (): void => void storage.removeItem(key);
+		return {
+			restored,
+			discards,
+			forget,
+			keep: (values) => void storage.setItem(key, JSON.stringify(values)),
+			discard() {
+				forget();
+				setRestored(null);
+				setDiscards(discards + 1);
+			},
+		};
+	}, [storage, key, restored, discards]);
+}

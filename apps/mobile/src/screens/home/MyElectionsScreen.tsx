@@ -1,0 +1,82 @@
+import { hasSelfie, HOME_TABS, type HomeTab } from '@quorate/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/account';
+import { useElectionList } from '../../api/elections';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { EmptyState } from '../../components/EmptyState';
+import type { IconName } from '../../components/Icon';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { useStack, type TabProps } from '../../navigation/routes';
+import { ElectionTile } from './ElectionTile';
+
+const EMPTY_ICONS: Record<HomeTab, IconName> = {
+	to_vote: 'check-to-slot',
+	organizing: 'gavel',
+	finished: 'chart-simple',
+};
+
+export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): ReactNode {
+	const { t } = useTranslation();
+	const stack = useStack();
+	const tab = route.params?.tab ?? 'to_vote';
+	const list = useElectionList(tab);
+	const isBlocked = !hasSelfie(useMe().identityStatus);
+	// The blocked notice would push the empty state's buttons off a small screen.
+	const actionsInEmptyState =
+		!isBlocked && list.query.data !== undefined && list.items.length === 0;
+
+	const create = {
+		kind: 'filled',
+		label: t('home.create'),
+		onPress: () => stack.navigate(isBlocked ? 'Selfie' : 'Editor'),
+	} as const;
+	const enterCode = { label: t('home.enterCode'), onPress: () => stack.navigate('Join') };
+	const blockedNotice = (
+		<Callout tone="warning" icon="lock" title={t('selfie.blockedTitle')} text={t('selfie.blocked')}>
+			<Button icon="camera" label={t('selfie.add')} onPress={() => stack.navigate('Selfie')} />
+		</Callout>
+	);
+
+	return (
+		<Screen top="banner" title={t('app.name')}>
+			<Segments
+				values={HOME_TABS}
+				selected={tab}
+				labelOf={(value) => t(`home.tab.${value}`)}
+				onSelect={(value) => navigation.setParams({ tab: value })}
+			/>
+			<PagedList
+				key={tab}
+				list={list}
+				shape="cards"
+				row={(election) => <ElectionTile election={election} />}
+				header={isBlocked ? blockedNotice : null}
+				empty={
+					<EmptyState
+						icon={EMPTY_ICONS[tab]}
+						title={t(`home.empty.${tab}.title`)}
+						text={t(`home.empty.${tab}.text`)}
+					>
+						{actionsInEmptyState && (
+							<>
+								<Button {...create} />
+								<Button {...enterCode} />
+							</>
+						)}
+					</EmptyState>
+				}
+			/>
+			{!actionsInEmptyState && (
+				<ActionBar>
+					<Button grow {...enterCode} />
+					<Button grow {...create} />
+				</ActionBar>
+			)}
+		</Screen>
+	);
+}

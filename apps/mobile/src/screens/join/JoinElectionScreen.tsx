@@ -1,0 +1,83 @@
+import { hasSelfie, parseInviteCode, type Election } from '@quorate/core';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useMe } from '../../api/account';
+import { useJoin, useJoinPreview } from '../../api/elections';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { FailureCallout } from '../../components/Callout';
+import { CodeField } from '../../components/CodeField';
+import { LoadingShapes } from '../../components/PendingContent';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { failureText } from '../../i18n/failure-text';
+import { useStack, type ScreenProps } from '../../navigation/routes';
+import { JoinPreview } from './JoinPreview';
+
+function JoinForm({ linkedCode }: { readonly linkedCode: string }): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useStack();
+	const { identityStatus } = useMe();
+	const [typed, setTyped] = useState(linkedCode);
+	const [isIncomplete, setIncomplete] = useState(false);
+	const code = parseInviteCode(typed);
+	const preview = useJoinPreview(code);
+	const join = useJoin();
+	const election = preview.data;
+
+	useEffect(() => {
+		if (election) Keyboard.dismiss();
+	}, [election]);
+
+	function type(text: string): void {
+		setTyped(parseInviteCode(text) ?? text);
+		setIncomplete(false);
+		join.reset();
+	}
+
+	const find = (): void => (code ? void preview.refetch() : setIncomplete(true));
+	const open = ({ id }: Election): void => navigation.replace('Overview', { electionId: id });
+
+	function nextStep(): { label: string; onPress: () => void; busy?: boolean } {
+		if (!election || !code)
+			return { label: t('join.find'), onPress: find, busy: preview.isFetching };
+		if (election.me) return { label: t('join.open'), onPress: () => open(election) };
+		if (!hasSelfie(identityStatus))
+			return { label: t('join.addSelfie'), onPress: () => navigation.navigate('Selfie') };
+		return {
+			label: t('join.accept'),
+			onPress: () => join.mutate(code, { onSuccess: open }),
+			busy: join.isPending,
+		};
+	}
+
+	const lookupError = preview.error && !election ? failureText(preview.error) : undefined;
+	return (
+		<Screen title={t('join.title')}>
+			<ScreenBody>
+				<CodeField
+					autoFocus={linkedCode === ''}
+					label={t('join.code')}
+					hint={election ? undefined : t('join.codeHint')}
+					value={typed}
+					onChangeText={type}
+					onSubmitEditing={find}
+					error={isIncomplete ? t('join.codeIncomplete') : lookupError}
+					autoCapitalize="characters"
+					autoComplete="off"
+				/>
+				{preview.isLoading && <LoadingShapes shape="card" />}
+				{election && <JoinPreview election={election} />}
+			</ScreenBody>
+			<ActionBar above={<FailureCallout error={join.error} />}>
+				<Button grow kind="filled" {...nextStep()} />
+			</ActionBar>
+		</Screen>
+	);
+}
+
+export function JoinElectionScreen({ route }: ScreenProps<'Join'>): ReactNode {
+	const code = route.params?.code ?? '';
+	// A second link starts the form afresh.
+	return <JoinForm key={code} linkedCode={code} />;
+}

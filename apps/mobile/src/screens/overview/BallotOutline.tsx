@@ -1,0 +1,37 @@
+import type { Election } from '@quorate/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { AppText, Heading } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { TYPE_ICONS } from '../../components/ElectionLabels';
+import { Fact } from '../../components/Fact';
+import { useLook } from '../../theme/useLook';
+import { ballotInstruction } from '../ballot/ballot-content';
+
+export function BallotOutline({ election }: { readonly election: Election }): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	return (
+		<Card style={tw`gap-2`}>
+			<Heading size="body">{t('overview.ballot')}</Heading>
+			{election.type === 'open' && <AppText>{t('editor.openNote')}</AppText>}
+			{election.options.map(({ id, label }) => (
+				<View key={id} style={tw`flex-row gap-2`}>
+					<AppText aria-hidden centered color="muted" style={tw`w-4`}>
+						•
+					</AppText>
+					<AppText style={tw`shrink`}>{label}</AppText>
+				</View>
+			))}
+			<Divider style={tw`my-1`} />
+			<Fact icon={TYPE_ICONS[election.type]} text={`${ballotInstruction(election)}.`} />
+			<Fact icon="chart-simple" text={t(`overview.resultsRule.${election.resultVisibility}`)} />
+			<Fact
+				icon="users"
+				text={t(election.requireReview ? 'overview.reviewOn' : 'overview.reviewOff')}
+			/>
+		</Card>
+	);
+}

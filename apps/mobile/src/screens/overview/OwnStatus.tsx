@@ -1,0 +1,56 @@
+import type { Election, ElectionStatus } from '@quorate/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../components/Callout';
+
+/** What the election means for the person looking at it, where the footer does not say it. */
+export function OwnStatus({
+	me,
+	status,
+}: {
+	readonly me: Election['me'];
+	readonly status: ElectionStatus;
+}): ReactNode {
+	const { t } = useTranslation();
+	if (status === 'draft') return <Callout icon="eye-slash" text={t('overview.draftText')} />;
+	if (status === 'cancelled')
+		return <Callout tone="muted" icon="ban" text={t('overview.cancelledText')} />;
+	if (!me) return null;
+	if (me.hasVoted)
+		return <Callout tone="success" title={t('summary.voted')} text={t('overview.votedText')} />;
+
+	switch (me.state) {
+		case 'rejected':
+			return (
+				<Callout
+					tone="error"
+					icon="ban"
+					title={t('summary.notAdmitted')}
+					text={t('overview.rejectedText')}
+				/>
+			);
+		case 'awaiting_review':
+			return status === 'closed' ? (
+				<Callout
+					tone="muted"
+					title={t('summary.notAdmitted')}
+					text={t('overview.neverAdmittedText')}
+				/>
+			) : (
+				<Callout
+					tone="warning"
+					icon="hourglass-half"
+					title={t('summary.awaitingReview')}
+					text={t('overview.waitingText')}
+				/>
+			);
+		case 'admitted':
+			if (status === 'closed') return <Callout tone="muted" text={t('overview.missedText')} />;
+			return (
+				<Callout
+					icon="user-check"
+					text={t(status === 'open' ? 'overview.toVoteText' : 'overview.joinedText')}
+				/>
+			);
+	}
+}

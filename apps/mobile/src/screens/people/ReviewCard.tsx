@@ -1,0 +1,67 @@
+import { stateAfterReview, type Participant, type ParticipantState } from '@quorate/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReview } from '../../api/participants';
+import { ButtonRow } from '../../components/ActionBar';
+import { AppText, Caption } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FailureCallout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { Pill, type PillLook } from '../../components/Pill';
+import { SelfieImage } from '../../components/SelfieImage';
+import { useLook } from '../../theme/useLook';
+
+const STATE_LOOKS: Record<ParticipantState, PillLook> = {
+	awaiting_review: { tone: 'warning', icon: 'hourglass-half' },
+	admitted: { tone: 'success', icon: 'check' },
+	rejected: { tone: 'error', icon: 'ban' },
+};
+
+interface Props {
+	readonly electionId: string;
+	readonly participant: Participant;
+	readonly canDecide: boolean;
+	readonly onDecided: (participant: Participant) => void;
+}
+
+export function ReviewCard({ electionId, participant, canDecide, onDecided }: Props): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	const { id, displayName: name, maskedPhone, selfieUrl, state } = participant;
+	const review = useReview(electionId, id);
+	const decisions = (['reject', 'admit'] as const).filter(
+		(decision) => canDecide && (stateAfterReview(state, decision) ?? state) !== state,
+	);
+
+	return (
+		<Card style={tw`p-3`}>
+			<View style={tw`flex-row gap-3`}>
+				<SelfieImage url={selfieUrl} label={t('people.selfieOf', { name })} size={100} />
+				<View style={tw`flex-1`}>
+					<AppText bold>{name}</AppText>
+					<Caption>{maskedPhone}</Caption>
+					<View style={tw`mt-2 min-h-12 justify-center`}>
+						{decisions.length === 0 && (
+							<Pill {...STATE_LOOKS[state]} label={t(`people.tab.${state}`)} />
+						)}
+						<ButtonRow>
+							{decisions.map((decision) => (
+								<Button
+									key={decision}
+									grow
+									tone={decision === 'reject' ? 'error' : 'primary'}
+									label={t(`people.${decision}`)}
+									fullLabel={t('people.decisionOn', { decision: t(`people.${decision}`), name })}
+									disabled={review.isPending}
+									onPress={() => review.mutate(decision, { onSuccess: onDecided })}
+								/>
+							))}
+						</ButtonRow>
+					</View>
+				</View>
+			</View>
+			<FailureCallout error={review.error} />
+		</Card>
+	);
+}

@@ -1,0 +1,73 @@
+import { formatPhone, hasSelfie } from '@quorate/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMe } from '../../api/account';
+import { AppText, Heading } from '../../components/AppText';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { Menu } from '../../components/Menu';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { SelfieImage } from '../../components/SelfieImage';
+import { useStack } from '../../navigation/routes';
+import { useLook } from '../../theme/useLook';
+import { DeleteAccountSheet, RenameSheet, SignOutSheet } from './AccountSheets';
+
+const SHEETS = { rename: RenameSheet, signOut: SignOutSheet, delete: DeleteAccountSheet };
+
+export function ProfileScreen(): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	const navigation = useStack();
+	const { displayName, phone, selfieUrl, identityStatus } = useMe();
+	const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);
+	const OpenSheet = sheet && SHEETS[sheet];
+	const isReady = hasSelfie(identityStatus);
+
+	return (
+		<Screen top="banner" title={t('tabs.Profile')}>
+			<ScreenBody>
+				<Card>
+					<View style={tw`flex-row flex-wrap items-center gap-4`}>
+						<SelfieImage url={selfieUrl} label={t('selfie.yours')} size={88} />
+						<View style={tw`max-w-full`}>
+							<Heading>{displayName}</Heading>
+							<AppText color="muted">{formatPhone(phone)}</AppText>
+						</View>
+					</View>
+					<Callout
+						tone={isReady ? 'success' : 'warning'}
+						title={t(`profile.identity.${identityStatus}.title`)}
+						text={t(`profile.identity.${identityStatus}.text`)}
+					/>
+				</Card>
+				<Menu
+					items={[
+						{ icon: 'pen', label: t('profile.editName'), onPress: () => setSheet('rename') },
+						{
+							icon: 'camera',
+							label: t(isReady ? 'profile.retake' : 'selfie.add'),
+							onPress: () => navigation.navigate('Selfie'),
+						},
+					]}
+				/>
+				<Menu
+					items={[
+						{
+							icon: 'right-from-bracket',
+							label: t('profile.signOut'),
+							onPress: () => setSheet('signOut'),
+						},
+						{
+							icon: 'trash',
+							destructive: true,
+							label: t('profile.delete'),
+							onPress: () => setSheet('delete'),
+						},
+					]}
+				/>
+			</ScreenBody>
+			{OpenSheet && <OpenSheet onDismiss={() => setSheet(null)} />}
+		</Screen>
+	);
+}

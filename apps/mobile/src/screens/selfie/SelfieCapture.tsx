@@ -1,0 +1,114 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen, ScreenBody } from '../../components/Screen';
+import type { Photo, Shutter } from '../../device/camera';
+import { useIsForeground } from '../../hooks/useIsForeground';
+import { useServices } from '../../providers/services';
+import { useLook } from '../../theme/useLook';
+import { StepHeading } from '../sign-in/StepHeading';
+import { useCameraAccess } from './useCameraAccess';
+
+interface Props {
+	readonly step?: 'selfie';
+	readonly onPhoto: (photo: Photo) => void;
+	readonly onSkip: () => void;
+}
+
+export function SelfieCapture({ step, onPhoto, onSkip }: Props): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	const { device } = useServices();
+	const access = useCameraAccess();
+	const isForeground = useIsForeground();
+	const isFocused = useIsFocused();
+	const shutter = useRef<Shutter>(null);
+	const [camera, setCamera] = useState<'starting' | 'ready' | 'unavailable'>('starting');
+	const capture = useMutation({
+		mutationFn: async () => shutter.current && onPhoto(await shutter.current.capture()),
+	});
+
+	let body: ReactNode;
+	let action: ReactNode;
+	if (access === 'denied') {
+		body = (
+			<EmptyState
+				icon="camera"
+				tone="warning"
+				title={t('selfie.deniedTitle')}
+				text={t('selfie.denied')}
+			/>
+		);
+		action = (
+			<Button
+				grow
+				kind="filled"
+				label={t('selfie.openSettings')}
+				onPress={() => void device.openSettings()}
+			/>
+		);
+	} else if (camera === 'unavailable') {
+		body = (
+			<EmptyState
+				icon="video-slash"
+				tone="warning"
+				title={t('selfie.unavailableTitle')}
+				text={t('selfie.unavailable')}
+			/>
+		);
+		action = (
+			<Button grow kind="filled" label={t('common.retry')} onPress={() => setCamera('starting')} />
+		);
+	} else {
+		body = (
+			<View style={tw`grow items-center justify-center gap-4`}>
+				<View
+					style={tw`aspect-square w-full max-w-80 overflow-hidden rounded-2xl border-2 border-ink bg-card`}
+				>
+					{access === 'granted' && (
+						<device.camera.Viewfinder
+							ref={shutter}
+							active={isForeground && isFocused}
+							onReady={() => setCamera('ready')}
+							onUnavailable={() => setCamera('unavailable')}
+						/>
+					)}
+				</View>
+				<AppText centered>{t('selfie.privacy')}</AppText>
+			</View>
+		);
+		action = (
+			<Button
+				grow
+				kind="filled"
+				icon="camera"
+				label={t('selfie.take')}
+				disabled={camera !== 'ready'}
+				busy={capture.isPending}
+				onPress={capture.mutate}
+			/>
+		);
+	}
+
+	return (
+		<Screen top="none">
+			<ScreenBody>
+				<StepHeading step={step} title={t('selfie.title')} />
+				{body}
+			</ScreenBody>
+			<ActionBar
+				above={capture.isError && <Callout tone="error" text={t('selfie.captureFailed')} />}
+			>
+				<Button grow label={t('selfie.notNow')} onPress={onSkip} />
+				{action}
+			</ActionBar>
+		</Screen>
+	);
+}

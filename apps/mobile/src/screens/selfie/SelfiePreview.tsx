@@ -1,0 +1,64 @@
+import { UNNAMED_MEMBER } from '@quorate/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
+import { useChangeProfile, useMe } from '../../api/account';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { Callout, FailureCallout } from '../../components/Callout';
+import { NameField, useNameForm } from '../../components/NameField';
+import { Screen, ScreenBody } from '../../components/Screen';
+import type { Photo } from '../../device/camera';
+import { useLook } from '../../theme/useLook';
+import { StepHeading } from '../sign-in/StepHeading';
+
+interface Props {
+	readonly step?: 'selfie';
+	readonly photo: Photo;
+	readonly onRetake: () => void;
+	readonly onSaved: () => void;
+}
+
+export function SelfiePreview({ step, photo, onRetake, onSaved }: Props): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	const me = useMe();
+	const upload = useChangeProfile();
+	const form = useNameForm(me.displayName === UNNAMED_MEMBER ? '' : me.displayName, (displayName) =>
+		upload.mutate({ displayName, photo }, { onSuccess: onSaved }),
+	);
+	const hasFace = photo.faceCount > 0;
+
+	return (
+		<Screen top="none">
+			<ScreenBody>
+				<StepHeading step={step} title={t(hasFace ? 'selfie.previewTitle' : 'selfie.title')} />
+				<Image
+					accessible
+					aria-label={t('selfie.yours')}
+					source={{ uri: photo.previewUri }}
+					style={tw`mb-2 h-56 w-56 self-center rounded-2xl`}
+				/>
+				{hasFace ? <NameField form={form} /> : <Callout tone="error" text={t('selfie.noFace')} />}
+			</ScreenBody>
+			<ActionBar above={<FailureCallout title={t('selfie.uploadFailed')} error={upload.error} />}>
+				<Button
+					grow
+					kind={hasFace ? 'outline' : 'filled'}
+					label={t('selfie.retake')}
+					disabled={upload.isPending}
+					onPress={onRetake}
+				/>
+				{hasFace && (
+					<Button
+						grow
+						kind="filled"
+						label={t('selfie.submit')}
+						busy={upload.isPending}
+						onPress={form.handleSubmit}
+					/>
+				)}
+			</ActionBar>
+		</Screen>
+	);
+}

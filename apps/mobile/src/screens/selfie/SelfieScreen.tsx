@@ -1,0 +1,34 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Photo } from '../../device/camera';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFlash } from '../../providers/FlashProvider';
+import { DARK_LOOK, LookContext } from '../../theme/useLook';
+import { SelfieCapture } from './SelfieCapture';
+import { SelfiePreview } from './SelfiePreview';
+
+export function SelfieScreen({ navigation }: ScreenProps<'Selfie'>): ReactNode {
+	const { t } = useTranslation();
+	const flash = useFlash();
+	const [photo, setPhoto] = useState<Photo | null>(null);
+	useEffect(() => () => void photo?.discard(), [photo]);
+
+	const isSigningIn = !navigation.canGoBack();
+	const step = isSigningIn ? 'selfie' : undefined;
+	const leave = (): void => (isSigningIn ? navigation.replace('Tabs') : navigation.goBack());
+
+	function onSaved(): void {
+		if (!isSigningIn) flash(t('selfie.saved'));
+		leave();
+	}
+
+	if (photo)
+		return (
+			<SelfiePreview step={step} photo={photo} onRetake={() => setPhoto(null)} onSaved={onSaved} />
+		);
+	return (
+		<LookContext value={DARK_LOOK}>
+			<SelfieCapture step={step} onPhoto={setPhoto} onSkip={leave} />
+		</LookContext>
+	);
+}

@@ -1,0 +1,59 @@
+import { isSupportedCountry, parsePhone, type CountryCode } from '@quorate/core';
+import { useFormik } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRequestCode } from '../../api/sign-in';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { FailureCallout } from '../../components/Callout';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../providers/services';
+import { CountryField } from './CountryField';
+import { StepHeading } from './StepHeading';
+
+export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
+	const { t } = useTranslation();
+	const request = useRequestCode();
+	const region = useServices().device.locale.region();
+	const form = useFormik<{ country: CountryCode; typed: string }>({
+		initialValues: { country: isSupportedCountry(region) ? region : 'US', typed: '' },
+		validate: ({ typed, country }) =>
+			parsePhone(typed, country) ? {} : { typed: t('problem.phoneInvalid') },
+		onSubmit({ typed, country }) {
+			const phone = parsePhone(typed, country);
+			if (phone)
+				request.mutate(phone, {
+					onSuccess: (resendAt) => navigation.navigate('Code', { phone, resendAt }),
+				});
+		},
+	});
+
+	return (
+		<Screen top="none">
+			<ScreenBody>
+				<StepHeading step="phone" title={t('signIn.welcome')} text={t('signIn.intro')} />
+				<CountryField country={form.values.country} onChange={form.handleChange('country')} />
+				<TextField
+					label={t('signIn.phone')}
+					value={form.values.typed}
+					onChangeText={form.handleChange('typed')}
+					onSubmitEditing={() => form.handleSubmit()}
+					error={form.submitCount > 0 ? form.errors.typed : undefined}
+					inputMode="tel"
+					autoComplete="tel"
+				/>
+			</ScreenBody>
+			<ActionBar above={<FailureCallout error={request.error} />}>
+				<Button
+					grow
+					kind="filled"
+					label={t('signIn.sendCode')}
+					busy={request.isPending}
+					onPress={form.handleSubmit}
+				/>
+			</ActionBar>
+		</Screen>
+	);
+}
