@@ -1,0 +1,27 @@
+import './phone.css';
+import './panel/panel.css';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../apps/mobile/src/App';
+import { API_PATH, browserDevice } from './device/browser-device';
+import { applySwitches } from './device/switches';
+import { Panel } from './panel/Panel';
+
+const isInFrame = window.parent !== window;
+const isWide = window.matchMedia('(min-width: 800px)').matches;
+
+applySwitches();
+
+// A frame gives the app a phone-sized window of its own, which sheets and pickers measure.
+createRoot(document.body.appendChild(document.createElement('div'))).render(
+	<div className="stage">
+		<main className="phone">
+			{isWide && !isInFrame ? (
+				<iframe title="Quorate" src={location.href} />
+			) : (
+				<App device={browserDevice} serverUrl={API_PATH} />
+			)}
+		</main>
+		{!isInFrame && <Panel />}
+	</div>,
+);
+if (isWide) history.replaceState(null, '', '/');

@@ -1,0 +1,82 @@
+import { HOUR, toIso } from '@quorate/core';
+import type { Scheduler } from '../../apps/server/src/lifecycle/scheduler';
+import type { StandInContext } from '../server/stand-in-context';
+import { signInByText, type Person } from './api-client';
+import { CHAIR, NEWCOMER, samplePhone, VOTER } from './sample-accounts';
+import { SAMPLE_ELECTIONS, type SampleElection } from './sample-elections';
+
+const MEMBERS = [
+	'Dara',
+	'Emil',
+	'Farah',
+	'Goran',
+	'Hana',
+	'Ivo',
+	'Jun',
+	'Kofi',
+	'Lena',
+	'Mira',
+].map((name, index) => ({ name, phone: samplePhone(10 + index) }));
+const LEFT_WAITING = 3;
+
+interface Club {
+	readonly chair: Person;
+	readonly voter: Person;
+	readonly others: readonly Person[];
+}
+
+async function hold(
+	{ clock }: StandInContext,
+	{ chair, voter, others }: Club,
+	sample: SampleElection,
+): Promise<void> {
+	const { opensIn, lasts, ending, ballots = [], ...fields } = sample;
+	const opensAt = Date.now() + opensIn;
+	clock.freezeAt(Math.min(opensAt, Date.now()));
+	const input = { ...fields, opensAt: toIso(opensAt), closesAt: toIso(opensAt + lasts) };
+	if (ending === 'draft') return chair.ok('POST /elections', input);
+
+	const election = await chair.publish(input);
+	// The sample voter has voted in what is over, and has the rest still to do.
+	const members = ending ? [voter, ...others] : [...others, voter];
+	for (const member of members) {
+		const { me } = await member.join(election);
+		if (!others.slice(-LEFT_WAITING).includes(member))
+			await chair.ok(`POST /participants/${me?.participantId}/admit`);
+	}
+	const onBallot: readonly (string | Person)[] =
+		election.type === 'open' ? members : election.options.map(({ label }) => label);
+	for (const [index, places] of ballots.entries()) {
+		await members[index]?.vote(
+			election,
+			places.flatMap((place) => onBallot[place] ?? []),
+		);
+	}
+	if (ending === 'close') clock.advance(2 * HOUR);
+	if (ending) await chair.ok(`POST /elections/${election.id}/${ending}`);
+}
+
+/** Makes the samples through the API, unless an earlier run has. */
+export async function seedSamples(
+	context: StandInContext,
+	scheduler: Scheduler,
+	url: string,
+): Promise<void> {
+	const { store, sms, clock } = context;
+	if ((await store.users.findByPhones(MEMBERS.map(({ phone }) => phone))).length > 0) return;
+
+	const signUp = async ({ name, phone }: { name: string; phone: string }): Promise<Person> =>
+		(await signInByText(url, sms, phone)).completeProfile(name);
+	await signUp(NEWCOMER);
+	const club = {
+		chair: await signUp(CHAIR),
+		voter: await signUp(VOTER),
+		others: await Promise.all(MEMBERS.map(signUp)),
+	};
+	for (const sample of SAMPLE_ELECTIONS) {
+		await hold(context, club, sample);
+		await scheduler.runDue();
+	}
+	clock.freezeAt(Date.now());
+	clock.resume();
+}
