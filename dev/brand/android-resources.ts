@@ -1,4 +1,4 @@
-import { BRAND } from './colours';
+import { DARK, LIGHT } from '../../apps/mobile/src/theme/palette';
 import { type Files, markAsVectorDrawable } from './drawing';
 
 const NOTICE = '<!-- Written by `npm run icons`. -->\n';
@@ -12,21 +12,20 @@ function colourResources(colours: Readonly<Record<string, string>>): string {
 
 /** Files for `res/`. Every supported Android draws vectors and adaptive icons, so none is a PNG. */
 export function androidResources(): Files {
-	const { light, dark } = BRAND;
 	return {
 		// A launcher may mask all but the middle 66 dp, and the splash all but the middle 192.
 		'drawable/launcher_mark.xml':
-			NOTICE + markAsVectorDrawable({ size: 108, share: 0.48, colour: light.onPrimary }),
+			NOTICE + markAsVectorDrawable({ size: 108, share: 0.48, colour: LIGHT.onPrimary }),
 		'drawable/splash_mark.xml':
 			NOTICE + markAsVectorDrawable({ size: 288, share: 0.42, colour: '@color/brand_primary' }),
 		'values/colors.xml': colourResources({
-			brand_page: light.page,
-			brand_primary: light.primary,
-			launcher_background: light.primary,
+			brand_page: LIGHT.page,
+			brand_primary: LIGHT.primary,
+			launcher_background: LIGHT.primary,
 		}),
 		'values-night/colors.xml': colourResources({
-			brand_page: dark.page,
-			brand_primary: dark.primary,
+			brand_page: DARK.page,
+			brand_primary: DARK.primary,
 		}),
 	};
 }

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { LIGHT } from '../../apps/mobile/src/theme/palette';
 import { androidResources } from './android-resources';
-import { BRAND } from './colours';
 import { type Files, markAsSvg } from './drawing';
 import { iosAssets } from './ios-assets';
 
@@ -19,5 +19,5 @@ async function writeInto(folder: string, files: Files): Promise<void> {
 await writeInto('apps/mobile/android/app/src/main/res', androidResources());
 await writeInto('apps/mobile/ios/Quorate/Images.xcassets', await iosAssets());
 await writeInto('docs/images', {
-	'mark.svg': markAsSvg({ size: 96, share: 1, colour: BRAND.light.primary }),
+	'mark.svg': markAsSvg({ size: 96, share: 1, colour: LIGHT.primary }),
 });

@@ -1,5 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
-import { BRAND } from './colours';
+import { DARK, LIGHT } from '../../apps/mobile/src/theme/palette';
 import { type Drawing, type Files, markAsSvg } from './drawing';
 
 const SPLASH_POINTS = 120;
@@ -10,6 +10,7 @@ const APPEARANCES = {
 	dark: { appearances: [{ appearance: 'luminosity', value: 'dark' }] },
 	tinted: { appearances: [{ appearance: 'luminosity', value: 'tinted' }] },
 } as const;
+const PALETTES = { light: LIGHT, dark: DARK };
 const SCHEMES = ['light', 'dark'] as const;
 
 function render(drawing: Drawing): Sharp {
@@ -22,13 +23,12 @@ function contentsJson(entries: object): string {
 
 async function appIcon(): Promise<Files> {
 	const icon = (colour: string): Sharp => render({ size: 1024, share: 0.72, colour });
-	const { light, dark } = BRAND;
 	return {
 		// The App Store refuses an alpha channel in the main icon. iOS puts a ground under the dark one.
-		'AppIcon.appiconset/light.png': await icon(light.onPrimary)
-			.flatten({ background: light.primary })
+		'AppIcon.appiconset/light.png': await icon(LIGHT.onPrimary)
+			.flatten({ background: LIGHT.primary })
 			.toBuffer(),
-		'AppIcon.appiconset/dark.png': await icon(dark.primary).toBuffer(),
+		'AppIcon.appiconset/dark.png': await icon(DARK.primary).toBuffer(),
 		'AppIcon.appiconset/tinted.png': await icon('white')
 			.flatten({ background: 'black' })
 			.toBuffer(),
@@ -50,7 +50,7 @@ async function splashMark(): Promise<Files> {
 	for (const scheme of SCHEMES) {
 		for (const scale of [2, 3]) {
 			const filename = `${scheme}@${scale}x.png`;
-			const drawing = { size: SPLASH_POINTS * scale, share: 1, colour: BRAND[scheme].primary };
+			const drawing = { size: SPLASH_POINTS * scale, share: 1, colour: PALETTES[scheme].primary };
 			files[`SplashMark.imageset/${filename}`] = await render(drawing).toBuffer();
 			images.push({ ...APPEARANCES[scheme], filename, idiom: 'universal', scale: `${scale}x` });
 		}
@@ -60,7 +60,7 @@ async function splashMark(): Promise<Files> {
 
 function pageColour(): Files {
 	const colors = SCHEMES.map((scheme) => {
-		const hex = BRAND[scheme].page.toUpperCase();
+		const hex = PALETTES[scheme].page.toUpperCase();
 		const [red, green, blue] = [1, 3, 5].map((start) => `0x${hex.slice(start, start + 2)}`);
 		return {
 			...APPEARANCES[scheme],
