@@ -3,7 +3,6 @@
     <style name="Theme.Quorate" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="colorAccent">@color/brand_primary</item>
         <item name="android:windowBackground">@color/brand_page</item>
-        <item name="android:statusBarColor">@color/brand_page</item>
         <item name="android:windowLightStatusBar">@bool/light_page</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:textViewStyle">@style/Widget.Quorate.TextView</item>
