@@ -48,7 +48,7 @@ textarea {
 	:is([dir='auto'], input, textarea):not(
 		[style*='FontAwesome'],
 		[style*='MaterialDesign'],
-		[role='tab'] [aria-hidden] *,
+		[role='tab'] > :nth-child(3),
 		[data-testid='room-code']
 	) {
 	zoom: 2;

@@ -73,10 +73,13 @@ export async function seedSamples(
 		voter: await signUp(VOTER),
 		others: await Promise.all(MEMBERS.map(signUp)),
 	};
+	// Paused, so that each job runs at its sample's time.
+	await scheduler.stop();
 	for (const sample of SAMPLE_ELECTIONS) {
 		await hold(context, club, sample);
 		await scheduler.runDue();
 	}
 	clock.freezeAt(Date.now());
 	clock.resume();
+	scheduler.start();
 }

@@ -1,5 +1,7 @@
-import type { LaunchOptions } from '@playwright/test';
+import type { LaunchOptions, Page } from '@playwright/test';
+import type { SignIn } from '@quorate/core';
 import which from 'which';
+import { STORAGE_PREFIX, SWITCH_PREFIX, VAULT_KEY } from '../preview/device/stored-keys';
 
 /** The Chromium at `CHROMIUM_PATH` or on the PATH. Nothing is downloaded. */
 export function chromiumOptions(): LaunchOptions {
@@ -16,6 +18,25 @@ export function chromiumOptions(): LaunchOptions {
 			'--disable-component-update',
 			'--disable-sync',
 			'--disable-quic',
+			'--disable-gpu',
 		],
 	};
+}
+
+/** Makes a tab, before it first loads the preview, a phone that is signed in and has switches on. */
+export async function preparePhone(
+	page: Page,
+	signIn: SignIn | undefined,
+	switches: readonly string[] = [],
+): Promise<void> {
+	const stored = Object.fromEntries(switches.map((name) => [SWITCH_PREFIX + name, 'true']));
+	if (signIn) {
+		const { user, ...tokens } = signIn;
+		stored[VAULT_KEY] = JSON.stringify(tokens);
+		stored[`${STORAGE_PREFIX}user`] = JSON.stringify(user);
+	}
+	await page.addInitScript((entries) => {
+		if (location.protocol === 'http:' && !sessionStorage.prepared)
+			Object.assign(sessionStorage, entries, { prepared: 'true' });
+	}, stored);
 }

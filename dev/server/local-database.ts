@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
-const ENV_FILE = new URL('../../.env', import.meta.url);
+const ENV_FILE = '.env';
 const DEBIAN_SOCKETS = '/var/run/postgresql';
 const HOMEBREW_SOCKETS = '/tmp';
 const NO_SUCH_DATABASE = '3D000';

@@ -55,7 +55,7 @@ export function previewConfig(mode: 'development' | 'production'): InlineConfig 
 		build: {
 			chunkSizeWarningLimit: 4000,
 			reportCompressedSize: false,
-			rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+			rolldownOptions: { moduleTypes: { '.js': 'jsx' }, checks: { bundlerTimings: false } },
 		},
 	};
 }

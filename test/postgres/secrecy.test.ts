@@ -3,7 +3,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { seal, unseal } from '../../apps/server/src/crypto/seal';
 import { serverForFile, statusOf } from '../api/suite';
 import { newPhone } from '../support/people';
-import { findLeaks, readDatabase, textOfRows } from './outsider';
+import { findLeaks, readDatabase } from './outsider';
 
 const server = await serverForFile();
 afterEach(() => vi.restoreAllMocks());

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Connection } from './api/connection';
+import { PAPER_SETTINGS } from './components/Icon';
 import type { Device } from './device/device';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, type Services } from './providers/services';
@@ -34,7 +35,7 @@ export function App({ device, serverUrl }: AppProps): ReactNode {
 			<SafeAreaProvider>
 				<ServicesContext value={services}>
 					<LookContext value={look}>
-						<PaperProvider theme={look.paper}>
+						<PaperProvider theme={look.paper} settings={PAPER_SETTINGS}>
 							<RootNavigator />
 						</PaperProvider>
 					</LookContext>

@@ -1,12 +1,10 @@
 import type { Device, Network } from '../../../apps/mobile/src/device/device';
 import { SAMPLE_ACCOUNTS, samplePhone } from '../../samples/sample-accounts';
 import { browserCamera } from './browser-camera';
+import { STORAGE_PREFIX, VAULT_KEY } from './stored-keys';
 import { isOn, watchSwitch } from './switches';
 
 export const API_PATH = '/api';
-
-const VAULT_KEY = 'vault';
-const STORAGE_PREFIX = 'storage:';
 
 const CONTACTS = [
 	...SAMPLE_ACCOUNTS.map(({ name, phone }) => ({ name, numbers: [phone] })),

@@ -1,3 +1,5 @@
+import { SWITCH_PREFIX } from './stored-keys';
+
 export const SWITCHES = [
 	'Camera denied',
 	'No face',
@@ -8,10 +10,11 @@ export const SWITCHES = [
 type Switch = (typeof SWITCHES)[number];
 
 // The panel and the framed app share one tab's session storage.
-export const isOn = (name: Switch): boolean => sessionStorage.getItem(`switch:${name}`) === 'true';
+export const isOn = (name: Switch): boolean =>
+	sessionStorage.getItem(SWITCH_PREFIX + name) === 'true';
 
 export function setSwitch(name: Switch, on: boolean): void {
-	sessionStorage.setItem(`switch:${name}`, String(on));
+	sessionStorage.setItem(SWITCH_PREFIX + name, String(on));
 	// The browser tells only other windows.
 	window.dispatchEvent(new StorageEvent('storage'));
 }

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { statusAt } from '@quorate/core';
-import { sliceOf } from './data';
 
 export function ballotTables({
 	elections,
@@ -18,15 +16,12 @@ export function ballotTables({
 				const isOpen = statusAt(elections.find({ id: electionId }), stub.castAt) === 'open';
 				if (!isOpen || !sessions.find({ id: sessionId }) || !participants.find(voter)) return false;
 				participants.update(voter, { hasVoted: true, ...stub });
-				sealedBallots.insert({ id: randomUUID(), electionId, sealed });
+				sealedBallots.insert({ electionId, sealed });
 				headcounts.insert({ electionId, voted: 1 });
 				return true;
 			},
-			listSealed: (electionId, afterId, limit) =>
-				sliceOf(sealedBallots.where({ electionId }), () => 0, {
-					after: afterId && [0, afterId],
-					limit,
-				}),
+			forEachSealed: (electionId, visit) =>
+				sealedBallots.where({ electionId }).forEach(({ sealed }) => visit(sealed)),
 			replaceSealedWith(electionId, counted) {
 				piles.insert(...counted.map((pile) => ({ electionId, ...pile })));
 				sealedBallots.remove({ electionId });

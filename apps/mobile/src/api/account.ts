@@ -40,8 +40,8 @@ async function changeProfile(api: ApiClient, { displayName, photo }: ProfileChan
 	// The name goes first, so that nobody who can join an election is still called "Member".
 	const named = await api.patch<User>(PATH, { displayName });
 	if (!photo) return named;
-	const data = new FormData();
-	data.append('selfie', photo.formPart as Blob);
+	const data: { append(name: string, part: unknown): void } = new FormData();
+	data.append('selfie', photo.formPart);
 	const headers = { 'Content-Type': 'multipart/form-data' };
 	return (
 		await api.send<User>({ method: 'post', url: `${PATH}/selfie`, data, headers, timeout: MINUTE })

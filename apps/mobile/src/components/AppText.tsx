@@ -22,7 +22,7 @@ export function AppText({
 }: Props): ReactNode {
 	const { tw } = useLook();
 	const look = tw.style(
-		`max-w-full text-${size} text-${color}`,
+		`min-w-0 max-w-full text-${size} text-${color}`,
 		bold && 'font-semibold',
 		centered && 'text-center',
 	);

@@ -9,7 +9,7 @@ export function CodeField(props: ComponentProps<typeof TextField>): ReactNode {
 		<TextField
 			autoCorrect={false}
 			{...props}
-			style={[tw`text-center text-[24px] font-semibold`, MONOSPACE, { letterSpacing: 2 }]}
+			style={[tw`px-1 text-center text-[24px] font-semibold`, MONOSPACE, { letterSpacing: 2 }]}
 		/>
 	);
 }

@@ -1,11 +1,15 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLook } from '../theme/useLook';
 import { ButtonRow } from './ActionBar';
 import { Button } from './Button';
 import { FailureCallout } from './Callout';
 import { Sheet } from './Sheet';
+
+// The confirming button appears where the one that opened the sheet was.
+const DOUBLE_TAP_MS = 350;
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
 
 interface Props extends PropsWithChildren {
 	readonly title: string;
@@ -35,6 +39,12 @@ export function ConfirmSheet({
 	const { tw } = useLook();
 	const scroll = useRef<ScrollView>(null);
 	const busy = request?.isPending;
+	const [takesTaps, setTakesTaps] = useState(false);
+	useEffect(() => {
+		const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
+		return () => clearTimeout(timer);
+	}, []);
+
 	return (
 		<Sheet title={title} onDismiss={() => !busy && onDismiss()}>
 			<ScrollView
@@ -42,12 +52,14 @@ export function ConfirmSheet({
 				tabIndex={0}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={tw`gap-3 px-4 pb-1`}
-				onContentSizeChange={() => Boolean(request?.error) && scroll.current?.scrollToEnd()}
+				onContentSizeChange={() =>
+					Boolean(request?.error) && scroll.current?.scrollToEnd({ animated: false })
+				}
 			>
 				{children}
 				{failure || <FailureCallout error={request?.error} />}
 			</ScrollView>
-			<View style={tw`p-4`}>
+			<View style={[tw`p-4`, !takesTaps && styles.untouchable]}>
 				<ButtonRow>
 					<Button
 						grow

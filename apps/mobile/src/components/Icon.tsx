@@ -21,3 +21,16 @@ export function Icon({ name, color = 'muted', size = 16 }: Props): ReactNode {
 		<FontAwesome6 aria-hidden iconStyle="solid" name={name} size={size} color={colors[color]} />
 	);
 }
+
+/** Draws Paper's icons, which in this app are the calendar's chevrons, in the same font. */
+export const PAPER_SETTINGS = {
+	icon: ({ name, size, color }: { name: string; size: number; color?: string }): ReactNode => (
+		<FontAwesome6
+			aria-hidden
+			iconStyle="solid"
+			name={name.replace('menu', 'caret') as IconName}
+			size={size * 0.65}
+			color={color}
+		/>
+	),
+};

@@ -1,21 +1,33 @@
-import type { Schedule } from '@quorate/core';
+import type { ElectionFields, Schedule } from '@quorate/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
 import { ConfirmSheet } from './ConfirmSheet';
+import { TYPE_ICONS } from './ElectionLabels';
 import { Fact } from './Fact';
 import { ScheduleSentence } from './ScheduleSentence';
+
+// Longer lists would push the closing time out of view.
+const MAX_LISTED_LENGTH = 80;
 
 interface Props extends Pick<
 	ComponentProps<typeof ConfirmSheet>,
 	'request' | 'onConfirm' | 'onDismiss' | 'children'
 > {
-	readonly election: { readonly title: string; readonly requireReview: boolean };
+	readonly election: Pick<ElectionFields, 'title' | 'type' | 'requireReview'> & {
+		readonly options: readonly { readonly label: string }[];
+	};
 	readonly scheduleAt: (now: number) => Schedule;
 }
 
 export function PublishSheet({ election, scheduleAt, children, ...sheet }: Props): ReactNode {
 	const { t } = useTranslation();
+	const labels = election.options.map(({ label }) => label.trim()).join(' · ');
+	const options =
+		labels.length > MAX_LISTED_LENGTH
+			? t('publish.optionCount', { total: election.options.length })
+			: labels;
+	const ballot = [t(`type.${election.type}`), options].filter(Boolean).join(': ');
 	return (
 		<ConfirmSheet
 			title={t('publish.title')}
@@ -24,6 +36,7 @@ export function PublishSheet({ election, scheduleAt, children, ...sheet }: Props
 			{...sheet}
 		>
 			<AppText bold>{election.title}</AppText>
+			<Fact large icon={TYPE_ICONS[election.type]} text={ballot} />
 			{children}
 			<ScheduleSentence large scheduleAt={scheduleAt} />
 			<Fact large icon="lock" text={t('publish.locks')} />

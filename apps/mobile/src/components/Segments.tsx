@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useLook } from '../theme/useLook';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -11,7 +11,7 @@ interface Props<Value> {
 	readonly onSelect: (value: Value) => void;
 }
 
-/** Tabs within a screen. */
+/** Tabs within a screen. With large text they scroll sideways, to leave the list its room. */
 export function Segments<Value extends string>({
 	values,
 	selected,
@@ -20,7 +20,13 @@ export function Segments<Value extends string>({
 }: Props<Value>): ReactNode {
 	const { tw } = useLook();
 	return (
-		<View role="tablist" style={tw`flex-row flex-wrap border-b border-line px-4`}>
+		<ScrollView
+			horizontal
+			role="tablist"
+			showsHorizontalScrollIndicator={false}
+			style={tw`shrink-0 grow-0 border-b border-line`}
+			contentContainerStyle={tw`grow px-4`}
+		>
 			{values.map((value) => (
 				<Tappable
 					key={value}
@@ -37,6 +43,6 @@ export function Segments<Value extends string>({
 					</AppText>
 				</Tappable>
 			))}
-		</View>
+		</ScrollView>
 	);
 }

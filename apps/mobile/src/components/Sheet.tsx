@@ -35,7 +35,9 @@ export function Sheet({ title, onDismiss, tall, children }: Props): ReactNode {
 						{ paddingBottom: insets.bottom },
 					]}
 				>
-					<Heading style={tw`px-4 pb-3 pt-5`}>{title}</Heading>
+					<View style={tw`px-4 pb-3 pt-5`}>
+						<Heading>{title}</Heading>
+					</View>
 					{children}
 				</View>
 				<Pressable

@@ -46,19 +46,19 @@ export function TabBar({
 							)}
 						>
 							<Icon name={ICONS[route]} color={color} size={18} />
-							{count > 0 && (
-								<Badge
-									size={18}
-									allowFontScaling={false}
-									style={tw`absolute -top-0.5 left-8 font-semibold`}
-								>
-									{count > 99 ? '99+' : count}
-								</Badge>
-							)}
 						</View>
 						<AppText size="badge" color={color} bold={selected}>
 							{name}
 						</AppText>
+						{count > 0 && (
+							<Badge
+								size={18}
+								allowFontScaling={false}
+								style={tw`absolute left-1/2 top-1 ml-1 font-semibold`}
+							>
+								{count > 99 ? '99+' : count}
+							</Badge>
+						)}
 					</Tappable>
 				);
 			})}

@@ -21,10 +21,14 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 	const announcedId = useRef<string | null>(null);
 
 	useEffect(() => {
-		const code = session.takeInvite();
-		if (!code) return;
-		followsInvite.current = false;
-		navigation.navigate('Join', { code });
+		// A navigator that mounts along with this screen drops actions until it has stored its state.
+		const timer = setTimeout(() => {
+			const code = session.takeInvite();
+			if (!code) return;
+			followsInvite.current = false;
+			navigation.navigate('Join', { code });
+		});
+		return () => clearTimeout(timer);
 	}, [session, navigation]);
 
 	useEffect(() => {
@@ -52,7 +56,6 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 				? t('alerts.announceMany', { count: unreadCount })
 				: t('alerts.announceOne', {
 						kind: t(`alerts.kind.${newest.kind}`),
-						title: newest.electionTitle,
 					}),
 			{ label: t('alerts.view'), onPress: () => navigation.popTo('Tabs', { screen: 'Alerts' }) },
 		);

@@ -2,12 +2,12 @@ import type { EntityManager } from 'typeorm';
 import type { BallotTables } from '../store/store';
 import { castQueue } from './cast-queue';
 import { Results, selectList } from './entities';
-import { firstRow, LOWEST_ID } from './queries';
+import { firstRow } from './queries';
 
-const PILES_PER_INSERT = 1000;
+// Small enough that one batch keeps other requests waiting only a few milliseconds.
+const BATCH_SIZE = 1000;
 
-const SEALED_BATCH = `
-	SELECT id, sealed FROM sealed_ballots WHERE election_id = $1 AND id > $2 ORDER BY id LIMIT $3`;
+const OPEN_BOX = 'DECLARE box CURSOR FOR SELECT sealed FROM sealed_ballots WHERE election_id = $1';
 
 const INSERT_PILES = `
 	INSERT INTO ballot_piles SELECT $1, * FROM json_to_recordset($2) AS (choices uuid[], count integer)`;
@@ -18,11 +18,18 @@ export function ballotTables(db: EntityManager): BallotTables {
 	return {
 		ballots: {
 			cast: castQueue(db),
-			listSealed: (electionId, afterId, limit) =>
-				db.query(SEALED_BATCH, [electionId, afterId ?? LOWEST_ID, limit]),
+			async forEachSealed(electionId, visit) {
+				await db.query(OPEN_BOX, [electionId]);
+				let batch: { sealed: Buffer }[];
+				do {
+					batch = await db.query(`FETCH ${BATCH_SIZE} FROM box`);
+					for (const { sealed } of batch) visit(sealed);
+				} while (batch.length === BATCH_SIZE);
+				await db.query('CLOSE box');
+			},
 			async replaceSealedWith(electionId, piles) {
-				for (let start = 0; start < piles.length; start += PILES_PER_INSERT) {
-					const batch = piles.slice(start, start + PILES_PER_INSERT);
+				for (let start = 0; start < piles.length; start += BATCH_SIZE) {
+					const batch = piles.slice(start, start + BATCH_SIZE);
 					await db.query(INSERT_PILES, [electionId, JSON.stringify(batch)]);
 				}
 				await db.query('DELETE FROM sealed_ballots WHERE election_id = $1', [electionId]);

@@ -14,8 +14,11 @@ export function messageTables(db: EntityManager): MessageTables {
 	return {
 		invitations: {
 			find: (where) => db.findOneBy(Invitations, where),
-			findByPhones: (phones, electionId) =>
-				db.findBy(Invitations, { phone: Any(phones), ...(electionId && { electionId }) }),
+			async findByPhones(phones, electionId) {
+				// Narrowed here, so that the planner never walks a large election's invitations instead.
+				const rows = await db.findBy(Invitations, { phone: Any(phones) });
+				return rows.filter((row) => !electionId || row.electionId === electionId);
+			},
 			list: (electionId, slice) =>
 				newestFirst(db.createQueryBuilder(Invitations, 'r').where({ electionId }), 'sentAt', slice),
 			insert: async (invitations) => void (await insertNew(db, Invitations, [...invitations])),

@@ -11,9 +11,11 @@ export interface Claims {
 	readonly sessionId: string;
 }
 
-const epochSeconds = ({ clock }: Context): number => Math.floor(clock.now().getTime() / SECOND);
+type Signer = Pick<Context, 'keys' | 'clock'>;
 
-export function signAccessToken(context: Context, { userId, sessionId }: Claims): string {
+const epochSeconds = ({ clock }: Signer): number => Math.floor(clock.now().getTime() / SECOND);
+
+export function signAccessToken(context: Signer, { userId, sessionId }: Claims): string {
 	return jwt.sign(
 		{ sub: userId, sid: sessionId, iat: epochSeconds(context) },
 		context.keys.accessToken,

@@ -11,9 +11,6 @@ import { unseal } from '../crypto/seal';
 import type { ElectionRecord, ResultRecord } from '../store/records';
 import type { Transaction } from '../store/store';
 
-// Small enough that unsealing one batch keeps other requests waiting only a few milliseconds.
-const BATCH_SIZE = 1000;
-
 type Outcome = Pick<ResultRecord, 'tallies' | 'winnerIds'>;
 
 interface OpenedBox {
@@ -33,18 +30,13 @@ async function openBox(
 	const counts = new Map<string, number>();
 	const trustLinks: string[][] = [];
 	let ballotCount = 0;
-	let afterId: string | null = null;
-	do {
-		const batch = await tx.ballots.listSealed(election.id, afterId, BATCH_SIZE);
-		for (const { sealed } of batch) {
-			const ids = unseal(key, sealed);
-			if (election.type === 'open') trustLinks.push(ids);
-			const choices = (election.type === 'open' ? ids.slice(1) : ids).join();
-			counts.set(choices, (counts.get(choices) ?? 0) + 1);
-		}
-		ballotCount += batch.length;
-		afterId = batch[BATCH_SIZE - 1]?.id ?? null;
-	} while (afterId);
+	await tx.ballots.forEachSealed(election.id, (sealed) => {
+		const ids = unseal(key, sealed);
+		if (election.type === 'open') trustLinks.push(ids);
+		const choices = (election.type === 'open' ? ids.slice(1) : ids).join();
+		counts.set(choices, (counts.get(choices) ?? 0) + 1);
+		ballotCount += 1;
+	});
 
 	const piles = [...counts.keys()]
 		.sort()

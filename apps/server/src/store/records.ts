@@ -117,12 +117,6 @@ export interface ElectionView extends ElectionRecord {
 	readonly me: (Pick<ParticipantRecord, 'id' | 'state'> & BallotStub) | null;
 }
 
-/** The box's half of a ballot. */
-export interface SealedBallot {
-	readonly id: string;
-	readonly sealed: Buffer;
-}
-
 export interface Cast {
 	readonly electionId: string;
 	readonly sessionId: string;
@@ -130,6 +124,7 @@ export interface Cast {
 	readonly clientBallotId: string;
 	readonly receiptCode: string;
 	readonly castAt: Date;
+	/** The box's half of the ballot. */
 	readonly sealed: Buffer;
 }
 

@@ -12,7 +12,6 @@ import type {
 	ParticipantRecord,
 	RefreshTokenRecord,
 	ResultRecord,
-	SealedBallot,
 	SelfieRecord,
 	SessionRecord,
 	SignInCodeRecord,
@@ -139,8 +138,8 @@ export interface BallotTables {
 		 * and has not voted. Answers only whether it did.
 		 */
 		cast(cast: Cast): Promise<boolean>;
-		/** In order of their random ids. */
-		listSealed(electionId: string, afterId: string | null, limit: number): Promise<SealedBallot[]>;
+		/** Within a transaction. Reads in batches, between which other requests are served. */
+		forEachSealed(electionId: string, visit: (sealed: Buffer) => void): Promise<void>;
 		replaceSealedWith(electionId: string, piles: readonly BallotPile[]): Promise<void>;
 	};
 	readonly results: {

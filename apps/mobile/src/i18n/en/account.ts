@@ -7,6 +7,7 @@ export const account = {
 		countryIs: 'Country: {{name}}',
 		searchCountries: 'Search by name or code',
 		phone: 'Phone number',
+		phoneEmpty: 'Enter your phone number',
 		sendCode: 'Send code',
 		codeTitle: 'Enter your code',
 		codeSent: 'We texted 6 digits to {{phone}}.',
@@ -19,7 +20,7 @@ export const account = {
 	},
 	selfie: {
 		title: 'Take a selfie',
-		privacy: 'Only you see it, and the organizer of an election you join that has selfie review.',
+		privacy: 'Only you see it, unless you join an election whose organizer reviews selfies.',
 		take: 'Take photo',
 		notNow: 'Not now',
 		deniedTitle: 'Camera access is off',

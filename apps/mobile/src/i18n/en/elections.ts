@@ -85,7 +85,7 @@ export const elections = {
 		reviewOn: 'The organizer reviews each voter’s selfie.',
 		reviewOff: 'Anyone with the code can vote.',
 		inviteCode: 'Invite code',
-		showCode: 'Invite code {{code}}. Show it to the room',
+
 		showCodeHint: 'Tap to show it to the room',
 		roomSteps: 'Open Quorate, tap “Enter invite code” and type',
 		edit: 'Edit',

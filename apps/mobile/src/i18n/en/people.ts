@@ -78,7 +78,7 @@ export const people = {
 		emptyTitle: 'No alerts',
 		empty:
 			'Join an election, and you will hear here when it opens, is about to close and has results.',
-		announceOne: '{{kind}}: {{title}}',
+		announceOne: 'New alert: {{kind}}',
 		announceMany: 'You have {{count}} unread alerts',
 		view: 'View',
 	},

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { ElectionScreen } from '../../components/ElectionScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConfirmVoteSheet } from './ConfirmVoteSheet';
@@ -27,7 +28,16 @@ function Ballot({ election }: { readonly election: Election }): ReactNode {
 			) : (
 				<OptionBallot content={election} marks={marks} />
 			)}
-			<ActionBar above={<MarkCount type={election.type} marks={marks} />}>
+			<ActionBar
+				above={
+					<>
+						{submission.isInDoubt && !isConfirming && (
+							<Callout tone="warning" text={t('ballot.earlierTry')} />
+						)}
+						<MarkCount type={election.type} marks={marks} />
+					</>
+				}
+			>
 				<Button
 					grow
 					kind="filled"

@@ -2,7 +2,6 @@ import type { Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { failedWith } from '../../api/failure';
 import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
@@ -22,7 +21,7 @@ interface Props {
 export function ConfirmVoteSheet({ election, picked, submission, onDismiss }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const isInDoubt = failedWith(submission.error, 'unreachable', 'unavailable', 'internal');
+	const isInDoubt = submission.isInDoubt && submission.error !== null;
 	return (
 		<ConfirmSheet
 			title={t('ballot.confirmTitle')}

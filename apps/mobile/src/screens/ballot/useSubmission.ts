@@ -9,7 +9,10 @@ import { useServices } from '../../providers/services';
 
 export interface Submission {
 	readonly isPending: boolean;
+	/** Why the choices now on screen failed to be cast. */
 	readonly error: unknown;
+	/** The last ballot sent may or may not have been cast. */
+	readonly isInDoubt: boolean;
 	readonly send: () => void;
 }
 
@@ -53,5 +56,10 @@ export function useSubmission(election: Election, pickedIds: readonly string[]):
 		);
 	}
 
-	return { isPending: cast.isPending, error: cast.error, send };
+	return {
+		send,
+		isPending: cast.isPending,
+		error: cast.variables?.clientBallotId === ballotIds.get(choicesKey) ? cast.error : null,
+		isInDoubt: failedWith(cast.error, 'unreachable', 'unavailable', 'internal'),
+	};
 }

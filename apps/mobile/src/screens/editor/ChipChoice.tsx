@@ -1,44 +1,41 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Caption } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { useLook } from '../../theme/useLook';
 
-interface Chip {
+interface Props {
 	readonly label: string;
-	readonly checked: boolean;
-	readonly onPress: () => void;
+	readonly chips: readonly { label: string; checked: boolean; onPress: () => void }[];
+	/** Many short chips, six to a row. */
+	readonly grid?: boolean;
 }
 
-export function ChipChoice({
-	label,
-	chips,
-}: {
-	readonly label: string;
-	readonly chips: readonly Chip[];
-}): ReactNode {
+export function ChipChoice({ label, chips, grid }: Props): ReactNode {
 	const { tw } = useLook();
 	return (
 		<View style={tw`gap-1.5`}>
 			<Caption bold color="ink">
 				{label}
 			</Caption>
-			<View role="radiogroup" aria-label={label} style={tw`flex-row flex-wrap gap-2`}>
+			<View
+				role="radiogroup"
+				aria-label={label}
+				style={tw.style('flex-row flex-wrap', !grid && 'gap-2')}
+			>
 				{chips.map((chip, index) => (
 					<Tappable
 						key={index}
 						role="radio"
-						aria-label={chip.label}
 						aria-checked={chip.checked}
 						onPress={() => !chip.checked && chip.onPress()}
 						style={tw.style(
-							'min-h-12 flex-row items-center gap-2 rounded-lg border px-3.5',
-							chip.checked ? 'border-primary bg-primaryTint' : 'border-line bg-card',
+							'min-h-12 items-center justify-center rounded-lg',
+							grid ? 'min-w-[16.6%]' : 'border border-line bg-card px-3.5',
+							chip.checked && 'border-primary bg-primary',
 						)}
 					>
-						{chip.checked && <Icon name="check" color="primary" size={12} />}
-						<Caption bold color={chip.checked ? 'primary' : 'ink'}>
+						<Caption bold color={chip.checked ? 'onPrimary' : 'ink'}>
 							{chip.label}
 						</Caption>
 					</Tappable>

@@ -84,7 +84,7 @@ export function ElectionForm({ title, start, stored }: Props): ReactNode {
 			</ActionBar>
 			{isConfirming && (
 				<PublishSheet
-					election={values}
+					election={toFields(values, connection.now())}
 					scheduleAt={(now) => scheduleOf(values, now)}
 					request={request}
 					onConfirm={form.publish}

@@ -1,19 +1,10 @@
-import moment from 'moment';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import {
-	DatePickerModal,
-	en,
-	registerTranslation,
-	TimePickerModal,
-} from 'react-native-paper-dates';
 import { ButtonRow } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { useServices } from '../../providers/services';
-
-registerTranslation('en', en);
+import { ClockSheet } from './ClockSheet';
+import { DaySheet } from './DaySheet';
 
 interface Props {
 	readonly field: 'opensAt' | 'closesAt';
@@ -23,18 +14,16 @@ interface Props {
 
 /** A day and a time in the phone's zone. It shows the instant, so a time that clocks skip appears as it will be used. */
 export function MomentField({ field, value, onChange }: Props): ReactNode {
-	const { t, i18n } = useTranslation();
-	const { device, connection } = useServices();
+	const { t } = useTranslation();
 	const format = useTimeFormat();
 	const [picking, setPicking] = useState<'day' | 'clock' | null>(null);
-	const current = new Date(value);
+	const Picker = picking === 'day' ? DaySheet : ClockSheet;
 
-	function choose(day: Date, hours: number, minutes: number): void {
+	function pick(day: Date, hours: number, minutes: number): void {
 		onChange(new Date(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes).getTime());
 		setPicking(null);
 	}
 
-	const picker = { visible: true, locale: i18n.language, onDismiss: () => setPicking(null) };
 	return (
 		<ButtonRow>
 			{(['day', 'clock'] as const).map((part) => (
@@ -47,35 +36,15 @@ export function MomentField({ field, value, onChange }: Props): ReactNode {
 						name: t(`editor.picker.${field}.${part}`),
 						value: format[part](value),
 					})}
-					onPress={() => {
-						Keyboard.dismiss();
-						setPicking(part);
-					}}
+					onPress={() => setPicking(part)}
 				/>
 			))}
-			{picking === 'day' && (
-				<DatePickerModal
-					{...picker}
-					mode="single"
-					label={t(`editor.picker.${field}.day`)}
-					date={current}
-					validRange={{ startDate: moment(connection.now()).startOf('day').toDate() }}
-					onConfirm={({ date }) =>
-						choose(date ?? current, current.getHours(), current.getMinutes())
-					}
-				/>
-			)}
-			{picking === 'clock' && (
-				<TimePickerModal
-					{...picker}
-					label={t(`editor.picker.${field}.clock`)}
-					confirmLabel={t('common.save')}
-					cancelLabel={t('common.cancel')}
-					defaultInputType="keyboard"
-					use24HourClock={device.locale.uses24HourClock()}
-					hours={current.getHours()}
-					minutes={current.getMinutes()}
-					onConfirm={({ hours, minutes }) => choose(current, hours, minutes)}
+			{picking && (
+				<Picker
+					title={t(`editor.picker.${field}.${picking}`)}
+					current={new Date(value)}
+					onPick={pick}
+					onDismiss={() => setPicking(null)}
 				/>
 			)}
 		</ButtonRow>

@@ -33,10 +33,15 @@ export const OptionsSection = memo(function OptionsSection({
 	}
 
 	return (
-		<FormSection title={t(type === 'ranked' ? 'editor.candidates' : 'editor.options')}>
-			{type === 'single' && suitsPreset(options) && (
-				<Button icon="bolt" label={t('editor.preset')} onPress={applyPreset} />
-			)}
+		<FormSection
+			title={t(type === 'ranked' ? 'editor.candidates' : 'editor.options')}
+			action={
+				type === 'single' &&
+				suitsPreset(options) && (
+					<Button icon="bolt" label={t('editor.preset')} onPress={applyPreset} />
+				)
+			}
+		>
 			<View style={tw`gap-2`}>
 				{options.map((row, index) => (
 					<OptionField

@@ -13,7 +13,7 @@ import { TextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSignedIn } from '../../providers/services';
 import { useLook } from '../../theme/useLook';
-import { ContactsButton } from './ContactsButton';
+import { ContactsButton, ContactsSheet, useContactNumbers } from './ContactPicker';
 import { InvitationRow } from './InvitationRow';
 import { ShareCard } from './ShareCard';
 import { useTextInvitations } from './useTextInvitations';
@@ -22,6 +22,7 @@ function OrganizerInvites({ election }: { readonly election: Election }): ReactN
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const invitations = useInvitations(election.id);
+	const contactNumbers = useContactNumbers();
 	const recordLink = useInvite(election.id);
 	const { typed, error, progress, type, send } = useTextInvitations(election.id);
 	return (
@@ -50,9 +51,7 @@ function OrganizerInvites({ election }: { readonly election: Election }): ReactN
 							autoCorrect={false}
 							style={tw`max-h-48 min-h-20`}
 						/>
-						{!progress && (
-							<ContactsButton onPick={(numbers) => type([typed, ...numbers].join('\n').trim())} />
-						)}
+						{!progress && <ContactsButton numbers={contactNumbers} />}
 						<Heading style={tw`mt-3`}>{t('invite.list')}</Heading>
 					</View>
 				}
@@ -66,6 +65,10 @@ function OrganizerInvites({ election }: { readonly election: Election }): ReactN
 					onPress={() => void send()}
 				/>
 			</ActionBar>
+			<ContactsSheet
+				numbers={contactNumbers}
+				onPick={(picked) => type([typed, ...picked].join('\n').trim())}
+			/>
 		</>
 	);
 }

@@ -73,7 +73,7 @@ export function Verdict({
 		<View
 			role="status"
 			aria-live={final ? 'polite' : 'off'}
-			style={tw`gap-1 rounded-xl bg-${tone}Tint p-4`}
+			style={tw`gap-2 rounded-xl bg-${tone}Tint p-4`}
 		>
 			<View style={tw`flex-row items-center gap-2`}>
 				<Icon name={icon} color={tone} />

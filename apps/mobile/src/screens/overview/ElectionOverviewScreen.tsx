@@ -36,6 +36,7 @@ function Overview({
 	const [asking, ask] = useState<ElectionAction | null>(null);
 	const { status, isOrganizer, waitingCount } = standing;
 	const { id: electionId, inviteCode } = election;
+	const menu = <OverviewMenu election={election} standing={standing} ask={ask} />;
 	const inviteCard = isUnderway(status) && inviteCode !== null && (
 		<InviteCodeCard electionId={electionId} code={inviteCode} />
 	);
@@ -68,9 +69,10 @@ function Overview({
 				{isOrganizer && inviteCard}
 				{election.description !== '' && <AppText style={tw`py-1`}>{election.description}</AppText>}
 				{status !== 'draft' && status !== 'cancelled' && <TurnoutCard turnout={election.turnout} />}
-				<OverviewMenu election={election} standing={standing} ask={ask} />
+				{status !== 'draft' && menu}
 				<BallotOutline election={election} />
 				<Timeline election={election} status={status} />
+				{status === 'draft' && menu}
 				{!isOrganizer && inviteCard}
 			</ScreenBody>
 			<NextStepBar election={election} standing={standing} ask={ask} />

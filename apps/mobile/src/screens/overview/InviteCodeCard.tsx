@@ -4,7 +4,7 @@ import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
-import { GroupedCode, spelledOut } from '../../components/GroupedCode';
+import { GroupedCode } from '../../components/GroupedCode';
 import { Tappable } from '../../components/Tappable';
 import { useStack } from '../../navigation/routes';
 import { useLook } from '../../theme/useLook';
@@ -22,7 +22,6 @@ export function InviteCodeCard({
 	return (
 		<Card>
 			<Tappable
-				aria-label={t('overview.showCode', { code: spelledOut(code) })}
 				onPress={() => navigation.navigate('RoomCode', { electionId })}
 				style={tw`items-center rounded-lg`}
 			>

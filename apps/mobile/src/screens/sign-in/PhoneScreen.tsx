@@ -20,7 +20,9 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 	const form = useFormik<{ country: CountryCode; typed: string }>({
 		initialValues: { country: isSupportedCountry(region) ? region : 'US', typed: '' },
 		validate: ({ typed, country }) =>
-			parsePhone(typed, country) ? {} : { typed: t('problem.phoneInvalid') },
+			parsePhone(typed, country)
+				? {}
+				: { typed: t(typed.trim() ? 'problem.phoneInvalid' : 'signIn.phoneEmpty') },
 		onSubmit({ typed, country }) {
 			const phone = parsePhone(typed, country);
 			if (phone)

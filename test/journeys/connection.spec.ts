@@ -1,0 +1,142 @@
+import { MINUTE, SECOND } from '@quorate/core';
+import { newPhone } from '../support/people';
+import { expect, test } from './fixtures';
+
+const OUTAGES = {
+	'no network': (route) => route.abort(),
+	'a proxy without its server': (route) => route.fulfill({ status: 502, body: 'Bad gateway' }),
+	'a Wi-Fi login page': (route) => route.fulfill({ contentType: 'text/html', body: 'Log in' }),
+};
+
+for (const [outage, answer] of Object.entries(OUTAGES)) {
+	test(`after a cold start behind ${outage}, lists, details and results come from the cache`, async ({
+		server,
+		openPhone,
+	}) => {
+		const {
+			voters: [voter],
+			election,
+		} = await server.meeting(1, { resultVisibility: 'live' });
+		await voter.vote(election, ['Yes']);
+		const phone = await openPhone(voter);
+		await phone.openElection();
+		await phone.tap('Results');
+		await phone.sees('Results so far');
+
+		await phone.page.route('**/api/**', answer);
+		await phone.restart('tallies');
+		await phone.sees('Offline.', 'You voted');
+		// By now a failed refetch has been stored, which must not have erased the copy.
+		await phone.restart('errorUpdateCount\\":1');
+		await phone.openElection();
+		await phone.tap('Results');
+		await phone.sees('Offline.', '1 ballot counted');
+		await phone.page.unroute('**/api/**');
+		await phone.doesNotSee('Offline.');
+	});
+}
+
+test('a ballot that gets no answer times out, and a changed choice learns that the first one counts', async ({
+	server,
+	openPhone,
+}) => {
+	const { voters, path } = await server.meeting(1);
+	const phone = await openPhone(voters[0]);
+	await phone.tap(/^Vote now/);
+	await phone.page.route(`**${path}`, (route) => route.abort());
+	await phone.page.route('**/ballots', (route) => route.fetch(), { times: 1 });
+	await phone.choose('Yes');
+	await phone.tap('Review vote', 'Cast vote');
+	await expect(phone.text('Your vote is not confirmed')).toBeVisible({ timeout: 30 * SECOND });
+	await phone.tap('Go back');
+	await phone.sees('An earlier try may have arrived');
+	await phone.choose('No');
+	await phone.tap('Review vote', 'Cast vote');
+	await phone.sees('Your earlier ballot is the one that counts');
+});
+
+test('many 401s cause one refresh, and a refresh that cannot get through signs nobody out', async ({
+	server,
+	openPhone,
+}) => {
+	const { voters } = await server.meeting(1);
+	const phone = await openPhone(voters[0]);
+	await phone.sees('Adopt the budget');
+	const statuses = [];
+	phone.page.on(
+		'response',
+		(response) => response.url().endsWith('/auth/refresh') && statuses.push(response.status()),
+	);
+
+	await phone.page.route('**/auth/refresh', (route) => route.abort());
+	server.clock.advance(16 * MINUTE);
+	await phone.restart('Adopt the budget');
+	await phone.sees('Offline.', 'Adopt the budget');
+
+	await phone.page.goto('about:blank');
+	await phone.page.unroute('**/auth/refresh');
+	const reloaded = ['/me', '/alerts', '/elections'].map((path) =>
+		phone.page.waitForResponse((response) => response.url().includes(path) && response.ok()),
+	);
+	await phone.page.goBack();
+	await Promise.all(reloaded);
+	expect(statuses).toEqual([200]);
+});
+
+test('the next person on a phone sees nothing of the last', async ({ server, openPhone }) => {
+	const {
+		voters: [first],
+	} = await server.meeting(1);
+	const phone = await openPhone(first);
+	await phone.tap('Create election');
+	await phone.type('Title', 'A private idea');
+	await phone.tap('Back');
+	await phone.tab('Profile');
+	await phone.tap('Sign out');
+	await phone.sees('Sign out?');
+	await phone.tap('Sign out');
+
+	await phone.page.route('**/elections?*', (route) => route.abort());
+	await phone.signIn((await server.member('Next')).phone);
+	await phone.sees('This could not be loaded');
+	await phone.tap('Create election');
+	await expect(phone.field('Title')).toHaveValue('');
+	await expect.poll(phone.stored).toContain('unreadCount');
+	expect(await phone.stored()).not.toMatch(new RegExp(`${first.id}|budget|private`));
+	expect((await first.call('GET /me')).status).toBe(401);
+});
+
+test('a sign-in that ended elsewhere returns to the start', async ({ server, openPhone }) => {
+	const person = await server.member();
+	const [here, elsewhere] = [
+		await openPhone(person),
+		await openPhone(await server.signIn(person.phone)),
+	];
+	await elsewhere.tab('Profile');
+	await elsewhere.tap('Delete account');
+	await elsewhere.sees('Votes you have cast still count');
+	await elsewhere.tap('Delete for good');
+	await elsewhere.sees('Welcome to Quorate');
+	await here.returnToApp();
+	await here.sees('Welcome to Quorate');
+	expect(await here.stored()).not.toContain(person.id);
+});
+
+test('after a restart within 30 s, the code field is reachable and the wait is shown', async ({
+	server,
+	openPhone,
+}) => {
+	const phone = await openPhone(null, { locale: 'de-DE' });
+	const number = newPhone();
+	for (const attempt of ['first', 'after a restart']) {
+		if (attempt !== 'first') await phone.restart();
+		await phone.tap('Country: Germany +49');
+		await phone.type('Search by name or code', 'uk');
+		await phone.choose('United Kingdom, +44');
+		await phone.requestCode(number);
+	}
+	await expect(phone.button(/^New code in \d+ s$/)).toBeDisabled();
+	expect(server.sms.textsTo(number)).toHaveLength(1);
+	await phone.type('6-digit code', server.sms.latestCode(number));
+	await phone.sees('Take a selfie');
+});

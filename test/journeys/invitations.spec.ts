@@ -1,0 +1,122 @@
+import { newPhone, times } from '../support/people';
+import { expect, test } from './fixtures';
+
+async function inviteScreen(openPhone, chair, device?) {
+	const phone = await openPhone(chair, device);
+	await phone.tab('Organizing');
+	await phone.openElection();
+	await phone.tap('Invite people');
+	return phone;
+}
+
+test('an SMS invitee with no account gets from the text to their receipt', async ({
+	server,
+	openPhone,
+}) => {
+	const { chair, election } = await server.meeting();
+	const number = newPhone();
+	const chairs = await inviteScreen(openPhone, chair, { switches: ['Contacts denied'] });
+	await chairs.tap('Choose from contacts');
+	await chairs.sees('You can type or paste numbers instead');
+	await chairs.type('Phone numbers', number.replace('+44', '0'));
+	await chairs.tap('Send invitations');
+	await chairs.sees('1 person invited');
+
+	const invitee = await openPhone();
+	const link = new URL(server.sms.textsTo(number)[0].split(' ').at(-1));
+	await invitee.page.goto(server.url + link.pathname);
+	await expect(invitee.control('link', 'Open in Quorate')).toHaveAttribute(
+		'href',
+		`quorate://i/${election.inviteCode}`,
+	);
+	// Installing the app loses the link, so it starts without one.
+	await invitee.page.goBack();
+	await invitee.signIn(number);
+	await invitee.takeSelfie('Ben');
+	await invitee.tap('Accept', 'Vote now');
+	await invitee.choose('Yes');
+	await invitee.cast();
+	await chairs.returnToApp();
+	await chairs.sees('Accepted');
+});
+
+test('an invite link outlasts a restart, sign-in and the selfie, and joins nobody by itself', async ({
+	server,
+	openPhone,
+}) => {
+	const { chair, election, path } = await server.meeting();
+	const phone = await openPhone(null, { link: `i/${election.inviteCode}` });
+	await phone.sees('Welcome to Quorate');
+	await phone.page.goto(new URL('/', phone.page.url()).href);
+	await phone.signIn(newPhone());
+	await phone.takeSelfie('Ben');
+	await phone.sees('Adopt the budget', 'Accept');
+	expect((await chair.ok(`GET ${path}`)).turnout.admitted).toBe(0);
+});
+
+test('a pasted list goes out in batches; a bad number stays, and a failed text is retried', async ({
+	server,
+	openPhone,
+}) => {
+	const { chair, election } = await server.meeting();
+	const numbers = await times(27, newPhone);
+	server.sms.failsFor = (to) => to === numbers.at(-1);
+	const phone = await inviteScreen(openPhone, chair);
+	await phone.type('Phone numbers', `0740 12, ${numbers.join('\n')}`);
+	await phone.tap('Send invitations');
+	await phone.sees('not a valid phone number: 0740 12', '1 text failed');
+	await expect(phone.field('Phone numbers')).toHaveValue('0740 12');
+
+	server.sms.failsFor = () => false;
+	await phone.tap(/^Retry/);
+	await expect
+		.poll(() => numbers.map((number) => server.sms.textsTo(number).length))
+		.toEqual(Array(27).fill(1));
+
+	const shared = phone.page
+		.waitForEvent('dialog')
+		.then((sheet) => sheet.accept().then(() => sheet.message()));
+	await phone.tap('Share link');
+	expect(await shared).toContain(election.inviteLink);
+	await phone.sees('Shared link');
+});
+
+test('a decided row stays in place, and a rejected voter is told', async ({
+	server,
+	openPhone,
+}) => {
+	const { chair, voters } = await server.meeting(['Ana', 'Ben'], { requireReview: true });
+	const phone = await openPhone(chair);
+	await phone.tab('Organizing');
+	await phone.tap(/^Review/);
+	const before = await phone.button('Admit Ben').boundingBox();
+	await phone.tap('Reject Ana');
+	await expect(phone.button('Admit Ana')).toBeHidden();
+	await Promise.all([phone.page.waitForResponse('**/participants?*'), phone.returnToApp()]);
+	expect(await phone.button('Admit Ben').boundingBox()).toEqual(before);
+
+	const rejected = await openPhone(voters[0]);
+	await rejected.tab('Finished');
+	await rejected.sees('Not admitted');
+});
+
+test('new alerts are announced on opening, and each leads to its election', async ({
+	server,
+	openPhone,
+}) => {
+	const closed = await server.meeting(1, { title: 'Old motion' });
+	const [voter] = closed.voters;
+	await server.scheduler.stop();
+	await server.closeAndCount(closed);
+	const { chair, path } = await server.meeting();
+	await chair.ok(`POST ${path}/invitations`, { channel: 'sms', phones: [voter.phone] });
+
+	const phone = await openPhone(voter);
+	await phone.sees('You have 2 unread alerts');
+	await phone.tap('View', /^You are invited to vote/);
+	await phone.sees('Accept');
+	await phone.tap('Back');
+	await expect(phone.control('tab', 'Alerts, 1 unread')).toBeVisible();
+	await phone.tap(/^Results are ready/, 'See results');
+	await phone.sees('Old motion', 'Nobody voted');
+});

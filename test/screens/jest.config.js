@@ -1,0 +1,19 @@
+import { fileURLToPath } from 'node:url';
+
+const rootDir = fileURLToPath(new URL('../..', import.meta.url));
+
+export default {
+	rootDir,
+	roots: ['<rootDir>/test/screens'],
+	preset: '@react-native/jest-preset',
+	resolver: 'react-native-reanimated/jest/resolver',
+	setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/screens/library-setup.ts'],
+	transform: {
+		'^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: `${rootDir}apps/mobile/babel.config.js` }],
+		'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+	},
+	transformIgnorePatterns: [
+		'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|uuid|color))',
+	],
+	testTimeout: 90_000,
+};
