@@ -1,14 +1,14 @@
 import { SECOND } from '@quorate/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 import { useServices } from '../providers/services';
 
 /** A reading of the server's clock. It is taken every second, and renders only when it differs. */
 export function useServerTime<T extends string | number | boolean>(read: (now: number) => T): T {
 	const { connection } = useServices();
 	const reading = read(connection.now());
-	const [, setReading] = useState(reading);
+	const [, renderAgain] = useReducer((renders: number) => renders + 1, 0);
 	useEffect(() => {
-		const timer = setInterval(() => setReading(read(connection.now())), SECOND);
+		const timer = setInterval(() => read(connection.now()) !== reading && renderAgain(), SECOND);
 		return () => clearInterval(timer);
 	});
 	return reading;

@@ -1,10 +1,10 @@
 import { ERRORS } from '@quorate/core';
 
 export const common = {
-	app: { name: 'Quorate', tagline: 'Decide together' },
+	app: { name: 'Quorate' },
 	common: {
 		back: 'Back',
-		close: 'Close',
+
 		cancel: 'Cancel',
 		done: 'Done',
 		retry: 'Retry',

@@ -59,6 +59,8 @@ export const editor = {
 		preview: 'Preview ballot',
 		saveDraft: 'Save draft',
 		draftSaved: 'Draft saved',
+		earlierPublished:
+			'An earlier try did get published: see Organizing on Home. Going on with this form makes a second election.',
 		notSaved: 'Your changes were not saved',
 		alreadyPublished:
 			'This election was published or cancelled in the meantime, so it is locked. This is how it stands now.',

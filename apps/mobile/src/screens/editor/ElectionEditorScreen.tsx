@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../providers/services';
 import { ElectionForm } from './ElectionForm';
@@ -7,7 +6,6 @@ import { blankValues, draftValues, duplicateValues, type FormValues } from './fo
 import { useStoredInput } from './useStoredInput';
 
 export function ElectionEditorScreen({ route: { params } }: ScreenProps<'Editor'>): ReactNode {
-	const { t } = useTranslation();
 	const { connection } = useServices();
 	const stored = useStoredInput(params ? `${params.mode}:${params.election.id}` : 'new');
 
@@ -18,8 +16,14 @@ export function ElectionEditorScreen({ route: { params } }: ScreenProps<'Editor'
 			: duplicateValues(params.election);
 	}
 
-	const title = t(params?.mode === 'edit' ? 'editor.editTitle' : 'editor.newTitle');
 	return (
-		stored && <ElectionForm key={stored.discards} title={title} start={start} stored={stored} />
+		stored && (
+			<ElectionForm
+				key={stored.discards}
+				editsDraft={params?.mode === 'edit'}
+				start={start}
+				stored={stored}
+			/>
+		)
 	);
 }

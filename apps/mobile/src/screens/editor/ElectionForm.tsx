@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { failedWith } from '../../api/failure';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Callout, FailureCallout } from '../../components/Callout';
@@ -22,19 +23,29 @@ import { useErrorAnchors } from './useErrorAnchors';
 import type { StoredInput } from './useStoredInput';
 
 interface Props {
-	readonly title: string;
+	readonly editsDraft: boolean;
 	readonly start: () => FormValues;
 	readonly stored: StoredInput;
 }
 
-export function ElectionForm({ title, start, stored }: Props): ReactNode {
+export function ElectionForm({ editsDraft, start, stored }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { connection } = useServices();
 	const navigation = useStack();
-	const { values, errors, change, request, isConfirming, ...form } = useElectionForm(start, stored);
+	const { values, errors, change, request, isConfirming, ...form } = useElectionForm(
+		start,
+		stored,
+		editsDraft,
+	);
 	const { scroll, content, anchor } = useErrorAnchors(errors, form.refusals);
 	const section = { errors, change, anchor };
+
+	const failure = failedWith(request.error, 'not_a_draft') ? (
+		<Callout tone="error" text={t('editor.earlierPublished')} />
+	) : (
+		<FailureCallout error={request.error} />
+	);
 
 	function preview(): void {
 		const fields = toFields(values, connection.now());
@@ -43,7 +54,10 @@ export function ElectionForm({ title, start, stored }: Props): ReactNode {
 	}
 
 	return (
-		<Screen title={title} action={form.hasInput && <DiscardButton onDiscard={stored.discard} />}>
+		<Screen
+			title={t(editsDraft ? 'editor.editTitle' : 'editor.newTitle')}
+			action={form.hasInput && <DiscardButton onDiscard={stored.discard} />}
+		>
 			<ScreenBody ref={scroll}>
 				<View ref={content} collapsable={false} style={tw`gap-6`}>
 					{stored.restored && <Callout icon="clock-rotate-left" text={t('editor.restored')} />}
@@ -73,7 +87,7 @@ export function ElectionForm({ title, start, stored }: Props): ReactNode {
 					<Button icon="eye" label={t('editor.preview')} onPress={preview} />
 				</View>
 			</ScreenBody>
-			<ActionBar above={!isConfirming && <FailureCallout error={request.error} />}>
+			<ActionBar above={!isConfirming && failure}>
 				<Button
 					grow
 					label={t('editor.saveDraft')}

@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
 import { useSaveElection } from '../../api/elections';
 import { failedWith } from '../../api/failure';
 import { useStack } from '../../navigation/routes';
@@ -31,7 +32,11 @@ export interface ElectionFormState {
 	readonly publish: () => void;
 }
 
-export function useElectionForm(start: () => FormValues, stored: StoredInput): ElectionFormState {
+export function useElectionForm(
+	start: () => FormValues,
+	stored: StoredInput,
+	editsDraft: boolean,
+): ElectionFormState {
 	const { t } = useTranslation();
 	const { connection } = useServices();
 	const navigation = useStack();
@@ -83,12 +88,20 @@ export function useElectionForm(start: () => FormValues, stored: StoredInput): E
 	}
 
 	function onFailure(error: Error, publish: boolean): void {
-		const sent = unansweredPublishes.current;
 		if (failedWith(error, 'invalid')) isRefused(toFormErrors(values, error.fields));
-		// If only these very values were ever sent, it is this phone's own publish that got through.
-		else if (failedWith(error, 'not_a_draft'))
-			leave(sent.size === 1 && sent.has(values) ? t('publish.done') : null);
-		else if (publish) sent.add(values);
+		else if (failedWith(error, 'not_a_draft')) onAlreadyPublished();
+		else if (publish) unansweredPublishes.current.add(values);
+	}
+
+	function onAlreadyPublished(): void {
+		const sent = unansweredPublishes.current;
+		// If only these very values were ever sent, it is this form's own publish that got through.
+		if (sent.size === 1 && sent.has(values)) return leave(t('publish.done'));
+		if (editsDraft) return leave(null);
+		// What was typed since is kept, and can become an election of its own.
+		sent.clear();
+		change({ id: uuid() });
+		setConfirming(false);
 	}
 
 	function save(publish: boolean): void {
