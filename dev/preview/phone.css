@@ -2,10 +2,6 @@
 	font-family: FontAwesome6Free-Solid;
 	src: url('@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Solid.ttf');
 }
-@font-face {
-	font-family: MaterialDesignIcons;
-	src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
 
 :root {
 	color-scheme: light dark;
@@ -47,7 +43,6 @@ textarea {
 .large-text
 	:is([dir='auto'], input, textarea):not(
 		[style*='FontAwesome'],
-		[style*='MaterialDesign'],
 		[role='tab'] > :nth-child(3),
 		[data-testid='room-code']
 	) {

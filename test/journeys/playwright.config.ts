@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from '../../dev/server/chromium';
 
@@ -5,7 +6,8 @@ export default defineConfig({
 	globalSetup: './build-preview.ts',
 	outputDir: '../../test-results/journeys',
 	fullyParallel: true,
-	workers: '100%',
+	// One more than there are cores, because journeys also wait on polls.
+	workers: Math.min(availableParallelism() + 1, 6),
 	timeout: 120_000,
 	// Longer than the app's slowest poll.
 	expect: { timeout: 20_000 },

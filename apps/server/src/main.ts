@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { deriveKeys } from './crypto/keys';
 import { openDatabase } from './database/open-database';
 import { createLog } from './log';
@@ -7,6 +8,7 @@ import { startServer } from './server';
 import { readSettings, SettingsError } from './settings';
 
 async function serveUntilSignalled(): Promise<void> {
+	if (existsSync('.env')) process.loadEnvFile();
 	const settings = readSettings(process.env);
 	const { SMTP_URL, MAIL_FROM, OPERATOR_EMAIL, HOST, PORT } = settings;
 	const keys = deriveKeys(settings.SERVER_SECRET);

@@ -17,7 +17,7 @@ const PAGE_BY_JOINING = `
 const PAGE_BY_NAME = `
 	SELECT ${selectList(Participants, 'p')} FROM participants p
 	WHERE election_id = $1 AND state = 'admitted' AND search_name IS NOT NULL AND user_id <> $2
-		AND strpos(search_name, $3) > 0 AND (search_name, id) > ($4, $5)
+		AND ($3 = '%%' OR search_name LIKE $3) AND (search_name, id) > ($4, $5)
 	ORDER BY search_name, id LIMIT $6`;
 
 const ADMITTED_IDS = `
@@ -53,7 +53,7 @@ export function participantTables(db: EntityManager): ParticipantTables {
 				db.query(PAGE_BY_NAME, [
 					electionId,
 					exceptUserId,
-					text,
+					`%${text.replace(/[\\%_]/g, '\\$&')}%`,
 					...(after ?? ['', LOWEST_ID]),
 					limit,
 				]),

@@ -37,7 +37,7 @@ export async function previewElection(
 
 async function uniqueName(
 	tx: Transaction,
-	electionId: string,
+	{ id: electionId, type }: ElectionRecord,
 	name: string,
 ): Promise<ParticipantName> {
 	const { key, number } = nameClaim(name);
@@ -45,7 +45,9 @@ async function uniqueName(
 	const { highest, taken } = await tx.participants.nameNumbers(electionId, key, number);
 	const nameNumber = taken ? highest + 1 : number;
 	const displayName = numberedName(name, nameNumber);
-	return { displayName, searchName: searchKey(displayName), nameKey: key, nameNumber };
+	// Only candidates are searched, so other elections stay out of those indexes.
+	const searchName = type === 'open' ? searchKey(displayName) : null;
+	return { displayName, searchName, nameKey: key, nameNumber };
 }
 
 async function acceptInvitation(
@@ -79,7 +81,7 @@ async function enrol(
 	const oldRow = await tx.participants.findByReturnHash(
 		keys.hash('return', electionId, account.phone),
 	);
-	const name = await uniqueName(tx, electionId, account.displayName);
+	const name = await uniqueName(tx, election, account.displayName);
 	if (oldRow) {
 		// Deleting an account and signing up again undoes neither a vote nor a rejection.
 		return tx.participants.update(oldRow.id, { ...name, userId, returnHash: null });

@@ -106,6 +106,9 @@ CREATE TABLE participants (
 CREATE INDEX ON participants (state, election_id, joined_at, id);
 CREATE INDEX ON participants (election_id, search_name, id)
 	WHERE state = 'admitted' AND search_name IS NOT NULL;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX ON participants USING gin (search_name gin_trgm_ops) WITH (fastupdate = off)
+	WHERE search_name IS NOT NULL;
 CREATE UNIQUE INDEX ON participants (return_hash) WHERE return_hash IS NOT NULL;
 
 -- An election's turnout is the sum of a few rows, so that voters do not queue on one.
