@@ -48,6 +48,7 @@ export default defineConfig(
 		plugins: { 'react-hooks': reactHooks },
 		languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
 		rules: {
+			curly: ['error', 'multi-line'],
 			eqeqeq: 'error',
 			'react-hooks/rules-of-hooks': 'error',
 			'react-hooks/exhaustive-deps': 'error',

@@ -3,6 +3,7 @@ import { openDatabase } from '../apps/server/src/database/open-database';
 import { startServer } from '../apps/server/src/server';
 import { seedSamples } from './samples/seed';
 import { devDatabaseUrl, ensureDatabase, explainDatabaseFailure } from './server/local-database';
+import { panelRoutes } from './server/panel-routes';
 import { servedPreview } from './server/preview-config';
 import { DEV_KEYS, standInContext } from './server/stand-in-context';
 
@@ -31,7 +32,7 @@ context.sms.texts.length = 0;
 context.sms.onText = ({ to, text }) => console.log(`Text to ${to}: ${text}`);
 
 const preview = await createServer(
-	servedPreview('development', PREVIEW_PORT, API_URL, context.sms),
+	servedPreview('development', PREVIEW_PORT, API_URL, panelRoutes(context)),
 );
 await preview.listen().catch(quit);
 console.log(

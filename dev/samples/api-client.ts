@@ -48,9 +48,9 @@ export function selfieForm(image: Uint8Array): FormData {
 	return form;
 }
 
-export function portraitJpeg(seed: number): Promise<Buffer> {
+export function portraitJpeg(seed: number, side: number = 240): Promise<Buffer> {
 	return sharp(Buffer.from(portraitSvg(seed)))
-		.resize(240)
+		.resize(side)
 		.jpeg()
 		.toBuffer();
 }
@@ -68,9 +68,12 @@ export class Person extends Caller {
 		this.phone = signIn.user.phone;
 	}
 
-	async completeProfile(displayName: string): Promise<this> {
+	async completeProfile(displayName: string, selfie?: Buffer): Promise<this> {
 		await this.ok('PATCH /me', { displayName });
-		await this.ok('POST /me/selfie', selfieForm(await portraitJpeg(Number(this.phone.slice(-3)))));
+		await this.ok(
+			'POST /me/selfie',
+			selfieForm(selfie ?? (await portraitJpeg(Number(this.phone.slice(-3))))),
+		);
 		return this;
 	}
 

@@ -41,8 +41,9 @@ async function hold(
 	const members = ending ? [voter, ...others] : [...others, voter];
 	for (const member of members) {
 		const { me } = await member.join(election);
-		if (!others.slice(-LEFT_WAITING).includes(member))
+		if (!others.slice(-LEFT_WAITING).includes(member)) {
 			await chair.ok(`POST /participants/${me?.participantId}/admit`);
+		}
 	}
 	const onBallot: readonly (string | Person)[] =
 		election.type === 'open' ? members : election.options.map(({ label }) => label);

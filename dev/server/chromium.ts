@@ -9,8 +9,9 @@ export function chromiumOptions(): LaunchOptions {
 		process.env.CHROMIUM_PATH ||
 		which.sync('chromium', { nothrow: true }) ||
 		which.sync('chromium-browser', { nothrow: true });
-	if (!executablePath)
+	if (!executablePath) {
 		throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
+	}
 	return {
 		executablePath,
 		args: [
@@ -38,7 +39,8 @@ export async function preparePhone(
 		stored[`${STORAGE_PREFIX}user`] = JSON.stringify(user);
 	}
 	await page.addInitScript((entries) => {
-		if (location.protocol === 'http:' && !sessionStorage.prepared)
+		if (location.protocol === 'http:' && !sessionStorage.prepared) {
 			Object.assign(sessionStorage, entries, { prepared: 'true' });
+		}
 	}, stored);
 }

@@ -1,6 +1,8 @@
 import express, { type Express } from 'express';
-import { signInByText } from '../samples/api-client';
-import type { CapturedText, CapturingSms } from './capturing-senders';
+import { presentUser } from '../../apps/server/src/accounts/profile';
+import { startSession } from '../../apps/server/src/accounts/sessions';
+import type { CapturedText } from './capturing-senders';
+import type { StandInContext } from './stand-in-context';
 
 export interface PanelState {
 	readonly texts: readonly CapturedText[];
@@ -8,7 +10,8 @@ export interface PanelState {
 }
 
 /** What the preview's panel calls. They are served by the preview, so the API has no such routes. */
-export function panelRoutes(apiUrl: string, sms: CapturingSms): Express {
+export function panelRoutes(context: StandInContext): Express {
+	const { sms, store } = context;
 	const app = express().use('/dev', express.json());
 
 	app.get('/dev/state', (_req, res) => {
@@ -26,10 +29,12 @@ export function panelRoutes(apiUrl: string, sms: CapturingSms): Express {
 
 	app.post('/dev/sign-in', async (req, res) => {
 		const { phone } = req.body as { phone: string };
-		await signInByText(apiUrl, sms, phone).then(
-			({ signIn }) => res.json(signIn),
-			(error: Error) => res.status(400).send(error.message),
-		);
+		const [account] = await store.users.findByPhones([phone]);
+		if (!account) {
+			return void res.status(404).send(`This account was deleted. Sign up again with ${phone}.`);
+		}
+		const tokens = await store.transaction((tx) => startSession(context, tx, account.id));
+		res.json({ ...tokens, user: presentUser(account) });
 	});
 	return app;
 }

@@ -3,9 +3,7 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { mergeConfig, type InlineConfig, type Plugin } from 'vite';
-import type { CapturingSms } from './capturing-senders';
-import { panelRoutes } from './panel-routes';
+import { mergeConfig, type Connect, type InlineConfig, type Plugin } from 'vite';
 
 const require = createRequire(import.meta.url);
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -65,7 +63,7 @@ export function servedPreview(
 	mode: 'development' | 'production',
 	port: number,
 	apiUrl: string,
-	sms: CapturingSms,
+	panelRoutes?: Connect.NextHandleFunction,
 ): InlineConfig {
 	const listening = {
 		host: '127.0.0.1',
@@ -73,10 +71,10 @@ export function servedPreview(
 		strictPort: true,
 		proxy: { '/api': { target: apiUrl, rewrite: (path: string) => path.slice('/api'.length) } },
 	};
-	const panel: Plugin = {
+	const panel: Plugin | undefined = panelRoutes && {
 		name: 'panel',
-		configureServer: ({ middlewares }) => void middlewares.use(panelRoutes(apiUrl, sms)),
-		configurePreviewServer: ({ middlewares }) => void middlewares.use(panelRoutes(apiUrl, sms)),
+		configureServer: ({ middlewares }) => void middlewares.use(panelRoutes),
+		configurePreviewServer: ({ middlewares }) => void middlewares.use(panelRoutes),
 	};
 	return mergeConfig(previewConfig(mode), {
 		plugins: [panel],

@@ -65,6 +65,7 @@ test('an invite alerts the account of that phone, also one made later', async ()
 					electionId: election.id,
 					electionTitle: election.title,
 					inviteCode: election.inviteCode,
+					hasJoined: false,
 					read: false,
 					createdAt: expect.any(String),
 				},

@@ -136,8 +136,9 @@ test('in open voting only other admitted people are listed and can be picked', a
 	expect(await search(' zoe')).toEqual([{ userId: zoe.id, displayName: 'Zoë' }]);
 	expect(await search('%')).toEqual([{ userId: sale.id, displayName: '50%_off' }]);
 
-	for (const pick of [ana, waiting, chair])
+	for (const pick of [ana, waiting, chair]) {
 		await expectInvalid(ana.vote(election, [ben, pick]), 'choices.1.targetUserId');
+	}
 	await expectInvalid(ana.vote(election, [zoe, sale, ben]), 'choices');
 	expect(await statusOf(waiting.vote(election, [ana]))).toBe(403);
 	expect(await statusOf(ana.vote(election, [zoe, ben]))).toBe(201);

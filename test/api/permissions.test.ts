@@ -116,10 +116,12 @@ test.each(ROLES.map((role, column) => ({ role, column })))(
 		for (const [route, statuses] of Object.entries(ANSWERS)) {
 			const { status, body } = await caller.call(fillIn(route), bodies[route]);
 			expect.soft(status, route).toBe(statuses[column]);
-			if (status >= 400)
+			if (status >= 400) {
 				expect(body.error).toMatchObject({ code: expect.any(String), message: expect.any(String) });
-			if (route === 'POST /auth/sign-out' && caller.phone)
+			}
+			if (route === 'POST /auth/sign-out' && caller.phone) {
 				caller = await server.signIn(caller.phone);
+			}
 		}
 	},
 );

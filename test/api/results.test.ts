@@ -71,8 +71,9 @@ test('open: with P→Q, R→Q and Q→P, Q wins', async () => {
 		[p, q],
 		[r, q],
 		[q, p],
-	])
+	]) {
 		await voter.vote(meeting.election, [pick]);
+	}
 	const result = await server.closeAndCount(meeting);
 	expect(result.winnerIds).toEqual([q.id]);
 	expect(result.tallies.scores).toEqual([

@@ -8,33 +8,34 @@ const OUTAGES = {
 	'a Wi-Fi login page': (route) => route.fulfill({ contentType: 'text/html', body: 'Log in' }),
 };
 
-for (const [outage, answer] of Object.entries(OUTAGES)) {
-	test(`after a cold start behind ${outage}, lists, details and results come from the cache`, async ({
-		server,
-		openPhone,
-	}) => {
-		const {
-			voters: [voter],
-			election,
-		} = await server.meeting(1, { resultVisibility: 'live' });
-		await voter.vote(election, ['Yes']);
-		const phone = await openPhone(voter);
-		await phone.openElection();
-		await phone.tap('Results');
-		await phone.sees('Results so far');
+test('after a cold start without the server, lists, details and results come from the cache', async ({
+	server,
+	openPhone,
+}) => {
+	const {
+		voters: [voter],
+		election,
+	} = await server.meeting(1, { resultVisibility: 'live' });
+	await voter.vote(election, ['Yes']);
+	const phone = await openPhone(voter);
+	await phone.openElection();
+	await phone.tap('Results');
 
-		await phone.page.route('**/api/**', answer);
-		await phone.restart('tallies');
-		await phone.sees('Offline.', 'You voted');
-		// By now a failed refetch has been stored, which must not have erased the copy.
-		await phone.restart('errorUpdateCount\\":1');
-		await phone.openElection();
-		await phone.tap('Results');
-		await phone.sees('Offline.', '1 ballot counted');
-		await phone.page.unroute('**/api/**');
-		await phone.doesNotSee('Offline.');
-	});
-}
+	// Each start follows the failed refetches of the last, which must not have erased the copy.
+	for (const [outage, answer] of Object.entries(OUTAGES)) {
+		await test.step(outage, async () => {
+			await expect.poll(phone.stored).toContain('tallies');
+			await phone.page.route('**/api/**', answer);
+			await phone.restart();
+			await phone.sees('Offline.', 'You voted');
+			await phone.openElection();
+			await phone.tap('Results');
+			await phone.sees('Offline.', '1 ballot counted');
+		});
+	}
+	await phone.page.unroute('**/api/**');
+	await phone.doesNotSee('Offline.');
+});
 
 test('a ballot that gets no answer times out, and a changed choice learns that the first one counts', async ({
 	server,
@@ -48,7 +49,12 @@ test('a ballot that gets no answer times out, and a changed choice learns that t
 	await phone.choose('Yes');
 	await phone.tap('Review vote', 'Cast vote');
 	await expect(phone.text('Your vote is not confirmed')).toBeVisible({ timeout: 30 * SECOND });
-	await phone.tap('Go back');
+	await phone.page.route('**/elections?*', (route) => route.abort());
+	await phone.restart(/(hasUnconfirmedBallot.*){2}/);
+	await phone.sees('Vote not confirmed');
+	await phone.openElection();
+	await phone.sees('It may have arrived');
+	await phone.tap('Vote now');
 	await phone.sees('An earlier try may have arrived');
 	await phone.choose('No');
 	await phone.tap('Review vote', 'Cast vote');
@@ -81,6 +87,18 @@ test('many 401s cause one refresh, and a refresh that cannot get through signs n
 	await phone.page.goBack();
 	await Promise.all(reloaded);
 	expect(statuses).toEqual([200]);
+});
+
+test('offline, a detail is as new as its card', async ({ server, openPhone }) => {
+	const { chair, voters, path } = await server.meeting(1);
+	const phone = await openPhone(voters[0]);
+	await phone.openElection();
+	await phone.tap('Back');
+	await chair.ok(`POST ${path}/close`);
+	await phone.page.route(`**${path}`, (route) => route.abort());
+	await phone.tab('Finished');
+	await phone.openElection();
+	await phone.sees('Offline.', 'You did not vote in this election');
 });
 
 test('the next person on a phone sees nothing of the last', async ({ server, openPhone }) => {

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { preview } from 'vite';
 import { preparePhone } from '../../dev/server/chromium';
+import { panelRoutes } from '../../dev/server/panel-routes';
 import { servedPreview } from '../../dev/server/preview-config';
 import { startTestServer } from '../support/test-server';
 import { Phone } from './phone';
@@ -19,7 +20,7 @@ export const test = base.extend({
 
 	/** Opens the app on a new phone, signed in as `person` if one is given. */
 	async openPhone({ browser, server }, provide) {
-		const site = await preview(servedPreview('production', 0, server.url, server.sms));
+		const site = await preview(servedPreview('production', 0, server.url, panelRoutes(server)));
 		const pages = [];
 		const crashes = [];
 		await provide(async (person, { link = '', switches, ...options } = {}) => {

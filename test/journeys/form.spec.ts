@@ -101,10 +101,11 @@ test('a 15-minute draft published nine minutes late gets its full length', async
 }) => {
 	const { chair, phone } = await newForm({ server, openPhone });
 	await phone.choose('15 minutes');
-	await phone.tap('Yes / No / Abstain', 'Save draft');
-	await phone.sees('Only you can see this draft');
+	await phone.tap('Yes / No / Abstain', 'Save draft', 'Edit');
+	await phone.type('Description (optional)', 'An amendment');
 	server.clock.advance(9 * MINUTE);
-	await phone.tap('Publish');
+	await phone.tap('Back', 'Publish');
+	await phone.sees('You changed this draft without saving');
 	await expect(phone.control('radio', 'Run the full 15 minutes from now')).toBeChecked();
 	await phone.sees('Keep the closing time');
 	await phone.tap('Publish now');
@@ -126,6 +127,28 @@ test('an edit of a draft that another phone has published is refused, with the r
 	await phone.tap('Save draft');
 	await phone.sees('Your changes were not saved', 'Closes in', 'Postpone');
 	await phone.doesNotSee('Stale');
+});
+
+test('Back waits for a save, and Abstain stays an abstention through a draft of another type', async ({
+	server,
+	openPhone,
+}) => {
+	const { chair, phone } = await newForm({ server, openPhone });
+	await phone.tap('Yes / No / Abstain');
+	await phone.choose(/^Multiple choice/);
+	await phone.page.route(
+		'**/elections',
+		(route) => phone.tap('Back').then(() => route.continue()),
+		{ times: 1 },
+	);
+	await phone.tap('Save draft', 'Edit');
+	await phone.choose(/^Single choice/);
+	await phone.tap('Publish');
+	await phone.button('Publish now').dblclick({ delay: 100 });
+	await phone.sees('Join as a voter');
+	expect(await organized(chair)).toMatchObject([
+		{ me: null, options: [{}, {}, { isAbstain: true }] },
+	]);
 });
 
 test('a publish whose reply was lost is retried into one election', async ({

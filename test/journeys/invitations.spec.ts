@@ -20,7 +20,7 @@ test('an SMS invitee with no account gets from the text to their receipt', async
 	await chairs.sees('You can type or paste numbers instead');
 	await chairs.type('Phone numbers', number.replace('+44', '0'));
 	await chairs.tap('Send invitations');
-	await chairs.sees('1 person invited');
+	await chairs.sees('Invitations sent');
 
 	const invitee = await openPhone();
 	const link = new URL(server.sms.textsTo(number)[0].split(' ').at(-1));
@@ -63,6 +63,8 @@ test('a pasted list goes out in batches; a bad number stays, and a failed text i
 	server.sms.failsFor = (to) => to === numbers.at(-1);
 	const phone = await inviteScreen(openPhone, chair);
 	await phone.type('Phone numbers', `0740 12, ${numbers.join('\n')}`);
+	await phone.tap('Back', 'Invite people');
+	await expect(phone.field('Phone numbers')).toHaveValue(/^0740 12/);
 	await phone.tap('Send invitations');
 	await phone.sees('not a valid phone number: 0740 12', '1 text failed');
 	await expect(phone.field('Phone numbers')).toHaveValue('0740 12');
@@ -90,9 +92,14 @@ test('a decided row stays in place, and a rejected voter is told', async ({
 	await phone.tab('Organizing');
 	await phone.tap(/^Review/);
 	const before = await phone.button('Admit Ben').boundingBox();
+	// The list loses the row before the decision's own reply arrives.
+	await phone.page.route('**/reject', async (route) => {
+		const response = await route.fetch();
+		await Promise.all([phone.page.waitForResponse('**/participants?*'), phone.returnToApp()]);
+		await route.fulfill({ response });
+	});
 	await phone.tap('Reject Ana');
 	await expect(phone.button('Admit Ana')).toBeHidden();
-	await Promise.all([phone.page.waitForResponse('**/participants?*'), phone.returnToApp()]);
 	expect(await phone.button('Admit Ben').boundingBox()).toEqual(before);
 
 	const rejected = await openPhone(voters[0]);

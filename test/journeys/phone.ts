@@ -36,7 +36,7 @@ export class Phone {
 
 	/** Waits for the app to have stored this text, then starts it anew. */
 	async restart(onceStored = '') {
-		await expect.poll(this.stored).toContain(onceStored);
+		await expect.poll(this.stored).toMatch(onceStored);
 		await this.page.reload();
 	}
 

@@ -168,8 +168,9 @@ test('joining, long text, loading and failing are accessible', async ({ server, 
 	await inspect(phone, 'join', 'Organized by Chair');
 	await phone.tap('Accept', 'Vote now');
 	await inspect(phone, 'ballot-long', 'Pick one');
-	for (const [index, voter] of voters.entries())
+	for (const [index, voter] of voters.entries()) {
 		await voter.vote(election, [election.options[index].label]);
+	}
 	await chair.ok(`POST ${path}/close`);
 	await phone.returnToApp();
 	await inspect(phone, 'results-tie', 'Voting has closed', 'Tie: 2 share first place');

@@ -2,13 +2,14 @@ import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { seal, unseal } from '../../apps/server/src/crypto/seal';
 import { serverForFile, statusOf } from '../api/suite';
-import { newPhone } from '../support/people';
+import { newPhone, times } from '../support/people';
 import { findLeaks, readDatabase } from './outsider';
 
 const server = await serverForFile();
 afterEach(() => vi.restoreAllMocks());
 
 const VOTERS = 48;
+const [chair, ...voters] = await times(VOTERS + 4, (index) => server.member(`Voter ${index}`));
 const BALLOTS = {
 	single: [[0], [1], [2]],
 	multiple: [[0], [1, 2], [2]],
@@ -18,8 +19,11 @@ const BALLOTS = {
 
 /** One after another, so that each ballot has its own transaction: the outsider's best case. */
 async function holdVote(type) {
-	const meeting = await server.meeting(VOTERS + 3, { type });
-	const { voters, participantIds, election } = meeting;
+	const election = await chair.publish(server.electionInput({ type }));
+	const meeting = { chair, path: `/elections/${election.id}` };
+	const participantIds = await Promise.all(
+		voters.map(async (voter) => (await voter.join(election)).me.participantId),
+	);
 	const onBallot = [0, 1, 2].map((i) =>
 		type === 'open'
 			? { pick: voters[i], id: participantIds[i] }

@@ -180,6 +180,7 @@ test('cut off from the database, servers answer 503 and then recover unaided', a
 
 	const log = servers.map((server) => server.output()).join('');
 	expect(log).toContain('A request failed');
-	for (const secret of [ballotId, election.options[1].id, election.inviteCode, voters[0].id])
+	for (const secret of [ballotId, election.options[1].id, election.inviteCode, voters[0].id]) {
 		expect(log).not.toContain(secret);
+	}
 });

@@ -66,8 +66,9 @@ describe('signing in', () => {
 		await sees('Take a selfie');
 
 		const { accessToken, refreshToken } = JSON.parse(device.seen.secret);
-		for (const token of [accessToken, refreshToken])
+		for (const token of [accessToken, refreshToken]) {
 			expect([...device.seen.stored.values()].join()).not.toContain(token);
+		}
 	});
 
 	test('tokens that outlive a reinstall sign nobody in', async () => {

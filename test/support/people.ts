@@ -1,6 +1,7 @@
 import { DAY, toIso } from '@quorate/core';
-import { Caller, signInByText } from '../../dev/samples/api-client';
+import { Caller, portraitJpeg, signInByText } from '../../dev/samples/api-client';
 
+const thumbnail = portraitJpeg(0, 32);
 let phonesMade = 0;
 
 export const newPhone = () => `+447400${String(200_000 + phonesMade++)}`;
@@ -22,7 +23,8 @@ const BALLOTS = {
 export function peopleAt(url, sms, now = () => new Date()) {
 	const fromNow = (ms) => toIso(now().getTime() + ms);
 	const signIn = (phone = newPhone()) => signInByText(url, sms, phone);
-	const member = async (name = 'Ana', phone?) => (await signIn(phone)).completeProfile(name);
+	const member = async (name = 'Ana', phone?) =>
+		(await signIn(phone)).completeProfile(name, await thumbnail);
 
 	const electionInput = ({ type = 'single', ...fields } = {}) => ({
 		title: 'Adopt the budget',

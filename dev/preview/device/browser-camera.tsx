@@ -49,8 +49,9 @@ function Viewfinder({ ref, active, onReady }: ViewfinderProps): ReactNode {
 
 	useImperativeHandle(ref, () => ({
 		capture() {
-			if (hasWebcam && video.current)
+			if (hasWebcam && video.current) {
 				return photoOf(video.current, video.current.videoWidth, video.current.videoHeight);
+			}
 			return drawing.current
 				? photoOf(drawing.current, SIDE, SIDE)
 				: Promise.reject(new Error('The camera is closed.'));

@@ -16,8 +16,9 @@ const network: Network = {
 	watch(listener) {
 		const report = (): void => listener(navigator.onLine && !isOn('Offline'));
 		const events = new AbortController();
-		for (const event of ['online', 'offline'])
+		for (const event of ['online', 'offline']) {
 			window.addEventListener(event, report, { signal: events.signal });
+		}
 		events.signal.onabort = watchSwitch('Offline', report);
 		return () => events.abort();
 	},
@@ -39,8 +40,9 @@ export const browserDevice: Device = {
 		setItem: async (key, value) => sessionStorage.setItem(STORAGE_PREFIX + key, value),
 		removeItem: async (key) => sessionStorage.removeItem(STORAGE_PREFIX + key),
 		async clear() {
-			for (const key of Object.keys(sessionStorage))
+			for (const key of Object.keys(sessionStorage)) {
 				if (key.startsWith(STORAGE_PREFIX)) sessionStorage.removeItem(key);
+			}
 		},
 	},
 	locale: {

@@ -43,8 +43,9 @@ export function accountTables({ users, selfies, signInCodes, sessions, refreshTo
 		},
 		expired: {
 			remove(now) {
-				for (const table of [signInCodes, refreshTokens, counters])
+				for (const table of [signInCodes, refreshTokens, counters]) {
 					table.remove((row) => row.expiresAt <= now);
+				}
 				const inUse = new Set(refreshTokens.rows.map((token) => token.sessionId));
 				sessions.remove(({ id }) => !inUse.has(id));
 			},

@@ -21,8 +21,9 @@ export function electionTables({ elections, users, participants, headcounts, job
 		const organizes = view.organizerId === userId;
 		const rejected = view.me?.state === 'rejected';
 		if (tab === 'organizing') return organizes && !ended ? FAR - view.createdAt : null;
-		if (tab === 'to_vote')
+		if (tab === 'to_vote') {
 			return view.me && !rejected && !ended ? view.me.hasVoted * FAR + +view.closesAt : null;
+		}
 		return rejected || (ended && (organizes || view.me))
 			? FAR - (view.closedAt ?? view.closesAt)
 			: null;

@@ -4,8 +4,9 @@ import { sliceOf } from './data';
 export function messageTables({ invitations, alerts, participants }) {
 	function add(added) {
 		for (const { createdAt, ...identity } of added) {
-			if (!alerts.find(identity))
+			if (!alerts.find(identity)) {
 				alerts.insert({ id: randomUUID(), read: false, createdAt, ...identity });
+			}
 		}
 	}
 

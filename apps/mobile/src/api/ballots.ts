@@ -12,6 +12,18 @@ export interface CastOutcome {
 	readonly votedBefore: boolean;
 }
 
+/** Whether a ballot that failed like this may have been cast all the same. */
+export function leavesDoubt(error: unknown): boolean {
+	return failedWith(error, 'unreachable', 'unavailable', 'internal');
+}
+
+// Put on the cached election, so that every screen sees it until the server's own copy replaces it.
+const UNCONFIRMED = 'hasUnconfirmedBallot';
+
+export function hasUnconfirmedBallot(election: Election): boolean {
+	return UNCONFIRMED in election && !election.me?.hasVoted;
+}
+
 export function useCast(
 	election: Election,
 ): UseMutationResult<CastOutcome, Error, BallotSubmission> {
@@ -27,6 +39,10 @@ export function useCast(
 				if (!failedWith(error, 'already_voted') || !error.receipt) throw error;
 				return { receipt: error.receipt, votedBefore: true };
 			}
+		},
+		async onError(error) {
+			const marked = { ...election, [UNCONFIRMED]: true };
+			if (leavesDoubt(error)) await cacheElection(queryClient, marked);
 		},
 		onSuccess: ({ receipt }) =>
 			cacheElection(queryClient, {

@@ -21,7 +21,7 @@ import {
 import { useSignedIn } from '../providers/services';
 import type { ApiClient } from './client';
 import { failedWith } from './failure';
-import { usePaged, type Paged } from './paged';
+import { changeCachedLists, usePaged, type Paged } from './paged';
 import { IN_MEMORY_ONLY, POLL_MS } from './query-cache';
 
 const LIST_PATH = '/elections';
@@ -31,7 +31,16 @@ const ORGANIZER_POLL_MS = 3 * SECOND;
 export const electionPath = (id: string): string => `${LIST_PATH}/${id}`;
 
 export function useElectionList(tab: HomeTab): Paged<Election> {
-	return usePaged(LIST_PATH, { tab }, { refetchInterval: POLL_MS });
+	const { queryClient } = useSignedIn();
+	// So that a detail opened offline is never older than its card.
+	function refreshDetails({ items }: Page<Election>, askedAt: number): void {
+		for (const election of items) {
+			const queryKey = [electionPath(election.id)];
+			const detail = queryClient.getQueryState(queryKey);
+			if (detail && detail.dataUpdatedAt < askedAt) queryClient.setQueryData(queryKey, election);
+		}
+	}
+	return usePaged(LIST_PATH, { tab }, { refetchInterval: POLL_MS, onPage: refreshDetails });
 }
 
 function findInLists(queryClient: QueryClient, id: string): Election | undefined {
@@ -64,16 +73,8 @@ export async function cacheElection(queryClient: QueryClient, election: Election
 	// A poll that left before the change would bring the old state back.
 	await queryClient.cancelQueries({ queryKey });
 	queryClient.setQueryData(queryKey, election);
-	queryClient.setQueriesData<InfiniteData<Page<Election>>>(
-		{ queryKey: [LIST_PATH] },
-		(list) =>
-			list && {
-				...list,
-				pages: list.pages.map((page) => ({
-					...page,
-					items: page.items.map((item) => (item.id === election.id ? election : item)),
-				})),
-			},
+	changeCachedLists<Election>(queryClient, LIST_PATH, (items) =>
+		items.map((item) => (item.id === election.id ? election : item)),
 	);
 }
 

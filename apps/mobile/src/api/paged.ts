@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import {
 	useInfiniteQuery,
 	type InfiniteData,
+	type QueryClient,
 	type QueryKey,
 	type UseInfiniteQueryOptions,
 	type UseInfiniteQueryResult,
@@ -17,18 +18,23 @@ export interface Paged<Item, P extends Page<Item> = Page<Item>> {
 
 type Options<P> = Partial<
 	UseInfiniteQueryOptions<P, Error, InfiniteData<P>, QueryKey, string | null>
->;
+> & { readonly onPage?: (page: P, askedAt: number) => void };
 
 /** A list route, keyed by its path and parameters. It refetches whenever its screen comes to the front. */
 export function usePaged<Item, P extends Page<Item> = Page<Item>>(
 	path: string,
 	params: object,
-	options: Options<P> = {},
+	{ onPage, ...options }: Options<P> = {},
 ): Paged<Item, P> {
 	const { api } = useSignedIn();
 	const query = useInfiniteQuery<P, Error, InfiniteData<P>, QueryKey, string | null>({
 		queryKey: [path, params],
-		queryFn: ({ pageParam }) => api.get<P>(path, { ...params, cursor: pageParam }),
+		async queryFn({ pageParam }) {
+			const askedAt = Date.now();
+			const page = await api.get<P>(path, { ...params, cursor: pageParam });
+			onPage?.(page, askedAt);
+			return page;
+		},
 		initialPageParam: null,
 		getNextPageParam: (page) => page.nextCursor,
 		subscribed: useIsFocused(),
@@ -36,4 +42,24 @@ export function usePaged<Item, P extends Page<Item> = Page<Item>>(
 	});
 	const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 	return { items, query };
+}
+
+/** Changes every cached page of a list route. */
+export function changeCachedLists<Item>(
+	queryClient: QueryClient,
+	path: string,
+	change: (items: readonly Item[]) => Item[],
+): void {
+	for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: [path] })) {
+		queryClient.setQueryData<InfiniteData<Page<Item>>>(
+			queryKey,
+			(list) =>
+				list && {
+					...list,
+					pages: list.pages.map((page) => ({ ...page, items: change(page.items) })),
+				},
+			// Its other rows are as old as before.
+			{ updatedAt: state.dataUpdatedAt },
+		);
+	}
 }

@@ -7,7 +7,7 @@ import {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useSignedIn } from '../providers/services';
 import { electionPath } from './elections';
-import { usePaged, type Paged } from './paged';
+import { changeCachedLists, usePaged, type Paged } from './paged';
 
 const listPath = (electionId: string): string => `${electionPath(electionId)}/participants`;
 
@@ -23,6 +23,11 @@ export function useReview(
 	return useMutation({
 		mutationFn: (decision: ReviewDecision) =>
 			api.post<Participant>(`/participants/${participantId}/${decision}`),
-		onSuccess: () => void queryClient.invalidateQueries({ queryKey: [electionPath(electionId)] }),
+		onSuccess() {
+			changeCachedLists<Participant>(queryClient, listPath(electionId), (rows) =>
+				rows.filter(({ id }) => id !== participantId),
+			);
+			void queryClient.invalidateQueries({ queryKey: [electionPath(electionId)] });
+		},
 	});
 }

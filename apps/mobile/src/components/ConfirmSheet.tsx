@@ -1,15 +1,12 @@
-import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { pauseTaps } from '../hooks/useTapPause';
 import { useLook } from '../theme/useLook';
 import { ButtonRow } from './ActionBar';
 import { Button } from './Button';
 import { FailureCallout } from './Callout';
 import { Sheet } from './Sheet';
-
-// The confirming button appears where the one that opened the sheet was.
-const DOUBLE_TAP_MS = 350;
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
 
 interface Props extends PropsWithChildren {
 	readonly title: string;
@@ -39,11 +36,12 @@ export function ConfirmSheet({
 	const { tw } = useLook();
 	const scroll = useRef<ScrollView>(null);
 	const busy = request?.isPending;
-	const [takesTaps, setTakesTaps] = useState(false);
-	useEffect(() => {
-		const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
-		return () => clearTimeout(timer);
-	}, []);
+	// The confirming button appears where the opening one was, and gives way to another in turn.
+	useLayoutEffect(() => pauseTaps(), []);
+	function confirm(): void {
+		pauseTaps();
+		onConfirm();
+	}
 
 	return (
 		<Sheet title={title} onDismiss={() => !busy && onDismiss()}>
@@ -59,7 +57,7 @@ export function ConfirmSheet({
 				{children}
 				{failure || <FailureCallout error={request?.error} />}
 			</ScrollView>
-			<View style={[tw`p-4`, !takesTaps && styles.untouchable]}>
+			<View style={tw`p-4`}>
 				<ButtonRow>
 					<Button
 						grow
@@ -73,7 +71,7 @@ export function ConfirmSheet({
 						tone={destructive ? 'error' : 'primary'}
 						label={confirmLabel}
 						busy={busy}
-						onPress={onConfirm}
+						onPress={confirm}
 					/>
 				</ButtonRow>
 			</View>

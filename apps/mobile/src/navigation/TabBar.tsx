@@ -35,7 +35,7 @@ export function TabBar({
 						role="tab"
 						aria-selected={selected}
 						aria-label={count > 0 ? t('tabs.unread', { name, count }) : name}
-						onPress={() => navigation.navigate({ name: route, params: undefined, merge: true })}
+						onPress={() => navigation.navigate(route, undefined, { merge: true })}
 						style={tw`flex-1 items-center gap-0.5 py-1.5`}
 					>
 						<View

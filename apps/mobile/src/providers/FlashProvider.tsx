@@ -5,8 +5,9 @@ import {
 	type PropsWithChildren,
 	type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { AboveKeyboard } from '../components/AboveKeyboard';
 import { useLook } from '../theme/useLook';
 import { useProvided } from './services';
 
@@ -17,6 +18,7 @@ interface FlashAction {
 
 type Flash = (text: string, action?: FlashAction) => void;
 
+const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });
 const FlashContext = createContext<Flash | null>(null);
 
 /** Shows a short message that goes away by itself. */
@@ -33,20 +35,24 @@ export function FlashProvider({ children }: PropsWithChildren): ReactNode {
 	return (
 		<FlashContext value={flash}>
 			{children}
-			{shown && (
-				<Snackbar
-					key={shown.text}
-					visible
-					duration={shown.action ? 6000 : 3000}
-					action={shown.action}
-					onDismiss={() => setShown(null)}
-					// Clear of a screen's footer and the tab bar.
-					wrapperStyle={tw`bottom-32 px-2`}
-					style={tw.style('rounded-xl', { pointerEvents: shown.action ? 'auto' : 'none' })}
-				>
-					{shown.text}
-				</Snackbar>
-			)}
+			<AboveKeyboard style={[StyleSheet.absoluteFill, styles.layer]}>
+				<View style={styles.layer}>
+					{shown && (
+						<Snackbar
+							key={shown.text}
+							visible
+							duration={shown.action ? 6000 : 3000}
+							action={shown.action}
+							onDismiss={() => setShown(null)}
+							// Clear of a screen's footer and the tab bar.
+							wrapperStyle={tw`bottom-32 px-2`}
+							style={tw.style('rounded-xl', { pointerEvents: shown.action ? 'auto' : 'none' })}
+						>
+							{shown.text}
+						</Snackbar>
+					)}
+				</View>
+			</AboveKeyboard>
 		</FlashContext>
 	);
 }

@@ -22,8 +22,9 @@ function refuseAsTooLarge(): never {
 /** The request's selfie, re-encoded upright and square, without its location or other metadata. */
 export async function readSelfie(req: Request, res: Response): Promise<Buffer> {
 	// Multer reads an oversized body to its end before it refuses.
-	if (Number(req.headers['content-length']) > LIMITS.selfieBytes + LIMITS.jsonBytes)
+	if (Number(req.headers['content-length']) > LIMITS.selfieBytes + LIMITS.jsonBytes) {
 		refuseAsTooLarge();
+	}
 	await readMultipart(req, res).catch(({ code }: NodeJS.ErrnoException) =>
 		code === 'LIMIT_FILE_SIZE' ? refuseAsTooLarge() : refuseAsUnreadable(),
 	);

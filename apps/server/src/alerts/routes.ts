@@ -8,10 +8,15 @@ import { Refusal } from '../http/refusal';
 import { byId } from '../store/by-id';
 import type { AlertRecord, ElectionRecord } from '../store/records';
 
-function presentAlert(alert: AlertRecord, election: ElectionRecord | undefined): Alert {
+function presentAlert(
+	alert: AlertRecord,
+	election: ElectionRecord | undefined,
+	hasJoined: boolean,
+): Alert {
 	if (!election) throw new Error(`Election ${alert.electionId} is missing.`);
 	return {
 		...alert,
+		hasJoined,
 		createdAt: toIso(alert.createdAt),
 		electionTitle: election.title,
 		inviteCode: alert.kind === 'invite' ? election.inviteCode : null,
@@ -25,10 +30,13 @@ export function addAlertRoutes(app: IRouter, context: Context): void {
 		const account = await signedIn(context, req);
 		const rows = await store.alerts.list(account.id, readSlice(req.query.cursor, NumberKey));
 		const elections = byId(await store.elections.findAll(rows.map((row) => row.electionId)));
+		const joined = new Set(
+			(await store.participants.allOfUser(account.id)).map((row) => row.electionId),
+		);
 		const page = toPage(
 			rows,
 			(row) => [row.createdAt.getTime(), row.id],
-			(row) => presentAlert(row, elections.get(row.electionId)),
+			(row) => presentAlert(row, elections.get(row.electionId), joined.has(row.electionId)),
 		);
 		res.json({
 			...page,
@@ -38,8 +46,9 @@ export function addAlertRoutes(app: IRouter, context: Context): void {
 
 	app.post('/alerts/:id/read', async (req, res) => {
 		const account = await signedIn(context, req);
-		if (!(await store.alerts.markRead(pathId(req.params.id), account.id)))
+		if (!(await store.alerts.markRead(pathId(req.params.id), account.id))) {
 			throw new Refusal('not_found');
+		}
 		res.sendStatus(204);
 	});
 }

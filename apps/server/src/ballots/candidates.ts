@@ -38,8 +38,9 @@ export async function trustLink(
 	const picks: string[] = [];
 	for (const [index, userId] of pickedIds.entries()) {
 		const pick = participantIds.get(userId);
-		if (!pick)
+		if (!pick) {
 			return { ok: false, problems: { [`choices.${index}.targetUserId`]: 'choiceUnknown' } };
+		}
 		picks.push(pick);
 	}
 	const voter = participantIds.get(voterId);

@@ -38,8 +38,9 @@ export async function runJob(
 		case 'announce_results': {
 			// The close may have come from the organizer deleting their account.
 			const [organizer] = await tx.users.findAll([election.organizerId]);
-			if (organizer?.phone)
+			if (organizer?.phone) {
 				await tx.alerts.add([{ ...alert, kind: 'results', userId: organizer.id }]);
+			}
 			await tx.alerts.addForAdmitted({ ...alert, kind: 'results' }, 'all');
 			return;
 		}

@@ -75,8 +75,9 @@ export async function reviewParticipant(
 		const participant = await knownParticipant(tx, id);
 		const now = clock.now();
 		const state = stateAfterReview(participant.state, decision);
-		if (state === participant.state)
+		if (state === participant.state) {
 			return presentParticipant(context, election, participant, user);
+		}
 
 		// A former member has no selfie left to be admitted on.
 		const admitsNobody = state === 'admitted' && participant.displayName === null;

@@ -19,8 +19,9 @@ export async function followStateChange(
 	if (to === 'admitted' && statusAt(election, now) === 'open') {
 		const kinds: AlertKind[] = [];
 		if (from !== null) kinds.push('opened');
-		if (election.closesAt.getTime() - now.getTime() <= TIMING.closingSoonMs)
+		if (election.closesAt.getTime() - now.getTime() <= TIMING.closingSoonMs) {
 			kinds.push('closing_soon');
+		}
 		await tx.alerts.add(
 			kinds.map((kind) => ({ userId, electionId: election.id, kind, createdAt: now })),
 		);

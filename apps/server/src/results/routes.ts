@@ -21,8 +21,9 @@ export function addResultRoutes(app: IRouter, context: Context): void {
 
 		const result =
 			status === 'open' ? await live.of(election) : await store.results.find(election.id);
-		if (result && (result.final || status === 'open'))
+		if (result && (result.final || status === 'open')) {
 			res.json(await presentResult(store, election, result));
-		else res.status(202).set('Retry-After', '1').json({ electionId: election.id, counting: true });
+		} else
+			res.status(202).set('Retry-After', '1').json({ electionId: election.id, counting: true });
 	});
 }

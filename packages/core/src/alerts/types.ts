@@ -11,6 +11,8 @@ export interface Alert {
 	readonly electionTitle: string;
 	/** Set on an invite. */
 	readonly inviteCode: string | null;
+	/** Whether the user is a participant of the election. */
+	readonly hasJoined: boolean;
 	readonly read: boolean;
 	readonly createdAt: IsoTime;
 }

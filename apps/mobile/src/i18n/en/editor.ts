@@ -77,6 +77,8 @@ export const editor = {
 		confirm: 'Publish now',
 		notYet: 'Not yet',
 		done: 'Published',
+		unsavedEdit:
+			'You changed this draft without saving. To publish those changes, go back and tap Edit.',
 		stale: 'Its opening time has passed',
 		restart: 'Run the full {{length}} from now',
 		keepClosing: 'Keep the closing time, {{time}}',

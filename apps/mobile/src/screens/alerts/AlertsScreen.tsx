@@ -30,7 +30,7 @@ function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
 
 	function open(): void {
 		if (!read) markRead(id);
-		if (inviteCode) navigation.navigate('Join', { code: inviteCode });
+		if (inviteCode && !alert.hasJoined) navigation.navigate('Join', { code: inviteCode });
 		else navigation.navigate('Overview', { electionId });
 	}
 

@@ -2,6 +2,7 @@ import type { Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { leavesDoubt } from '../../api/ballots';
 import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
@@ -21,15 +22,15 @@ interface Props {
 export function ConfirmVoteSheet({ election, picked, submission, onDismiss }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const isInDoubt = submission.isInDoubt && submission.error !== null;
+	const needsRetry = leavesDoubt(submission.error);
 	return (
 		<ConfirmSheet
 			title={t('ballot.confirmTitle')}
-			confirmLabel={t(isInDoubt ? 'common.retry' : 'ballot.cast')}
+			confirmLabel={t(needsRetry ? 'common.retry' : 'ballot.cast')}
 			dismissLabel={t('ballot.change')}
 			request={submission}
 			failure={
-				isInDoubt && (
+				needsRetry && (
 					<Callout
 						tone="error"
 						title={t('ballot.unconfirmedTitle')}
@@ -55,7 +56,13 @@ export function ConfirmVoteSheet({ election, picked, submission, onDismiss }: Pr
 					</View>
 				))}
 			</Card>
-			{!isInDoubt && <Fact large icon="hourglass-half" text={t('ballot.notCastYet')} />}
+			{!needsRetry && (
+				<Fact
+					large
+					icon="hourglass-half"
+					text={t(submission.isInDoubt ? 'ballot.earlierTry' : 'ballot.notCastYet')}
+				/>
+			)}
 			<Fact large icon="lock" text={t('ballot.final')} />
 		</ConfirmSheet>
 	);

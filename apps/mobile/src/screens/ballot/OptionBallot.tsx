@@ -17,8 +17,9 @@ interface Props extends PropsWithChildren {
 export function OptionBallot({ content, marks, children }: Props): ReactNode {
 	const { tw } = useLook();
 	const hasOptions = content.options.length > 0;
-	if (content.type === 'ranked' && hasOptions)
+	if (content.type === 'ranked' && hasOptions) {
 		return <RankedBallot content={content} marks={marks} />;
+	}
 
 	const isSingle = content.type === 'single';
 	return (

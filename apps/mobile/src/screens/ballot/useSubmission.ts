@@ -1,7 +1,7 @@
 import { hasEnded, toChoices, type Election } from '@quorate/core';
 import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useCast } from '../../api/ballots';
+import { hasUnconfirmedBallot, leavesDoubt, useCast } from '../../api/ballots';
 import { failedWith } from '../../api/failure';
 import { useStanding } from '../../hooks/useStanding';
 import { useStack } from '../../navigation/routes';
@@ -11,7 +11,7 @@ export interface Submission {
 	readonly isPending: boolean;
 	/** Why the choices now on screen failed to be cast. */
 	readonly error: unknown;
-	/** The last ballot sent may or may not have been cast. */
+	/** A ballot sent earlier may or may not have been cast. */
 	readonly isInDoubt: boolean;
 	readonly send: () => void;
 }
@@ -60,6 +60,6 @@ export function useSubmission(election: Election, pickedIds: readonly string[]):
 		send,
 		isPending: cast.isPending,
 		error: cast.variables?.clientBallotId === ballotIds.get(choicesKey) ? cast.error : null,
-		isInDoubt: failedWith(cast.error, 'unreachable', 'unavailable', 'internal'),
+		isInDoubt: leavesDoubt(cast.error) || hasUnconfirmedBallot(election),
 	};
 }

@@ -3,11 +3,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../providers/services';
 import { ElectionForm } from './ElectionForm';
 import { blankValues, draftValues, duplicateValues, type FormValues } from './form-values';
-import { useStoredInput } from './useStoredInput';
+import { useStoredInput } from '../../hooks/useStoredInput';
 
 export function ElectionEditorScreen({ route: { params } }: ScreenProps<'Editor'>): ReactNode {
 	const { connection } = useServices();
-	const stored = useStoredInput(params ? `${params.mode}:${params.election.id}` : 'new');
+	const stored = useStoredInput<FormValues>(
+		params ? `${params.mode}:${params.election.id}` : 'new',
+	);
 
 	function start(): FormValues {
 		if (!params) return blankValues();

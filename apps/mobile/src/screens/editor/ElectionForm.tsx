@@ -20,12 +20,12 @@ import { ScheduleSection } from './ScheduleSection';
 import { TypeSection } from './TypeSection';
 import { useElectionForm } from './useElectionForm';
 import { useErrorAnchors } from './useErrorAnchors';
-import type { StoredInput } from './useStoredInput';
+import type { StoredInput } from '../../hooks/useStoredInput';
 
 interface Props {
 	readonly editsDraft: boolean;
 	readonly start: () => FormValues;
-	readonly stored: StoredInput;
+	readonly stored: StoredInput<FormValues>;
 }
 
 export function ElectionForm({ editsDraft, start, stored }: Props): ReactNode {

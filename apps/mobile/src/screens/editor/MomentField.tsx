@@ -25,20 +25,22 @@ export function MomentField({ field, value, onChange }: Props): ReactNode {
 	}
 
 	return (
-		<ButtonRow>
-			{(['day', 'clock'] as const).map((part) => (
-				<Button
-					key={part}
-					grow
-					icon={part === 'day' ? 'calendar' : 'clock'}
-					label={format[part](value)}
-					fullLabel={t('editor.picker.current', {
-						name: t(`editor.picker.${field}.${part}`),
-						value: format[part](value),
-					})}
-					onPress={() => setPicking(part)}
-				/>
-			))}
+		<>
+			<ButtonRow>
+				{(['day', 'clock'] as const).map((part) => (
+					<Button
+						key={part}
+						grow
+						icon={part === 'day' ? 'calendar' : 'clock'}
+						label={format[part](value)}
+						fullLabel={t('editor.picker.current', {
+							name: t(`editor.picker.${field}.${part}`),
+							value: format[part](value),
+						})}
+						onPress={() => setPicking(part)}
+					/>
+				))}
+			</ButtonRow>
 			{picking && (
 				<Picker
 					title={t(`editor.picker.${field}.${picking}`)}
@@ -47,6 +49,6 @@ export function MomentField({ field, value, onChange }: Props): ReactNode {
 					onDismiss={() => setPicking(null)}
 				/>
 			)}
-		</ButtonRow>
+		</>
 	);
 }

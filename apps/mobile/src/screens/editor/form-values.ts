@@ -14,7 +14,7 @@ import {
 } from '@quorate/core';
 import { t } from 'i18next';
 import { v4 as uuid } from 'uuid';
-import { filledRows, paddedRows, type OptionRow } from './option-rows';
+import { filledRows, optionRow, paddedRows, type OptionRow } from './option-rows';
 
 export const WEEK = 7 * DAY;
 export const USUAL_LENGTHS: readonly number[] = [15 * MINUTE, HOUR, DAY, WEEK];
@@ -73,7 +73,9 @@ export function duplicateValues(election: Election): FormValues {
 		resultVisibility,
 		requireReview,
 		options: paddedRows(
-			election.options.map(({ id, label, isAbstain }) => ({ key: id, label, isAbstain })),
+			election.options.map(({ id, label, isAbstain }) =>
+				isAbstain ? { key: id, label, isAbstain } : optionRow(label),
+			),
 		),
 		maxSelections: election.maxSelections ?? blank.maxSelections,
 		votesPerVoter: election.votesPerVoter ?? blank.votesPerVoter,
@@ -93,7 +95,8 @@ export function scheduleOf(
 	values: Pick<FormValues, 'opensAt' | 'closesAt' | 'lengthMs'>,
 	now: number,
 ): Schedule<IsoTime> {
-	const opensAt = values.opensAt ?? now;
+	// A picked time that has passed means now, so that voting still gets its full length.
+	const opensAt = Math.max(values.opensAt ?? now, now);
 	return { opensAt: toIso(opensAt), closesAt: toIso(values.closesAt ?? opensAt + values.lengthMs) };
 }
 

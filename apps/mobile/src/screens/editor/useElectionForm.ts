@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import {
 	type FormErrors,
 	type FormValues,
 } from './form-values';
-import type { StoredInput } from './useStoredInput';
+import type { StoredInput } from '../../hooks/useStoredInput';
 
 export interface ElectionFormState {
 	readonly values: FormValues;
@@ -34,7 +35,7 @@ export interface ElectionFormState {
 
 export function useElectionForm(
 	start: () => FormValues,
-	stored: StoredInput,
+	stored: StoredInput<FormValues>,
 	editsDraft: boolean,
 ): ElectionFormState {
 	const { t } = useTranslation();
@@ -46,6 +47,14 @@ export function useElectionForm(
 	const [refusals, setRefusals] = useState(0);
 	const [isConfirming, setConfirming] = useState(false);
 	const unansweredPublishes = useRef(new Set<FormValues>());
+
+	const isSaved = useRef(false);
+
+	// Left in mid-save, the form would come back later and overwrite the draft that it had become.
+	usePreventRemove(
+		request.isPending,
+		({ data }) => isSaved.current && navigation.dispatch(data.action),
+	);
 
 	const { values, errors, dirty, setValues, setErrors } = useFormik({
 		initialValues,
@@ -81,6 +90,7 @@ export function useElectionForm(
 
 	/** Without a confirmation, the overview says why the edit was refused. */
 	function leave(confirmation: string | null): void {
+		isSaved.current = true;
 		stored.forget();
 		if (confirmation) flash(confirmation);
 		navigation.popTo('Tabs', { screen: 'Home', params: { tab: 'organizing' } });

@@ -43,8 +43,9 @@ export function useOptionActions(change: ChangeValues): {
 		}
 
 		function withText(rows: Rows, index: number, text: string): Rows {
-			if (!/[\r\n\t]/.test(text))
+			if (!/[\r\n\t]/.test(text)) {
 				return rows.map((row, i) => (i === index ? optionRow(text, row.key) : row));
+			}
 			// Some keyboards type Return as a line break.
 			if (text.replace('\n', '') === rows[index]?.label) return withNextRow(rows, index);
 			const lines = splitLines(text);

@@ -2,6 +2,7 @@ import { hasEnded, type Election, type ElectionStatus } from '@quorate/core';
 import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { hasUnconfirmedBallot } from '../../api/ballots';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ElectionSummary } from '../../components/ElectionSummary';
@@ -11,7 +12,11 @@ import { useStanding, type Standing } from '../../hooks/useStanding';
 import { useStack } from '../../navigation/routes';
 import { useLook } from '../../theme/useLook';
 
-function ownMark({ me, turnout }: Election, status: ElectionStatus): FactProps {
+function ownMark(election: Election, status: ElectionStatus): FactProps {
+	const { me, turnout } = election;
+	if (hasUnconfirmedBallot(election)) {
+		return { icon: 'circle-question', color: 'warning', text: t('summary.unconfirmed') };
+	}
 	if (status === 'draft') return { icon: 'eye-slash', text: t('summary.notPublished') };
 	if (!me) return { icon: 'users', text: t('summary.turnout', { ...turnout }) };
 	if (me.hasVoted) return { icon: 'circle-check', color: 'success', text: t('summary.voted') };

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useInvite } from '../../api/invitations';
+import { useStoredInput } from '../../hooks/useStoredInput';
 import { failureText } from '../../i18n/failure-text';
 import { useFlash } from '../../providers/FlashProvider';
 import { useSignedIn } from '../../providers/services';
@@ -22,9 +23,16 @@ export function useTextInvitations(electionId: string): TextInvitations {
 	const { user } = useSignedIn();
 	const flash = useFlash();
 	const invite = useInvite(electionId);
-	const [typed, setTyped] = useState('');
+	const stored = useStoredInput<string>(`invite:${electionId}`);
+	const [edited, setEdited] = useState<string>();
+	const typed = edited ?? stored?.restored ?? '';
 	const [error, setError] = useState<string>();
 	const [progress, setProgress] = useState<TextInvitations['progress']>(null);
+
+	function setTyped(text: string): void {
+		setEdited(text);
+		stored?.keep(text);
+	}
 
 	async function sendAll(phones: readonly string[], kept: readonly string[]): Promise<void> {
 		let failed = 0;
@@ -38,20 +46,16 @@ export function useTextInvitations(electionId: string): TextInvitations {
 			failed += items.filter(({ state }) => state === 'failed').length;
 			setTyped([...kept, ...phones.slice(end).map(formatPhone)].join('\n'));
 		}
-		flash(
-			failed > 0
-				? t('invite.failed', { count: failed })
-				: t('invite.sent', { count: phones.length }),
-		);
+		flash(failed > 0 ? t('invite.failed', { count: failed }) : t('invite.sent'));
 	}
 
 	async function send(): Promise<void> {
 		Keyboard.dismiss();
 		// Numbers without a country code are read as being in the organizer's own country.
 		const { phones, rejected } = parsePhoneList(typed, countryOfPhone(user.phone));
-		if (rejected.length > 0)
+		if (rejected.length > 0) {
 			setError(t('invite.badNumbers', { count: rejected.length, numbers: rejected.join(', ') }));
-		else setError(phones.length === 0 ? t('problem.phonesFew') : undefined);
+		} else setError(phones.length === 0 ? t('problem.phonesFew') : undefined);
 		if (phones.length === 0) return;
 		await sendAll(phones, rejected).catch((failure: unknown) => setError(failureText(failure)));
 		setProgress(null);

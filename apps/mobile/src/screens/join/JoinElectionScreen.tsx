@@ -39,11 +39,13 @@ function JoinForm({ linkedCode }: { readonly linkedCode: string }): ReactNode {
 	const open = ({ id }: Election): void => navigation.replace('Overview', { electionId: id });
 
 	function nextStep(): { label: string; onPress: () => void; busy?: boolean } {
-		if (!election || !code)
+		if (!election || !code) {
 			return { label: t('join.find'), onPress: find, busy: preview.isFetching };
+		}
 		if (election.me) return { label: t('join.open'), onPress: () => open(election) };
-		if (!hasSelfie(identityStatus))
+		if (!hasSelfie(identityStatus)) {
 			return { label: t('join.addSelfie'), onPress: () => navigation.navigate('Selfie') };
+		}
 		return {
 			label: t('join.accept'),
 			onPress: () => join.mutate(code, { onSuccess: open }),

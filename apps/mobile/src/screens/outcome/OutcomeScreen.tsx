@@ -25,7 +25,7 @@ interface Props {
 function Hidden({ election, status }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { dayAndClock } = useTimeFormat();
-	if (status === 'cancelled')
+	if (status === 'cancelled') {
 		return (
 			<EmptyState
 				icon="ban"
@@ -34,6 +34,7 @@ function Hidden({ election, status }: Props): ReactNode {
 				text={t('overview.cancelledText')}
 			/>
 		);
+	}
 	const text =
 		election.resultVisibility === 'live'
 			? t('outcome.hiddenUntilOpen', { time: dayAndClock(election.opensAt) })
@@ -51,7 +52,7 @@ function Shown({ election, status }: Props): ReactNode {
 	const query = useResult(election.id, status === 'closed');
 	const result = query.data;
 	if (result === undefined) return <PendingContent query={query} shape="bars" />;
-	if (result === null)
+	if (result === null) {
 		return (
 			<EmptyState
 				icon="calculator"
@@ -59,6 +60,7 @@ function Shown({ election, status }: Props): ReactNode {
 				text={t('outcome.counting')}
 			/>
 		);
+	}
 
 	const names = new Map(
 		result.type === 'open'

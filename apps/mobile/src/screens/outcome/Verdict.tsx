@@ -36,26 +36,29 @@ export function Verdict({
 			const note = `${t('outcome.ballots', { count: ballotCount })} · ${t('outcome.updated', { time: clockWithSeconds(result.computedAt) })}`;
 			return { tone: 'primary', icon: 'tower-broadcast', heading: t('outcome.soFar'), note };
 		}
-		if (ballotCount === 0)
+		if (ballotCount === 0) {
 			return {
 				tone: 'muted',
 				icon: 'box-open',
 				heading: t('outcome.noVotes'),
 				note: t('outcome.nobodyVoted'),
 			};
-		if (winnerIds.length === 0)
+		}
+		if (winnerIds.length === 0) {
 			return {
 				tone: 'muted',
 				icon: 'circle-minus',
 				heading: t('outcome.noWinner'),
 				note: t('outcome.allAbstained'),
 			};
-		if (winnerIds.length > 1)
+		}
+		if (winnerIds.length > 1) {
 			return {
 				tone: 'warning',
 				icon: 'scale-balanced',
 				heading: t('outcome.tie', { count: winnerIds.length }),
 			};
+		}
 		const tieBreak = result.type === 'ranked' && result.tallies.rounds.at(-1)?.tieBreak;
 		return tieBreak
 			? {

@@ -53,7 +53,7 @@ function Overview({
 					<Fact icon="gavel" text={t('summary.organizer', { name: election.organizerName })} />
 					{isUnderway(status) && <TimeLeft election={election} isOpen={status === 'open'} />}
 				</View>
-				<OwnStatus me={election.me} status={status} />
+				<OwnStatus election={election} status={status} />
 				{waitingCount > 0 && (
 					<Callout
 						tone="warning"

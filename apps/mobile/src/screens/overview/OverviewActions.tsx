@@ -28,32 +28,37 @@ export function NextStepBar({ election, standing, ask }: Props): ReactNode {
 
 	function mainStep(): Step {
 		if (status === 'draft') return { label: t('publish.action'), onPress: () => ask('open') };
-		if (canVote)
+		if (canVote) {
 			return {
 				label: t('summary.voteNow'),
 				onPress: () => navigation.navigate('CastBallot', params),
 			};
-		if (status === 'closed' && isInsider)
+		}
+		if (status === 'closed' && isInsider) {
 			return {
 				label: t('summary.seeResults'),
 				onPress: () => navigation.navigate('Outcome', params),
 			};
-		if (me?.hasVoted)
+		}
+		if (me?.hasVoted) {
 			return {
 				label: t('overview.viewReceipt'),
 				onPress: () => navigation.navigate('Receipt', params),
 			};
-		if (isUnderway(status) && !me && inviteCode)
+		}
+		if (isUnderway(status) && !me && inviteCode) {
 			return { label: t('overview.joinAsVoter'), onPress: () => join.mutate(inviteCode) };
+		}
 		return null;
 	}
 
 	function sideStep(): Step {
-		if (status === 'draft')
+		if (status === 'draft') {
 			return {
 				label: t('overview.edit'),
 				onPress: () => navigation.navigate('Editor', { mode: 'edit', election }),
 			};
+		}
 		if (status !== 'open') return null;
 		if (isOrganizer) return { label: t('overview.close.action'), onPress: () => ask('close') };
 		return me?.hasVoted

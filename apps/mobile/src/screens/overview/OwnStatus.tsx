@@ -1,23 +1,36 @@
 import type { Election, ElectionStatus } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasUnconfirmedBallot } from '../../api/ballots';
 import { Callout } from '../../components/Callout';
 
 /** What the election means for the person looking at it, where the footer does not say it. */
 export function OwnStatus({
-	me,
+	election,
 	status,
 }: {
-	readonly me: Election['me'];
+	readonly election: Election;
 	readonly status: ElectionStatus;
 }): ReactNode {
 	const { t } = useTranslation();
 	if (status === 'draft') return <Callout icon="eye-slash" text={t('overview.draftText')} />;
-	if (status === 'cancelled')
+	if (status === 'cancelled') {
 		return <Callout tone="muted" icon="ban" text={t('overview.cancelledText')} />;
+	}
+	const { me } = election;
 	if (!me) return null;
-	if (me.hasVoted)
+	if (hasUnconfirmedBallot(election)) {
+		return (
+			<Callout
+				tone="warning"
+				title={t('ballot.unconfirmedTitle')}
+				text={t('overview.unconfirmedText')}
+			/>
+		);
+	}
+	if (me.hasVoted) {
 		return <Callout tone="success" title={t('summary.voted')} text={t('overview.votedText')} />;
+	}
 
 	switch (me.state) {
 		case 'rejected':

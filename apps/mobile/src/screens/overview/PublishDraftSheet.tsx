@@ -10,9 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePublishDraft } from '../../api/elections';
 import { Caption } from '../../components/AppText';
+import { Callout } from '../../components/Callout';
 import { ChoiceCard } from '../../components/ChoiceCard';
 import { PublishSheet } from '../../components/PublishSheet';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useStoredInput } from '../../hooks/useStoredInput';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { durationText } from '../../i18n/duration-text';
 import { useFlash } from '../../providers/FlashProvider';
@@ -32,6 +34,7 @@ export function PublishDraftSheet({
 	const { dayAndClock } = useTimeFormat();
 	const flash = useFlash();
 	const request = usePublishDraft(draft.id);
+	const unsavedEdit = useStoredInput<object>(`edit:${draft.id}`)?.restored;
 	const [choice, setChoice] = useState('restart');
 	const isStale = useServerTime((now) => restartedSchedule(draft, now) !== null);
 	const canKeepClosing = useServerTime((now) => toMillis(draft.closesAt) > now);
@@ -53,6 +56,7 @@ export function PublishDraftSheet({
 			onConfirm={() => request.mutate(newSchedule(connection.now()), { onSuccess })}
 			onDismiss={onDismiss}
 		>
+			{unsavedEdit && <Callout tone="warning" text={t('publish.unsavedEdit')} />}
 			{isStale && (
 				<View role="radiogroup" aria-label={t('publish.stale')} style={tw`gap-2`}>
 					<Caption>{t('publish.stale')}</Caption>

@@ -28,7 +28,7 @@ function PeopleList({
 	const { t } = useTranslation();
 	const { status } = useStanding(election);
 	const { items, query } = useParticipants(election.id, state);
-	const { rows, isDecided, markDecided } = useSteadyRows(items);
+	const { rows, pin } = useSteadyRows(items);
 	return (
 		<PagedList
 			list={{ items: rows, query }}
@@ -45,8 +45,8 @@ function PeopleList({
 					<ReviewCard
 						electionId={election.id}
 						participant={participant}
-						canDecide={isUnderway(status) && !isDecided(participant.id)}
-						onDecided={markDecided}
+						canDecide={isUnderway(status) && participant.state === state}
+						pin={pin}
 					/>
 				) : (
 					<Card>

@@ -1,4 +1,9 @@
-import { stateAfterReview, type Participant, type ParticipantState } from '@quorate/core';
+import {
+	stateAfterReview,
+	type Participant,
+	type ParticipantState,
+	type ReviewDecision,
+} from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,15 +27,17 @@ interface Props {
 	readonly electionId: string;
 	readonly participant: Participant;
 	readonly canDecide: boolean;
-	readonly onDecided: (participant: Participant) => void;
+	readonly pin: (participant: Participant) => void;
 }
 
-export function ReviewCard({ electionId, participant, canDecide, onDecided }: Props): ReactNode {
+export function ReviewCard({ electionId, participant, canDecide, pin }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { id, displayName: name, maskedPhone, selfieUrl, state } = participant;
 	const review = useReview(electionId, id);
-	const decisions = (['reject', 'admit'] as const).filter(
+	// A former member has no selfie left to be admitted on.
+	const offered: ReviewDecision[] = selfieUrl ? ['reject', 'admit'] : ['reject'];
+	const decisions = offered.filter(
 		(decision) => canDecide && (stateAfterReview(state, decision) ?? state) !== state,
 	);
 
@@ -54,7 +61,10 @@ export function ReviewCard({ electionId, participant, canDecide, onDecided }: Pr
 									label={t(`people.${decision}`)}
 									fullLabel={t('people.decisionOn', { decision: t(`people.${decision}`), name })}
 									disabled={review.isPending}
-									onPress={() => review.mutate(decision, { onSuccess: onDecided })}
+									onPress={() => {
+										pin(participant);
+										review.mutate(decision, { onSuccess: pin });
+									}}
 								/>
 							))}
 						</ButtonRow>

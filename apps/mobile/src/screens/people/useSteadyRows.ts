@@ -3,27 +3,26 @@ import { useState } from 'react';
 
 interface SteadyRows {
 	readonly rows: readonly Participant[];
-	readonly isDecided: (id: string) => boolean;
-	readonly markDecided: (participant: Participant) => void;
+	/** Holds the row where it is, as given. Pinning it again updates it there. */
+	readonly pin: (participant: Participant) => void;
 }
 
-/** Keeps a decided row in its place after the server drops it from the list, so that the next tap hits nobody by mistake. */
+/** Keeps a tapped row in its place after the server drops it from the list, so that the next tap hits nobody by mistake. */
 export function useSteadyRows(listed: readonly Participant[]): SteadyRows {
-	const [decided, setDecided] = useState<readonly { participant: Participant; index: number }[]>(
-		[],
+	const [pinned, setPinned] = useState<Record<string, { participant: Participant; index: number }>>(
+		{},
 	);
-	const decidedIds = new Set(decided.map(({ participant }) => participant.id));
-	const rows = listed.filter(({ id }) => !decidedIds.has(id));
-	for (const { participant, index } of decided) rows.splice(index, 0, participant);
+	const rows = listed.filter(({ id }) => !(id in pinned));
+	for (const { participant, index } of Object.values(pinned).sort((a, b) => a.index - b.index)) {
+		rows.splice(index, 0, participant);
+	}
 
-	return {
-		rows,
-		isDecided: (id) => decidedIds.has(id),
-		markDecided(participant) {
-			const index = rows.findIndex(({ id }) => id === participant.id);
-			setDecided((earlier) =>
-				[...earlier, { participant, index }].sort((a, b) => a.index - b.index),
-			);
-		},
-	};
+	function pin(participant: Participant): void {
+		const { id } = participant;
+		setPinned((earlier) => ({
+			...earlier,
+			[id]: { participant, index: earlier[id]?.index ?? rows.findIndex((row) => row.id === id) },
+		}));
+	}
+	return { rows, pin };
 }

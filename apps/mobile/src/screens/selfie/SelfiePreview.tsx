@@ -1,8 +1,7 @@
-import { UNNAMED_MEMBER } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import { useChangeProfile, useMe } from '../../api/account';
+import { useChangeProfile } from '../../api/account';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Callout, FailureCallout } from '../../components/Callout';
@@ -15,16 +14,16 @@ import { StepHeading } from '../sign-in/StepHeading';
 interface Props {
 	readonly step?: 'selfie';
 	readonly photo: Photo;
-	readonly onRetake: () => void;
+	readonly initialName: string;
+	readonly onRetake: (typedName: string) => void;
 	readonly onSaved: () => void;
 }
 
-export function SelfiePreview({ step, photo, onRetake, onSaved }: Props): ReactNode {
+export function SelfiePreview({ step, photo, initialName, onRetake, onSaved }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const me = useMe();
 	const upload = useChangeProfile();
-	const form = useNameForm(me.displayName === UNNAMED_MEMBER ? '' : me.displayName, (displayName) =>
+	const form = useNameForm(initialName, (displayName) =>
 		upload.mutate({ displayName, photo }, { onSuccess: onSaved }),
 	);
 	const hasFace = photo.faceCount > 0;
@@ -47,7 +46,7 @@ export function SelfiePreview({ step, photo, onRetake, onSaved }: Props): ReactN
 					kind={hasFace ? 'outline' : 'filled'}
 					label={t('selfie.retake')}
 					disabled={upload.isPending}
-					onPress={onRetake}
+					onPress={() => onRetake(form.values.displayName)}
 				/>
 				{hasFace && (
 					<Button

@@ -1,5 +1,7 @@
+import { UNNAMED_MEMBER } from '@quorate/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/account';
 import type { Photo } from '../../device/camera';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFlash } from '../../providers/FlashProvider';
@@ -10,6 +12,8 @@ import { SelfiePreview } from './SelfiePreview';
 export function SelfieScreen({ navigation }: ScreenProps<'Selfie'>): ReactNode {
 	const { t } = useTranslation();
 	const flash = useFlash();
+	const { displayName } = useMe();
+	const [name, setName] = useState(displayName === UNNAMED_MEMBER ? '' : displayName);
 	const [photo, setPhoto] = useState<Photo | null>(null);
 	useEffect(() => () => void photo?.discard(), [photo]);
 
@@ -17,15 +21,27 @@ export function SelfieScreen({ navigation }: ScreenProps<'Selfie'>): ReactNode {
 	const step = isSigningIn ? 'selfie' : undefined;
 	const leave = (): void => (isSigningIn ? navigation.replace('Tabs') : navigation.goBack());
 
+	function retake(typedName: string): void {
+		setName(typedName);
+		setPhoto(null);
+	}
+
 	function onSaved(): void {
 		if (!isSigningIn) flash(t('selfie.saved'));
 		leave();
 	}
 
-	if (photo)
+	if (photo) {
 		return (
-			<SelfiePreview step={step} photo={photo} onRetake={() => setPhoto(null)} onSaved={onSaved} />
+			<SelfiePreview
+				step={step}
+				photo={photo}
+				initialName={name}
+				onRetake={retake}
+				onSaved={onSaved}
+			/>
 		);
+	}
 	return (
 		<LookContext value={DARK_LOOK}>
 			<SelfieCapture step={step} onPhoto={setPhoto} onSkip={leave} />

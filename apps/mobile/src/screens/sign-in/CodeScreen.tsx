@@ -25,8 +25,9 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactNod
 
 	function submit(code: string | null): void {
 		if (!code) setError(t('problem.signInCodeShape'));
-		else if (!verify.isPending)
+		else if (!verify.isPending) {
 			verify.mutate(code, { onError: (failure) => setError(failureText(failure)) });
+		}
 	}
 
 	function type(text: string): void {

@@ -25,10 +25,11 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 				: { typed: t(typed.trim() ? 'problem.phoneInvalid' : 'signIn.phoneEmpty') },
 		onSubmit({ typed, country }) {
 			const phone = parsePhone(typed, country);
-			if (phone)
+			if (phone) {
 				request.mutate(phone, {
 					onSuccess: (resendAt) => navigation.navigate('Code', { phone, resendAt }),
 				});
+			}
 		},
 	});
 

@@ -1,11 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useSignedIn } from '../../providers/services';
-import type { FormValues } from './form-values';
+import { useSignedIn } from '../providers/services';
 
-export interface StoredInput {
+type FormName = 'new' | `${'edit' | 'duplicate' | 'invite'}:${string}`;
+
+export interface StoredInput<Input> {
 	/** What the form held when it was last left unsaved. */
-	readonly restored: FormValues | null;
-	readonly keep: (values: FormValues) => void;
+	readonly restored: Input | null;
+	readonly keep: (input: Input) => void;
 	readonly forget: () => void;
 	/** Forgets, and raises `discards` so that the form can start afresh. */
 	readonly discard: () => void;
@@ -13,16 +14,16 @@ export interface StoredInput {
 }
 
 /** A form's unsaved input on this phone. Null until it has been read. */
-export function useStoredInput(formName: string): StoredInput | null {
+export function useStoredInput<Input>(formName: FormName): StoredInput<Input> | null {
 	const { storage } = useSignedIn();
 	const key = `form:${formName}`;
-	const [restored, setRestored] = useState<FormValues | null>();
+	const [restored, setRestored] = useState<Input | null>();
 	const [discards, setDiscards] = useState(0);
 
 	useEffect(() => {
 		storage
 			.getItem(key)
-			.then((json) => setRestored(JSON.parse(json ?? 'null') as FormValues | null))
+			.then((json) => setRestored(JSON.parse(json ?? 'null') as Input | null))
 			.catch(() => setRestored(null));
 	}, [storage, key]);
 
@@ -33,7 +34,7 @@ export function useStoredInput(formName: string): StoredInput | null {
 			restored,
 			discards,
 			forget,
-			keep: (values) => void storage.setItem(key, JSON.stringify(values)),
+			keep: (input) => void storage.setItem(key, JSON.stringify(input)),
 			discard() {
 				forget();
 				setRestored(null);
