@@ -2,15 +2,11 @@ import { Any, LessThanOrEqual, type EntityManager } from 'typeorm';
 import type { Account } from '../store/records';
 import type { AccountTables } from '../store/store';
 import { RefreshTokens, selectList, Selfies, Sessions, SignInCodes, Users } from './entities';
-import { preparedLookup } from './prepared-lookup';
-import { onlyRow } from './queries';
+import { firstRow, onlyRow } from './queries';
 
-const accountOfSession = preparedLookup<Account>(
-	'account_of_session',
-	`
+const ACCOUNT_OF_SESSION = `
 	SELECT ${selectList(Users, 'u')} FROM users u
-	WHERE u.id = (SELECT user_id FROM sessions WHERE id = $1)`,
-);
+	WHERE u.id = (SELECT user_id FROM sessions WHERE id = $1)`;
 
 const ADD_TO_COUNTER = `
 	INSERT INTO counters AS c VALUES ($1, greatest($2, 0), $4)
@@ -47,7 +43,7 @@ export function accountTables(db: EntityManager): AccountTables {
 			remove: async (where) => void (await db.delete(SignInCodes, where)),
 		},
 		sessions: {
-			findAccount: (sessionId) => accountOfSession(db, [sessionId]),
+			findAccount: (sessionId) => firstRow(db, ACCOUNT_OF_SESSION, [sessionId]),
 			insert: async (session) => void (await db.insert(Sessions, session)),
 			remove: async (where) => void (await db.delete(Sessions, where)),
 		},

@@ -1,9 +1,8 @@
 import type { EntityManager } from 'typeorm';
-import type { ResultRecord } from '../store/records';
 import type { BallotTables } from '../store/store';
 import { castQueue } from './cast-queue';
 import { Results, selectList } from './entities';
-import { preparedLookup } from './prepared-lookup';
+import { firstRow } from './queries';
 
 // Small enough that one batch keeps other requests waiting only a few milliseconds.
 const BATCH_SIZE = 1000;
@@ -13,10 +12,7 @@ const OPEN_BOX = 'DECLARE box CURSOR FOR SELECT sealed FROM sealed_ballots WHERE
 const INSERT_PILES = `
 	INSERT INTO ballot_piles SELECT $1, * FROM json_to_recordset($2) AS (choices uuid[], count integer)`;
 
-const resultOf = preparedLookup<ResultRecord>(
-	'result',
-	`SELECT ${selectList(Results, 'r')} FROM results r WHERE election_id = $1`,
-);
+const RESULT = `SELECT ${selectList(Results, 'r')} FROM results r WHERE election_id = $1`;
 
 export function ballotTables(db: EntityManager): BallotTables {
 	return {
@@ -40,7 +36,7 @@ export function ballotTables(db: EntityManager): BallotTables {
 			},
 		},
 		results: {
-			find: (electionId) => resultOf(db, [electionId]),
+			find: (electionId) => firstRow(db, RESULT, [electionId]),
 			save: async (result) => void (await db.upsert(Results, result, ['electionId'])),
 		},
 	};

@@ -3,8 +3,7 @@ import type { EntityManager } from 'typeorm';
 import type { ElectionView } from '../store/records';
 import type { ElectionTables } from '../store/store';
 import { Elections, selectList } from './entities';
-import { preparedLookup } from './prepared-lookup';
-import { LOWEST_ID } from './queries';
+import { firstRow, LOWEST_ID } from './queries';
 
 // One statement, because every phone in the hall polls it. $1 is the viewer.
 const VIEW_COLUMNS = `
@@ -20,10 +19,7 @@ const VIEW_COLUMNS = `
 		'clientBallotId', client_ballot_id, 'receiptCode', receipt_code, 'castAt', cast_at
 	) FROM participants WHERE user_id = $1 AND election_id = e.id) AS me`;
 
-const oneView = preparedLookup<ElectionView>(
-	'election_view',
-	`SELECT ${VIEW_COLUMNS} FROM elections e WHERE e.id = $2`,
-);
+const ONE_VIEW = `SELECT ${VIEW_COLUMNS} FROM elections e WHERE e.id = $2`;
 
 const millis = (time: string): string => `round(extract(epoch FROM ${time}) * 1000)::float8`;
 const JOINED = 'participants p JOIN elections e ON e.id = p.election_id WHERE p.user_id = $1';
@@ -64,7 +60,7 @@ export function electionViews(
 ): Pick<ElectionTables['elections'], 'view' | 'listTab'> {
 	return {
 		async view(id, userId) {
-			const view = await oneView(db, [userId, id]);
+			const view = await firstRow<ElectionView>(db, ONE_VIEW, [userId, id]);
 			return view && revived(view);
 		},
 		async listTab(userId, tab, now, { after, limit }) {
