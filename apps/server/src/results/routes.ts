@@ -23,7 +23,8 @@ export function addResultRoutes(app: IRouter, context: Context): void {
 			status === 'open' ? await live.of(election) : await store.results.find(election.id);
 		if (result && (result.final || status === 'open')) {
 			res.json(await presentResult(store, election, result));
-		} else
+		} else {
 			res.status(202).set('Retry-After', '1').json({ electionId: election.id, counting: true });
+		}
 	});
 }
