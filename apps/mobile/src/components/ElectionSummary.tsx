@@ -1,4 +1,4 @@
-import { type Election, type ElectionStatus } from '@quorate/core';
+import { hasEnded, type Election, type ElectionStatus } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ export function ElectionSummary({
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { dayAndClock } = useTimeFormat();
-	const ending = status === 'closed' || status === 'cancelled' ? status : 'closes';
+	const ending = hasEnded(status) ? status : 'closes';
 	return (
 		<View style={tw`gap-2`}>
 			<ElectionLabels status={status} type={election.type} />

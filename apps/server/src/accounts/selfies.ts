@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isUnderReview, type User } from '@quorate/core';
 import type { Context } from '../context';
 import { asAccount } from '../http/authentication';
+import { joinedElectionIds } from '../http/election-access';
 import { Refusal } from '../http/refusal';
 import type { Account } from '../store/records';
 import { presentUser } from './profile';
@@ -20,7 +21,7 @@ async function reviews(
 	reviewer: Account,
 	userId: string,
 ): Promise<boolean> {
-	const joined = new Set((await store.participants.allOfUser(userId)).map((row) => row.electionId));
+	const joined = await joinedElectionIds(store, userId);
 	const organized = await store.elections.unfinishedOf(reviewer.id);
 	return organized.some(
 		(election) => joined.has(election.id) && isUnderReview(election, clock.now()),

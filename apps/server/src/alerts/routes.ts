@@ -2,6 +2,7 @@ import { toIso, type Alert, type AlertPage } from '@quorate/core';
 import type { IRouter } from 'express';
 import type { Context } from '../context';
 import { signedIn } from '../http/authentication';
+import { joinedElectionIds } from '../http/election-access';
 import { pathId } from '../http/input';
 import { NumberKey, readSlice, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
@@ -30,9 +31,7 @@ export function addAlertRoutes(app: IRouter, context: Context): void {
 		const account = await signedIn(context, req);
 		const rows = await store.alerts.list(account.id, readSlice(req.query.cursor, NumberKey));
 		const elections = byId(await store.elections.findAll(rows.map((row) => row.electionId)));
-		const joined = new Set(
-			(await store.participants.allOfUser(account.id)).map((row) => row.electionId),
-		);
+		const joined = await joinedElectionIds(store, account.id);
 		const page = toPage(
 			rows,
 			(row) => [row.createdAt.getTime(), row.id],

@@ -9,6 +9,10 @@ export const organizes = (account: Account, election: ElectionRecord): boolean =
 export const isInsider = (account: Account, election: ElectionView): boolean =>
 	organizes(account, election) || election.me?.state === 'admitted';
 
+export async function joinedElectionIds(tables: Tables, userId: string): Promise<Set<string>> {
+	return new Set((await tables.participants.allOfUser(userId)).map((row) => row.electionId));
+}
+
 /** To a stranger an election does not exist. */
 export async function visibleElection(
 	tables: Tables,

@@ -25,7 +25,7 @@ export function isUnderway(status: ElectionStatus): boolean {
 	return status === 'scheduled' || status === 'open';
 }
 
-export function hasEnded(status: ElectionStatus): boolean {
+export function hasEnded(status: ElectionStatus): status is 'closed' | 'cancelled' {
 	return status === 'closed' || status === 'cancelled';
 }
 

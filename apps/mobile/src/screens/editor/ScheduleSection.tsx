@@ -1,4 +1,3 @@
-import { toMillis } from '@quorate/core';
 import moment from 'moment';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,9 +32,7 @@ export const ScheduleSection = memo(function ScheduleSection({
 		change({ opensAt: moment(connection.now()).add(1, 'hour').startOf('hour').valueOf() });
 	const pickClosing = (): void =>
 		change({
-			closesAt: moment(toMillis(scheduleOf(values, connection.now()).closesAt))
-				.startOf('minute')
-				.valueOf(),
+			closesAt: moment(scheduleOf(values, connection.now()).closesAt).startOf('minute').valueOf(),
 		});
 
 	return (

@@ -13,10 +13,12 @@ export function optionRow(label: string = '', key: string = uuid()): OptionRow {
 	return { key, label, isAbstain: lookKey(label) === lookKey(t('editor.presetLabels.abstain')) };
 }
 
+function presetLabels(): string[] {
+	return (['yes', 'no', 'abstain'] as const).map((name) => t(`editor.presetLabels.${name}`));
+}
+
 export function presetRows(): OptionRow[] {
-	return (['yes', 'no', 'abstain'] as const).map((name) =>
-		optionRow(t(`editor.presetLabels.${name}`)),
-	);
+	return presetLabels().map((label) => optionRow(label));
 }
 
 export function filledRows(rows: readonly OptionRow[]): OptionRow[] {
@@ -25,7 +27,7 @@ export function filledRows(rows: readonly OptionRow[]): OptionRow[] {
 
 /** Whether the preset would add something, and replace nothing that was typed. */
 export function suitsPreset(rows: readonly OptionRow[]): boolean {
-	const preset = Object.values(t('editor.presetLabels', { returnObjects: true })).map(lookKey);
+	const preset = presetLabels().map(lookKey);
 	const filled = filledRows(rows);
 	return (
 		filled.length < preset.length && filled.every(({ label }) => preset.includes(lookKey(label)))
