@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { problem } from '../api/problems';
 import { parseSignInCode } from '../codes/codes';
 import { LIMITS } from '../limits';
-import { PhoneSchema } from '../phones/phones';
+import { PhoneSchema } from '../phone-numbers/phone-numbers';
 import { textSchema } from '../text/text';
 
 export const CodeRequestSchema = v.object({ phone: PhoneSchema });

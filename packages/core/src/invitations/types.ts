@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { problem } from '../api/problems';
 import { LIMITS } from '../limits';
-import { PhoneSchema } from '../phones/phones';
+import { PhoneSchema } from '../phone-numbers/phone-numbers';
 import type { IsoTime } from '../time';
 
 export interface Invitation {

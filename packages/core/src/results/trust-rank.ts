@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { withPlaces } from './standings';
+import { withPlaces } from './places';
 import type { Counting } from './types';
 
 const DAMPING = 0.85;

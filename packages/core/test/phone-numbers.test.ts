@@ -4,7 +4,7 @@ import examples from 'libphonenumber-js/mobile/examples';
 import { expect, test } from 'vitest';
 import { getCountries, parsePhone, parsePhoneList } from '../src';
 import { forAll } from './seeded';
-import typedPhones from './typed-phones.json';
+import typedPhones from './typed-phone-numbers.json';
 
 test.each(typedPhones)('$country $typed: $note', ({ country, typed, e164 }) => {
 	expect(parsePhone(typed, country)).toBe(e164);
