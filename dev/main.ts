@@ -1,5 +1,5 @@
 import { createServer } from 'vite';
-import { openDatabase } from '../apps/server/src/database/open-database';
+import { openDatabase } from '../apps/server/src/database/data-source';
 import { startServer } from '../apps/server/src/server';
 import { seedSamples } from './samples/seed';
 import { devDatabaseUrl, ensureDatabase, explainDatabaseFailure } from './server/local-database';

@@ -1,5 +1,5 @@
 import { HOUR, toIso } from '@quorate/core';
-import type { Scheduler } from '../../apps/server/src/lifecycle/scheduler';
+import type { Scheduler } from '../../apps/server/src/domain/lifecycle/scheduler';
 import type { StandInContext } from '../server/stand-in-context';
 import { signInByText, type Person } from './api-client';
 import { CHAIR, NEWCOMER, samplePhone, VOTER } from './sample-accounts';

@@ -1,6 +1,6 @@
 import express, { type Express } from 'express';
-import { presentUser } from '../../apps/server/src/accounts/profile';
-import { startSession } from '../../apps/server/src/accounts/sessions';
+import { presentUser } from '../../apps/server/src/features/accounts/profile';
+import { startSession } from '../../apps/server/src/features/accounts/sessions';
 import type { CapturedText } from './capturing-senders';
 import type { StandInContext } from './stand-in-context';
 

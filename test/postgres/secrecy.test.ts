@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { seal, unseal } from '../../apps/server/src/crypto/seal';
+import { seal, unseal } from '../../apps/server/src/domain/ballot-box/seal';
 import { serverForFile, statusOf } from '../api/suite';
 import { newPhone, times } from '../support/people';
 import { findLeaks, readDatabase } from './outsider';

@@ -1,4 +1,4 @@
-import { openDatabase } from '../../apps/server/src/database/open-database';
+import { openDatabase } from '../../apps/server/src/database/data-source';
 import { startServer } from '../../apps/server/src/server';
 import { Person } from '../../dev/samples/api-client';
 import { runSql, scratchDatabase } from '../../dev/server/local-database';

@@ -1,16 +1,16 @@
 import { LIMITS, SERVER_TIME_HEADER } from '@quorate/core';
 import express, { type Express } from 'express';
-import { addAccountRoutes } from './accounts/routes';
-import { addAlertRoutes } from './alerts/routes';
-import { addBallotRoutes } from './ballots/routes';
 import type { Context } from './context';
-import { addElectionRoutes } from './elections/routes';
+import type { Scheduler } from './domain/lifecycle/scheduler';
+import { Refusal } from './domain/refusal';
+import { accountRoutes } from './features/accounts/routes';
+import { alertRoutes } from './features/alerts/routes';
+import { ballotRoutes } from './features/ballots/routes';
+import { electionRoutes } from './features/elections/routes';
+import { invitationRoutes } from './features/invitations/routes';
+import { participantRoutes } from './features/participants/routes';
+import { resultRoutes } from './features/results/routes';
 import { answerErrors } from './http/answer-errors';
-import { Refusal } from './http/refusal';
-import { addInvitationRoutes } from './invitations/routes';
-import type { Scheduler } from './lifecycle/scheduler';
-import { addParticipantRoutes } from './participants/routes';
-import { addResultRoutes } from './results/routes';
 
 export function createApp(context: Context, scheduler: Scheduler): Express {
 	const app = express();
@@ -27,13 +27,13 @@ export function createApp(context: Context, scheduler: Scheduler): Express {
 	app.use(express.json({ limit: LIMITS.jsonBytes }));
 
 	// Routes are tried in order, so those that a whole hall calls at once come first.
-	addBallotRoutes(app, context);
-	addResultRoutes(app, context);
-	addElectionRoutes(app, context, scheduler);
-	addAlertRoutes(app, context);
-	addParticipantRoutes(app, context);
-	addAccountRoutes(app, context);
-	addInvitationRoutes(app, context);
+	app.use(ballotRoutes(context));
+	app.use(resultRoutes(context));
+	app.use(electionRoutes(context, scheduler));
+	app.use(alertRoutes(context));
+	app.use(participantRoutes(context));
+	app.use(accountRoutes(context));
+	app.use(invitationRoutes(context));
 	app.get('/health', async (_req, res) => {
 		await context.store.ping().catch(() => {
 			throw new Refusal('unavailable');

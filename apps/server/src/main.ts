@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { deriveKeys } from './crypto/keys';
-import { openDatabase } from './database/open-database';
+import { openDatabase } from './database/data-source';
 import { createLog } from './log';
 import { gatewaySender } from './messaging/sms-gateway';
 import { smtpSender } from './messaging/smtp';

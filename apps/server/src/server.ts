@@ -1,10 +1,10 @@
+import { SECOND } from '@quorate/core';
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { SECOND } from '@quorate/core';
 import { createApp } from './app';
 import type { Context } from './context';
-import { Scheduler } from './lifecycle/scheduler';
+import { Scheduler } from './domain/lifecycle/scheduler';
 
 const DRAIN_MS = 20 * SECOND;
 // Longer than proxies keep an idle connection, so that they never reuse one that is closing.

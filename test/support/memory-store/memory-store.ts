@@ -1,10 +1,11 @@
 import type { Store } from '../../../apps/server/src/store/store';
-import { accountTables } from './account-tables';
-import { ballotTables } from './ballot-tables';
+import { accountTables } from './accounts';
+import { alertTables } from './alerts';
+import { ballotTables } from './ballots';
 import { emptyData } from './data';
-import { electionTables } from './election-tables';
-import { messageTables } from './message-tables';
-import { participantTables } from './participant-tables';
+import { electionTables } from './elections';
+import { invitationTables } from './invitations';
+import { participantTables } from './participants';
 
 const mapValues = (object, change) =>
 	Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
@@ -14,9 +15,14 @@ export function memoryStore(): Store {
 	const data = emptyData();
 	const tables = Object.assign(
 		{},
-		...[accountTables, electionTables, participantTables, ballotTables, messageTables].map((make) =>
-			make(data),
-		),
+		...[
+			accountTables,
+			electionTables,
+			participantTables,
+			ballotTables,
+			invitationTables,
+			alertTables,
+		].map((make) => make(data)),
 	);
 	const wrapMethods = (run) =>
 		mapValues(tables, (table) =>

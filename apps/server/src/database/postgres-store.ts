@@ -5,11 +5,12 @@ import {
 	type EntityManager,
 } from 'typeorm';
 import type { Store, Tables, Transaction } from '../store/store';
-import { accountTables } from './account-tables';
-import { ballotTables } from './ballot-tables';
-import { electionTables } from './election-tables';
-import { messageTables } from './message-tables';
-import { participantTables } from './participant-tables';
+import { accountTables } from './accounts/queries';
+import { alertTables } from './alerts/queries';
+import { ballotTables } from './ballots/queries';
+import { electionTables } from './elections/queries';
+import { invitationTables } from './invitations/queries';
+import { participantTables } from './participants/queries';
 
 // Socket errors, and PostgreSQL's classes for connections, resources and shutdowns.
 const OUTAGE_CODE = /^(E(?!RR_)[A-Z_]+|08...|53...|57P..|55000|25P03|25006)$/;
@@ -32,7 +33,8 @@ function tablesOf(db: EntityManager): Tables {
 		...electionTables(db),
 		...participantTables(db),
 		...ballotTables(db),
-		...messageTables(db),
+		...invitationTables(db),
+		...alertTables(db),
 	};
 }
 

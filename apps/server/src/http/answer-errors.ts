@@ -1,7 +1,7 @@
 import { ERRORS, SECOND } from '@quorate/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Context } from '../context';
-import { Refusal } from './refusal';
+import { Refusal } from '../domain/refusal';
 
 /** Express and its body parser mark the client's own faults with a status. */
 function clientFault(error: unknown): Refusal | null {

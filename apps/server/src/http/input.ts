@@ -1,11 +1,6 @@
-import { check, IdSchema, type Checked } from '@quorate/core';
+import { check, IdSchema } from '@quorate/core';
 import type { GenericSchema, InferOutput } from 'valibot';
-import { Refusal } from './refusal';
-
-export function accepted<T>(checked: Checked<T>): T {
-	if (!checked.ok) throw new Refusal('invalid', { problems: checked.problems });
-	return checked.value;
-}
+import { accepted, Refusal } from '../domain/refusal';
 
 export function parse<S extends GenericSchema>(schema: S, input: unknown): InferOutput<S> {
 	return accepted(check(schema, input ?? {}));

@@ -1,7 +1,7 @@
 import { IdSchema, LIMITS, type Page } from '@quorate/core';
 import * as v from 'valibot';
-import type { Cursor, Slice } from '../store/store';
-import { Refusal } from './refusal';
+import { Refusal } from '../domain/refusal';
+import type { Cursor, Slice } from '../store/slice';
 
 // Wide enough for every sort key, and narrow enough to be a time in PostgreSQL.
 export const NumberKey = v.pipe(v.number(), v.integer(), v.minValue(-2e14), v.maxValue(2e15));

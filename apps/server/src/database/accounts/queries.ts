@@ -1,0 +1,67 @@
+import { Any, LessThanOrEqual, type EntityManager } from 'typeorm';
+import type { Account, AccountTables } from '../../store/accounts';
+import { firstRow, onlyRow } from '../rows';
+import { selectList } from '../table';
+import { RefreshTokens, Selfies, Sessions, SignInCodes, Users } from './entities';
+
+const ACCOUNT_OF_SESSION = `
+	SELECT ${selectList(Users, 'u')} FROM users u
+	WHERE u.id = (SELECT user_id FROM sessions WHERE id = $1)`;
+
+const ADD_TO_COUNTER = `
+	INSERT INTO counters AS c VALUES ($1, greatest($2, 0), $4)
+	ON CONFLICT (key) DO UPDATE SET
+		count = CASE WHEN c.expires_at > $3 THEN greatest(c.count + $2, 0) ELSE excluded.count END,
+		expires_at = CASE WHEN c.expires_at > $3 AND c.count > 0 THEN c.expires_at ELSE $4 END
+	RETURNING count, expires_at AS "expiresAt"`;
+
+const REMOVE_EXPIRED_TOKENS = `
+	WITH gone AS (DELETE FROM refresh_tokens WHERE expires_at <= $1 RETURNING session_id)
+	DELETE FROM sessions s
+	WHERE id IN (SELECT session_id FROM gone)
+		AND NOT EXISTS (SELECT FROM refresh_tokens WHERE session_id = s.id AND expires_at > $1)`;
+
+export function accountTables(db: EntityManager): AccountTables {
+	return {
+		users: {
+			findAll: (ids) => db.findBy(Users, { id: Any(ids) }),
+			findByPhones: (phones) => db.findBy(Users, { phone: Any(phones) }) as Promise<Account[]>,
+			insert: async (user) => void (await db.insert(Users, user)),
+			update: async (id, changes) => void (await db.update(Users, { id }, changes)),
+		},
+		selfies: {
+			find: (id) => db.findOneBy(Selfies, { id }),
+			save: async (selfie) => void (await db.upsert(Selfies, selfie, ['userId'])),
+			removeOf: async (userId) => void (await db.delete(Selfies, { userId })),
+		},
+		signInCodes: {
+			newest: (phoneHash, take) =>
+				db.find(SignInCodes, { where: { phoneHash }, order: { sentAt: 'DESC' }, take }),
+			insert: async (code) => void (await db.insert(SignInCodes, code)),
+			setWrongTries: async (id, wrongTries) =>
+				void (await db.update(SignInCodes, { id }, { wrongTries })),
+			remove: async (where) => void (await db.delete(SignInCodes, where)),
+		},
+		sessions: {
+			findAccount: (sessionId) => firstRow(db, ACCOUNT_OF_SESSION, [sessionId]),
+			insert: async (session) => void (await db.insert(Sessions, session)),
+			remove: async (where) => void (await db.delete(Sessions, where)),
+		},
+		refreshTokens: {
+			find: (hash) => db.findOneBy(RefreshTokens, { hash }),
+			insert: async (token) => void (await db.insert(RefreshTokens, token)),
+			markUsed: async (hash) => void (await db.update(RefreshTokens, { hash }, { used: true })),
+		},
+		counters: {
+			add: (key, amount, now, windowMs) =>
+				onlyRow(db, ADD_TO_COUNTER, [key, amount, now, new Date(now.getTime() + windowMs)]),
+		},
+		expired: {
+			async remove(now) {
+				await db.delete(SignInCodes, { expiresAt: LessThanOrEqual(now) });
+				await db.query('DELETE FROM counters WHERE expires_at <= $1', [now]);
+				await db.query(REMOVE_EXPIRED_TOKENS, [now]);
+			},
+		},
+	};
+}

@@ -1,0 +1,63 @@
+import { CodeRequestSchema, ProfileSchema, RefreshSchema, VerifySchema } from '@quorate/core';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { readClaims, signedIn } from '../../http/authentication';
+import { clientAddress } from '../../http/client-address';
+import { parse, pathId } from '../../http/input';
+import { deleteAccount } from './delete-account';
+import { presentUser, rename } from './profile';
+import { readSelfie } from './selfie-upload';
+import { saveSelfie, viewSelfie } from './selfies';
+import { endSession, refreshSession } from './sessions';
+import { signIn } from './sign-in';
+import { sendSignInCode } from './sign-in-codes';
+
+export function accountRoutes(context: Context): Router {
+	const router = Router();
+
+	router.post('/auth/phone', async (req, res) => {
+		await sendSignInCode(context, parse(CodeRequestSchema, req.body).phone, clientAddress(req));
+		res.sendStatus(204);
+	});
+
+	router.post('/auth/verify', async (req, res) => {
+		res.json(
+			await signIn(context, { ...parse(VerifySchema, req.body), address: clientAddress(req) }),
+		);
+	});
+
+	router.post('/auth/refresh', async (req, res) => {
+		res.json(await refreshSession(context, parse(RefreshSchema, req.body).refreshToken));
+	});
+
+	router.post('/auth/sign-out', async (req, res) => {
+		await endSession(context, readClaims(context, req));
+		res.sendStatus(204);
+	});
+
+	router.get('/me', async (req, res) => {
+		res.json(presentUser(await signedIn(context, req)));
+	});
+
+	router.patch('/me', async (req, res) => {
+		const account = await signedIn(context, req);
+		res.json(await rename(context, account, parse(ProfileSchema, req.body).displayName));
+	});
+
+	router.delete('/me', async (req, res) => {
+		await deleteAccount(context, await signedIn(context, req));
+		res.sendStatus(204);
+	});
+
+	router.post('/me/selfie', async (req, res) => {
+		const account = await signedIn(context, req);
+		res.json(await saveSelfie(context, account, await readSelfie(req, res)));
+	});
+
+	router.get('/selfies/:id', async (req, res) => {
+		const jpeg = await viewSelfie(context, await signedIn(context, req), pathId(req.params.id));
+		res.type('jpeg').send(jpeg);
+	});
+
+	return router;
+}

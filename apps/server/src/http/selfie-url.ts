@@ -1,6 +1,0 @@
-import type { UserRecord } from '../store/records';
-
-/** Each retake has a new id, so no cache can show the old photo. */
-export function selfieUrl({ selfieId }: UserRecord): string | null {
-	return selfieId && `/selfies/${selfieId}`;
-}

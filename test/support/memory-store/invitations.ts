@@ -1,0 +1,15 @@
+import { sliceOf } from './data';
+
+export function invitationTables({ invitations }) {
+	return {
+		invitations: {
+			find: (where) => invitations.find(where),
+			findByPhones: (phone, electionId) =>
+				invitations.where({ phone, ...(electionId && { electionId }) }),
+			list: (electionId, slice) =>
+				sliceOf(invitations.where({ electionId }), (row) => +row.sentAt, slice, -1),
+			insert: (added) => invitations.insert(...added),
+			update: (where, changes) => invitations.update(where, changes),
+		},
+	};
+}
