@@ -9,7 +9,7 @@ import {
 	waitFor,
 } from '@testing-library/react-native';
 import { AppState, Linking, Modal } from 'react-native';
-import { Connection } from '../../apps/mobile/src/api/connection';
+import { Connection } from '../../apps/mobile/src/session/connection';
 import { App } from '../../apps/mobile/src/App';
 import { Session } from '../../apps/mobile/src/session/session';
 import { newPhone } from '../support/people';

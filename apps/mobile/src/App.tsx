@@ -1,16 +1,16 @@
-import './i18n/setup';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Connection } from './api/connection';
-import { PAPER_SETTINGS } from './components/Icon';
+import { PAPER_SETTINGS } from './components/ui/Icon';
 import type { Device } from './device/device';
+import './i18n/setup';
 import { RootNavigator } from './navigation/RootNavigator';
-import { ServicesContext, type Services } from './providers/services';
-import { watchConnection } from './providers/watch-connection';
+import { Connection } from './session/connection';
+import { ServicesContext, type Services } from './session/services';
 import { Session } from './session/session';
+import { watchConnection } from './session/watch-connection';
 import { DARK_LOOK, LIGHT_LOOK, LookContext } from './theme/useLook';
 
 export interface AppProps {

@@ -1,6 +1,6 @@
 import type { SignIn } from '@quorate/core';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Connection } from '../../../apps/mobile/src/api/connection';
+import { Connection } from '../../../apps/mobile/src/session/connection';
 import { Session } from '../../../apps/mobile/src/session/session';
 import { SAMPLE_ACCOUNTS } from '../../samples/sample-accounts';
 import type { PanelState } from '../../server/panel-routes';

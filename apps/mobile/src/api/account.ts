@@ -8,9 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import type { Photo } from '../device/camera';
-import { useServices, useSignedIn } from '../providers/services';
-import type { ApiClient } from './client';
-import { IN_MEMORY_ONLY } from './query-cache';
+import type { ApiClient } from '../session/api-client';
+import { IN_MEMORY_ONLY } from '../session/query-cache';
+import { useServices, useSignedIn } from '../session/services';
 
 const PATH = '/me';
 

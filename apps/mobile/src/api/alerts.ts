@@ -1,6 +1,6 @@
 import { SECOND, type Alert, type AlertPage } from '@quorate/core';
 import { useMutation } from '@tanstack/react-query';
-import { useSignedIn } from '../providers/services';
+import { useSignedIn } from '../session/services';
 import { usePaged, type Paged } from './paged';
 
 const PATH = '/alerts';

@@ -1,10 +1,10 @@
 import type { BallotSubmission, Candidate, Election, Receipt } from '@quorate/core';
 import { keepPreviousData, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useSignedIn } from '../providers/services';
+import { failedWith } from '../session/failure';
+import { IN_MEMORY_ONLY, POLL_MS } from '../session/query-cache';
+import { useSignedIn } from '../session/services';
 import { cacheElection, electionPath } from './elections';
-import { failedWith } from './failure';
 import { usePaged, type Paged } from './paged';
-import { IN_MEMORY_ONLY, POLL_MS } from './query-cache';
 
 export interface CastOutcome {
 	readonly receipt: Receipt;

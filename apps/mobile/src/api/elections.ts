@@ -18,11 +18,11 @@ import {
 	type UseMutationResult,
 	type UseQueryResult,
 } from '@tanstack/react-query';
-import { useSignedIn } from '../providers/services';
-import type { ApiClient } from './client';
-import { failedWith } from './failure';
+import type { ApiClient } from '../session/api-client';
+import { failedWith } from '../session/failure';
+import { IN_MEMORY_ONLY, POLL_MS } from '../session/query-cache';
+import { useSignedIn } from '../session/services';
 import { changeCachedLists, usePaged, type Paged } from './paged';
-import { IN_MEMORY_ONLY, POLL_MS } from './query-cache';
 
 const LIST_PATH = '/elections';
 // There is one organizer to a hall of voters, and they act on what they see.

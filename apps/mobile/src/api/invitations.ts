@@ -1,10 +1,10 @@
 import type { Invitation, InviteRequest } from '@quorate/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useSignedIn } from '../providers/services';
-import type { ApiClient } from './client';
+import type { ApiClient } from '../session/api-client';
+import { POLL_MS } from '../session/query-cache';
+import { useSignedIn } from '../session/services';
 import { electionPath } from './elections';
 import { usePaged, type Paged } from './paged';
-import { POLL_MS } from './query-cache';
 
 const listPath = (electionId: string): string => `${electionPath(electionId)}/invitations`;
 

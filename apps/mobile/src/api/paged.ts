@@ -9,7 +9,7 @@ import {
 	type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useSignedIn } from '../providers/services';
+import { useSignedIn } from '../session/services';
 
 export interface Paged<Item, P extends Page<Item> = Page<Item>> {
 	readonly items: readonly Item[];

@@ -5,7 +5,7 @@ import {
 	type ReviewDecision,
 } from '@quorate/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useSignedIn } from '../providers/services';
+import { useSignedIn } from '../session/services';
 import { electionPath } from './elections';
 import { changeCachedLists, usePaged, type Paged } from './paged';
 

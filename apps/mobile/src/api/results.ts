@@ -1,9 +1,9 @@
 import { SECOND, TIMING, type Result } from '@quorate/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useSignedIn } from '../providers/services';
+import { failedWith } from '../session/failure';
+import { useSignedIn } from '../session/services';
 import { electionPath } from './elections';
-import { failedWith } from './failure';
 
 /** Null while the final count runs. */
 export function useResult(electionId: string, isClosed: boolean): UseQueryResult<Result | null> {

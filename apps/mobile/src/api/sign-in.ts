@@ -1,7 +1,7 @@
 import { TIMING, type SignIn } from '@quorate/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useServices } from '../providers/services';
-import { failedWith } from './failure';
+import { failedWith } from '../session/failure';
+import { useServices } from '../session/services';
 
 /** Answers with the time, on the server's clock, from which another code may be asked for. */
 export function useRequestCode(): UseMutationResult<number, Error, string> {

@@ -1,5 +1,5 @@
-import { useFlash } from '../providers/FlashProvider';
-import { useServices } from '../providers/services';
+import { useServices } from '../session/services';
+import { useFlash } from './useFlash';
 
 export function useCopy(): (text: string, confirmation: string) => void {
 	const { device } = useServices();

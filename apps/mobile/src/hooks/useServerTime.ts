@@ -1,6 +1,6 @@
 import { SECOND } from '@quorate/core';
 import { useEffect, useReducer } from 'react';
-import { useServices } from '../providers/services';
+import { useServices } from '../session/services';
 
 /** A reading of the server's clock. It is taken every second, and renders only when it differs. */
 export function useServerTime<T extends string | number | boolean>(read: (now: number) => T): T {

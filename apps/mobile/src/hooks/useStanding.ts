@@ -5,7 +5,7 @@ import {
 	type Election,
 	type ElectionStatus,
 } from '@quorate/core';
-import { useSignedIn } from '../providers/services';
+import { useSignedIn } from '../session/services';
 import { useServerTime } from './useServerTime';
 
 /** Where the signed-in person stands in an election at this moment. */

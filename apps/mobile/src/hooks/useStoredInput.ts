@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useSignedIn } from '../providers/services';
+import { useSignedIn } from '../session/services';
 
 type FormName = 'new' | `${'edit' | 'duplicate' | 'invite'}:${string}`;
 

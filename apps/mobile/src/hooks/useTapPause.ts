@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Observable } from '../api/observable';
+import { Observable } from '../session/observable';
 
 const DOUBLE_TAP_MS = 400;
 const styles = StyleSheet.create({ paused: { pointerEvents: 'none' } });

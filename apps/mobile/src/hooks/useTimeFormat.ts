@@ -1,7 +1,7 @@
 import type { Instant } from '@quorate/core';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../providers/services';
+import { useServices } from '../session/services';
 
 type Format = (instant: Instant) => string;
 

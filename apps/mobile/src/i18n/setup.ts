@@ -2,19 +2,31 @@ import { PROBLEMS } from '@quorate/core';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
+import { alerts } from './en/alerts';
+import { ballots } from './en/ballots';
 import { common } from './en/common';
 import { editor } from './en/editor';
 import { elections } from './en/elections';
-import { people } from './en/people';
-import { voting } from './en/voting';
+import { home } from './en/home';
+import { invitations } from './en/invitations';
+import { join } from './en/join';
+import { overview } from './en/overview';
+import { participants } from './en/participants';
+import { results } from './en/results';
 
 const english = {
-	...common,
 	...account,
-	...elections,
+	...alerts,
+	...ballots,
+	...common,
 	...editor,
-	...voting,
-	...people,
+	...elections,
+	...home,
+	...invitations,
+	...join,
+	...overview,
+	...participants,
+	...results,
 	problem: PROBLEMS,
 };
 

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useAlerts } from '../api/alerts';
+import type { TabRoutes } from '../routes';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { MyElectionsScreen } from '../screens/home/MyElectionsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
-import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { useArrival } from './useArrival';
 

@@ -3,28 +3,28 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { createQueryClient } from '../api/query-cache';
-import { FlashProvider } from '../providers/FlashProvider';
-import { useServices } from '../providers/services';
-import { SignedInProvider } from '../providers/SignedInProvider';
-import { BallotPreviewScreen } from '../screens/ballot/BallotPreviewScreen';
-import { CastBallotScreen } from '../screens/ballot/CastBallotScreen';
-import { ReceiptScreen } from '../screens/ballot/ReceiptScreen';
+import { FlashProvider } from '../components/layout/FlashProvider';
+import type { StackRoutes } from '../routes';
+import { BallotPreviewScreen } from '../screens/ballots/BallotPreviewScreen';
+import { CastBallotScreen } from '../screens/ballots/CastBallotScreen';
+import { ReceiptScreen } from '../screens/ballots/ReceiptScreen';
 import { ElectionEditorScreen } from '../screens/editor/ElectionEditorScreen';
-import { InviteScreen } from '../screens/invite/InviteScreen';
+import { InvitationsScreen } from '../screens/invitations/InvitationsScreen';
 import { JoinElectionScreen } from '../screens/join/JoinElectionScreen';
-import { OutcomeScreen } from '../screens/outcome/OutcomeScreen';
 import { ElectionOverviewScreen } from '../screens/overview/ElectionOverviewScreen';
 import { RoomCodeScreen } from '../screens/overview/RoomCodeScreen';
-import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { ParticipantsScreen } from '../screens/participants/ParticipantsScreen';
+import { VoteResultsScreen } from '../screens/results/VoteResultsScreen';
 import { SelfieScreen } from '../screens/selfie/SelfieScreen';
 import { CodeScreen } from '../screens/sign-in/CodeScreen';
 import { PhoneScreen } from '../screens/sign-in/PhoneScreen';
+import { createQueryClient } from '../session/query-cache';
+import { useServices } from '../session/services';
 import type { SignedIn } from '../session/session';
+import { SignedInProvider } from '../session/SignedInProvider';
 import { useLook } from '../theme/useLook';
 import { linkingFor } from './linking';
 import { MainTabs } from './MainTabs';
-import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const SCREEN_OPTIONS = { headerShown: false };
@@ -55,12 +55,12 @@ function MemberScreens({ signedIn }: { readonly signedIn: SignedIn }): ReactNode
 				<Stack.Screen name="BallotPreview" component={BallotPreviewScreen} />
 				<Stack.Screen name="Overview" component={ElectionOverviewScreen} />
 				<Stack.Screen name="RoomCode" component={RoomCodeScreen} />
-				<Stack.Screen name="People" component={PeopleScreen} />
-				<Stack.Screen name="Invite" component={InviteScreen} />
+				<Stack.Screen name="Participants" component={ParticipantsScreen} />
+				<Stack.Screen name="Invitations" component={InvitationsScreen} />
 				<Stack.Screen name="Join" component={JoinElectionScreen} />
 				<Stack.Screen name="CastBallot" component={CastBallotScreen} />
 				<Stack.Screen name="Receipt" component={ReceiptScreen} />
-				<Stack.Screen name="Outcome" component={OutcomeScreen} />
+				<Stack.Screen name="Results" component={VoteResultsScreen} />
 			</Stack.Navigator>
 		</SignedInProvider>
 	);

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { AppText } from '../components/AppText';
-import { Icon, type IconName } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
+import { AppText } from '../components/ui/AppText';
+import { Icon, type IconName } from '../components/ui/Icon';
+import { Tappable } from '../components/ui/Tappable';
+import type { TabRoutes } from '../routes';
 import { useLook } from '../theme/useLook';
-import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = { Home: 'house', Alerts: 'bell', Profile: 'user' };
 

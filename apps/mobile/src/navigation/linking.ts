@@ -1,7 +1,7 @@
 import { APP_LINK_PREFIX, parseInviteCode } from '@quorate/core';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from '../routes';
 import type { Session } from '../session/session';
-import type { StackRoutes } from './routes';
 
 /** Invite links are the only links. */
 export function linkingFor(session: Session): LinkingOptions<StackRoutes> {

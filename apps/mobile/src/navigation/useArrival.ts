@@ -2,10 +2,10 @@ import { hasSelfie } from '@quorate/core';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarkAlertRead, type Alerts } from '../api/alerts';
+import { useFlash } from '../hooks/useFlash';
 import { useIsForeground } from '../hooks/useIsForeground';
-import { useFlash } from '../providers/FlashProvider';
-import { useServices, useSignedIn } from '../providers/services';
-import { useStack } from './routes';
+import { useStack } from '../routes';
+import { useServices, useSignedIn } from '../session/services';
 
 /** What greets someone who opens the app: the invite that brought them, or else their new alerts. */
 export function useArrival({ items, unreadCount, query }: Alerts): void {

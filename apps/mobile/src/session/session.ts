@@ -1,10 +1,10 @@
 import type { SignIn, Tokens, User } from '@quorate/core';
 import type { QueryClient } from '@tanstack/react-query';
-import { ApiClient } from '../api/client';
-import type { Connection } from '../api/connection';
-import { Observable } from '../api/observable';
-import { createQueryClient } from '../api/query-cache';
 import type { Device, KeyValueStorage } from '../device/device';
+import { ApiClient } from './api-client';
+import type { Connection } from './connection';
+import { Observable } from './observable';
+import { createQueryClient } from './query-cache';
 
 const USER_KEY = 'user';
 const INVITE_KEY = 'pending-invite';

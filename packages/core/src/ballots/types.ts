@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { IdSchema } from '../api/conventions';
+import type { Election } from '../elections/types';
 import type { IsoTime } from '../time';
 
 export interface Receipt {
@@ -23,4 +24,18 @@ export type Choice = v.InferOutput<typeof ChoiceSchema>;
 export interface BallotSubmission {
 	readonly clientBallotId: string;
 	readonly choices: readonly Choice[];
+}
+
+/** An option, or a person in open voting. */
+export interface BallotEntry {
+	readonly id: string;
+	readonly label: string;
+}
+
+/** What a ballot shows, which an unsaved form can supply as well as an election. */
+export interface BallotContent extends Pick<
+	Election,
+	'title' | 'description' | 'type' | 'maxSelections' | 'votesPerVoter' | 'resultVisibility'
+> {
+	readonly options: readonly BallotEntry[];
 }

@@ -4,7 +4,6 @@ export const common = {
 	app: { name: 'Quorate' },
 	common: {
 		back: 'Back',
-
 		cancel: 'Cancel',
 		done: 'Done',
 		retry: 'Retry',

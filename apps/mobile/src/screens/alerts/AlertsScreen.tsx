@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAlerts, useMarkAlertRead } from '../../api/alerts';
-import { AppText, Caption } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
-import { Icon, type IconName } from '../../components/Icon';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { Tappable } from '../../components/Tappable';
+import { EmptyState } from '../../components/layout/EmptyState';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { AppText, Caption } from '../../components/ui/AppText';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { Tappable } from '../../components/ui/Tappable';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../routes';
 import { useLook } from '../../theme/useLook';
 
 const ICONS: Record<AlertKind, IconName> = {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 
 export function DiscardButton({ onDiscard }: { readonly onDiscard: () => void }): ReactNode {
 	const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
-import { useServices } from '../../providers/services';
+import { useStoredInput } from '../../hooks/useStoredInput';
+import type { ScreenProps } from '../../routes';
+import { useServices } from '../../session/services';
 import { ElectionForm } from './ElectionForm';
 import { blankValues, draftValues, duplicateValues, type FormValues } from './form-values';
-import { useStoredInput } from '../../hooks/useStoredInput';
 
 export function ElectionEditorScreen({ route: { params } }: ScreenProps<'Editor'>): ReactNode {
 	const { connection } = useServices();

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { failedWith } from '../../api/failure';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
-import { Callout, FailureCallout } from '../../components/Callout';
-import { PublishSheet } from '../../components/PublishSheet';
-import { Screen, ScreenBody } from '../../components/Screen';
-import { useStack } from '../../navigation/routes';
-import { useServices } from '../../providers/services';
+import { PublishSheet } from '../../components/election/PublishSheet';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { Callout, FailureCallout } from '../../components/ui/Callout';
+import type { StoredInput } from '../../hooks/useStoredInput';
+import { useStack } from '../../routes';
+import { failedWith } from '../../session/failure';
+import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { DiscardButton } from './DiscardButton';
 import { scheduleOf, toFields, type FormValues } from './form-values';
@@ -20,7 +21,6 @@ import { ScheduleSection } from './ScheduleSection';
 import { TypeSection } from './TypeSection';
 import { useElectionForm } from './useElectionForm';
 import { useErrorAnchors } from './useErrorAnchors';
-import type { StoredInput } from '../../hooks/useStoredInput';
 
 interface Props {
 	readonly editsDraft: boolean;

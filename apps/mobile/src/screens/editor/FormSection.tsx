@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Heading } from '../../components/AppText';
+import { Heading } from '../../components/ui/AppText';
 import { useLook } from '../../theme/useLook';
 
 interface Props extends PropsWithChildren {

@@ -1,8 +1,8 @@
 import { LIMITS } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fact } from '../../components/Fact';
-import { CountField } from './CountField';
+import { CountField } from '../../components/ui/CountField';
+import { Fact } from '../../components/ui/Fact';
 import { FormSection } from './FormSection';
 import type { SectionProps } from './section-props';
 

@@ -2,7 +2,7 @@ import { LIMITS } from '@quorate/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/ui/TextField';
 import { FormSection } from './FormSection';
 import type { SectionProps } from './section-props';
 

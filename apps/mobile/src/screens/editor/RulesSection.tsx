@@ -1,9 +1,9 @@
 import { RESULT_VISIBILITIES } from '@quorate/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceCard } from '../../components/ChoiceCard';
-import { Fact } from '../../components/Fact';
-import { ChipChoice } from './ChipChoice';
+import { ChipChoice } from '../../components/ui/ChipChoice';
+import { ChoiceCard } from '../../components/ui/ChoiceCard';
+import { Fact } from '../../components/ui/Fact';
 import { FormSection } from './FormSection';
 import type { SectionProps } from './section-props';
 

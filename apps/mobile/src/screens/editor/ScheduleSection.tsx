@@ -2,15 +2,15 @@ import moment from 'moment';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FieldError } from '../../components/FieldError';
-import { ScheduleSentence } from '../../components/ScheduleSentence';
+import { MomentField } from '../../components/election/MomentField';
+import { ScheduleSentence } from '../../components/election/ScheduleSentence';
+import { ChipChoice } from '../../components/ui/ChipChoice';
+import { FieldError } from '../../components/ui/FieldError';
 import { durationText } from '../../i18n/duration-text';
-import { useServices } from '../../providers/services';
+import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
-import { ChipChoice } from './ChipChoice';
 import { scheduleOf, USUAL_LENGTHS, WEEK } from './form-values';
 import { FormSection } from './FormSection';
-import { MomentField } from './MomentField';
 import type { SectionProps } from './section-props';
 
 export const ScheduleSection = memo(function ScheduleSection({

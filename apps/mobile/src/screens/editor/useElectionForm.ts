@@ -4,10 +4,11 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useSaveElection } from '../../api/elections';
-import { failedWith } from '../../api/failure';
-import { useStack } from '../../navigation/routes';
-import { useFlash } from '../../providers/FlashProvider';
-import { useServices } from '../../providers/services';
+import { useFlash } from '../../hooks/useFlash';
+import type { StoredInput } from '../../hooks/useStoredInput';
+import { useStack } from '../../routes';
+import { failedWith } from '../../session/failure';
+import { useServices } from '../../session/services';
 import {
 	errorsOf,
 	toFields,
@@ -16,7 +17,6 @@ import {
 	type FormErrors,
 	type FormValues,
 } from './form-values';
-import type { StoredInput } from '../../hooks/useStoredInput';
 
 export interface ElectionFormState {
 	readonly values: FormValues;

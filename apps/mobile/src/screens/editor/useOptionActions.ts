@@ -2,7 +2,7 @@ import { isBlank, LIMITS, splitLines } from '@quorate/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reorderItems } from 'react-native-reorderable-list';
-import { useFlash } from '../../providers/FlashProvider';
+import { useFlash } from '../../hooks/useFlash';
 import type { ChangeValues } from './form-values';
 import { optionRow, paddedRows, withPastedLines, type OptionRow } from './option-rows';
 

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useElectionList } from '../../api/elections';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { EmptyState } from '../../components/EmptyState';
-import type { IconName } from '../../components/Icon';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { useStack, type TabProps } from '../../navigation/routes';
-import { ElectionTile } from './ElectionTile';
+import { ElectionTile } from '../../components/election/ElectionTile';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { EmptyState } from '../../components/layout/EmptyState';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import type { IconName } from '../../components/ui/Icon';
+import { Segments } from '../../components/ui/Segments';
+import { useStack, type TabProps } from '../../routes';
 
 const EMPTY_ICONS: Record<HomeTab, IconName> = {
 	to_vote: 'check-to-slot',

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useMe } from '../../api/account';
 import { useJoin, useJoinPreview } from '../../api/elections';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
-import { FailureCallout } from '../../components/Callout';
-import { CodeField } from '../../components/CodeField';
-import { LoadingShapes } from '../../components/PendingContent';
-import { Screen, ScreenBody } from '../../components/Screen';
-import { failureText } from '../../i18n/failure-text';
-import { useStack, type ScreenProps } from '../../navigation/routes';
+import { failureText } from '../../api/failure-text';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { LoadingShapes } from '../../components/layout/PendingContent';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { FailureCallout } from '../../components/ui/Callout';
+import { CodeField } from '../../components/ui/CodeField';
+import { useStack, type ScreenProps } from '../../routes';
 import { JoinPreview } from './JoinPreview';
 
 function JoinForm({ linkedCode }: { readonly linkedCode: string }): ReactNode {

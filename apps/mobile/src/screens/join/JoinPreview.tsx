@@ -1,11 +1,11 @@
 import type { Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Callout } from '../../components/Callout';
-import { Card } from '../../components/Card';
-import { ElectionSummary } from '../../components/ElectionSummary';
-import { Fact } from '../../components/Fact';
+import { ElectionSummary } from '../../components/election/ElectionSummary';
+import { AppText } from '../../components/ui/AppText';
+import { Callout } from '../../components/ui/Callout';
+import { Card } from '../../components/ui/Card';
+import { Fact } from '../../components/ui/Fact';
 import { useStanding } from '../../hooks/useStanding';
 import { useLook } from '../../theme/useLook';
 

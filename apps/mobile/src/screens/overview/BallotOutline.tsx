@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { AppText, Heading } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { TYPE_ICONS } from '../../components/ElectionLabels';
-import { Fact } from '../../components/Fact';
+import { TYPE_ICONS } from '../../components/election/ElectionLabels';
+import { AppText, Heading } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Fact } from '../../components/ui/Fact';
+import { ballotInstruction } from '../../i18n/ballot-text';
 import { useLook } from '../../theme/useLook';
-import { ballotInstruction } from '../ballot/ballot-content';
 
 export function BallotOutline({ election }: { readonly election: Election }): ReactNode {
 	const { t } = useTranslation();

@@ -2,16 +2,16 @@ import { isUnderway, type Election, type ElectionAction } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Heading } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { ElectionLabels } from '../../components/ElectionLabels';
-import { ElectionScreen } from '../../components/ElectionScreen';
-import { Fact } from '../../components/Fact';
-import { ScreenBody } from '../../components/Screen';
-import { TurnoutCard } from '../../components/TurnoutCard';
+import { ElectionLabels } from '../../components/election/ElectionLabels';
+import { ElectionScreen } from '../../components/election/ElectionScreen';
+import { TurnoutCard } from '../../components/election/TurnoutCard';
+import { ScreenBody } from '../../components/layout/Screen';
+import { AppText, Heading } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Fact } from '../../components/ui/Fact';
 import { useStanding } from '../../hooks/useStanding';
-import { useStack, type ScreenProps } from '../../navigation/routes';
+import { useStack, type ScreenProps } from '../../routes';
 import { useLook } from '../../theme/useLook';
 import { BallotOutline } from './BallotOutline';
 import { EndElectionSheet } from './EndElectionSheet';
@@ -62,7 +62,7 @@ function Overview({
 					>
 						<Button
 							label={t('summary.review')}
-							onPress={() => navigation.navigate('People', { electionId })}
+							onPress={() => navigation.navigate('Participants', { electionId })}
 						/>
 					</Callout>
 				)}

@@ -2,11 +2,11 @@ import type { Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useElectionAction } from '../../api/elections';
-import { AppText } from '../../components/AppText';
-import { Callout } from '../../components/Callout';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
+import { AppText } from '../../components/ui/AppText';
+import { Callout } from '../../components/ui/Callout';
 import { useStanding } from '../../hooks/useStanding';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../routes';
 
 interface Props {
 	readonly election: Election;
@@ -22,7 +22,7 @@ export function EndElectionSheet({ election, action, onDismiss }: Props): ReactN
 
 	function onSuccess(): void {
 		onDismiss();
-		if (action === 'close') navigation.navigate('Outcome', { electionId: election.id });
+		if (action === 'close') navigation.navigate('Results', { electionId: election.id });
 	}
 
 	return (

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Fact } from '../../components/Fact';
-import { GroupedCode } from '../../components/GroupedCode';
-import { Tappable } from '../../components/Tappable';
-import { useStack } from '../../navigation/routes';
+import { Caption } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Fact } from '../../components/ui/Fact';
+import { GroupedCode } from '../../components/ui/GroupedCode';
+import { Tappable } from '../../components/ui/Tappable';
+import { useStack } from '../../routes';
 import { useLook } from '../../theme/useLook';
 
 export function InviteCodeCard({
@@ -31,8 +31,8 @@ export function InviteCodeCard({
 			</Tappable>
 			<Button
 				icon="user-plus"
-				label={t('invite.title')}
-				onPress={() => navigation.navigate('Invite', { electionId })}
+				label={t('invitations.title')}
+				onPress={() => navigation.navigate('Invitations', { electionId })}
 			/>
 		</Card>
 	);

@@ -2,12 +2,12 @@ import { isUnderway, type Election, type ElectionAction } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJoin } from '../../api/elections';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
-import { FailureCallout } from '../../components/Callout';
-import { Menu } from '../../components/Menu';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { Button } from '../../components/ui/Button';
+import { FailureCallout } from '../../components/ui/Callout';
+import { Menu } from '../../components/ui/Menu';
 import type { Standing } from '../../hooks/useStanding';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../routes';
 
 interface Props {
 	readonly election: Election;
@@ -37,7 +37,7 @@ export function NextStepBar({ election, standing, ask }: Props): ReactNode {
 		if (status === 'closed' && isInsider) {
 			return {
 				label: t('summary.seeResults'),
-				onPress: () => navigation.navigate('Outcome', params),
+				onPress: () => navigation.navigate('Results', params),
 			};
 		}
 		if (me?.hasVoted) {
@@ -62,7 +62,7 @@ export function NextStepBar({ election, standing, ask }: Props): ReactNode {
 		if (status !== 'open') return null;
 		if (isOrganizer) return { label: t('overview.close.action'), onPress: () => ask('close') };
 		return me?.hasVoted
-			? { label: t('summary.seeResults'), onPress: () => navigation.navigate('Outcome', params) }
+			? { label: t('summary.seeResults'), onPress: () => navigation.navigate('Results', params) }
 			: null;
 	}
 
@@ -89,8 +89,8 @@ export function OverviewMenu({ election, standing, ask }: Props): ReactNode {
 				isInsider &&
 					status === 'open' && {
 						icon: 'chart-simple',
-						label: t('outcome.title'),
-						onPress: () => navigation.navigate('Outcome', params),
+						label: t('results.title'),
+						onPress: () => navigation.navigate('Results', params),
 					},
 				status === 'closed' &&
 					election.me?.hasVoted === true && {
@@ -102,7 +102,7 @@ export function OverviewMenu({ election, standing, ask }: Props): ReactNode {
 					status !== 'draft' && {
 						icon: 'users',
 						label: t(election.requireReview ? 'overview.reviewPeople' : 'overview.whoJoined'),
-						onPress: () => navigation.navigate('People', params),
+						onPress: () => navigation.navigate('Participants', params),
 					},
 				isUpcoming && {
 					icon: 'eye',

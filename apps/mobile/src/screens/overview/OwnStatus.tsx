@@ -2,7 +2,7 @@ import type { Election, ElectionStatus } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasUnconfirmedBallot } from '../../api/ballots';
-import { Callout } from '../../components/Callout';
+import { Callout } from '../../components/ui/Callout';
 
 /** What the election means for the person looking at it, where the footer does not say it. */
 export function OwnStatus({

@@ -9,16 +9,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePublishDraft } from '../../api/elections';
-import { Caption } from '../../components/AppText';
-import { Callout } from '../../components/Callout';
-import { ChoiceCard } from '../../components/ChoiceCard';
-import { PublishSheet } from '../../components/PublishSheet';
+import { PublishSheet } from '../../components/election/PublishSheet';
+import { Caption } from '../../components/ui/AppText';
+import { Callout } from '../../components/ui/Callout';
+import { ChoiceCard } from '../../components/ui/ChoiceCard';
+import { useFlash } from '../../hooks/useFlash';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStoredInput } from '../../hooks/useStoredInput';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { durationText } from '../../i18n/duration-text';
-import { useFlash } from '../../providers/FlashProvider';
-import { useServices } from '../../providers/services';
+import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 
 export function PublishDraftSheet({

@@ -2,12 +2,12 @@ import { codeHalves, hasEnded, type Election } from '@quorate/core';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { AppText, Heading, MONOSPACE } from '../../components/AppText';
-import { ElectionScreen } from '../../components/ElectionScreen';
-import { spelledOut } from '../../components/GroupedCode';
-import { ScreenBody } from '../../components/Screen';
+import { ElectionScreen } from '../../components/election/ElectionScreen';
+import { ScreenBody } from '../../components/layout/Screen';
+import { AppText, Heading, MONOSPACE } from '../../components/ui/AppText';
+import { spelledOut } from '../../components/ui/GroupedCode';
 import { useStanding } from '../../hooks/useStanding';
-import { useStack, type ScreenProps } from '../../navigation/routes';
+import { useStack, type ScreenProps } from '../../routes';
 import { useLook } from '../../theme/useLook';
 
 function RoomCode({ election }: { readonly election: Election }): ReactNode {
@@ -21,7 +21,7 @@ function RoomCode({ election }: { readonly election: Election }): ReactNode {
 	const isOver = hasEnded(useStanding(election).status);
 
 	useEffect(() => {
-		if (isOver) navigation.replace('Outcome', { electionId });
+		if (isOver) navigation.replace('Results', { electionId });
 	}, [navigation, electionId, isOver]);
 
 	return (

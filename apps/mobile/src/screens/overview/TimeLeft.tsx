@@ -1,7 +1,7 @@
 import { toMillis, type Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fact } from '../../components/Fact';
+import { Fact } from '../../components/ui/Fact';
 import { useServerTime } from '../../hooks/useServerTime';
 import { durationText } from '../../i18n/duration-text';
 

@@ -2,8 +2,8 @@ import { hasEnded, type Election, type ElectionStatus, type IsoTime } from '@quo
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Caption, Heading } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { AppText, Caption, Heading } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useLook } from '../../theme/useLook';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeProfile, useDeleteAccount, useMe, useSignOut } from '../../api/account';
-import { AppText } from '../../components/AppText';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Fact } from '../../components/Fact';
-import { NameField, useNameForm } from '../../components/NameField';
-import { useFlash } from '../../providers/FlashProvider';
+import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
+import { AppText } from '../../components/ui/AppText';
+import { Fact } from '../../components/ui/Fact';
+import { NameField, useNameForm } from '../../components/ui/NameField';
+import { useFlash } from '../../hooks/useFlash';
 
 interface Props {
 	readonly onDismiss: () => void;

@@ -3,17 +3,17 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionBar } from '../../components/ActionBar';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen, ScreenBody } from '../../components/Screen';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { EmptyState } from '../../components/layout/EmptyState';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { StepHeading } from '../../components/layout/StepHeading';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
 import type { Photo, Shutter } from '../../device/camera';
 import { useIsForeground } from '../../hooks/useIsForeground';
-import { useServices } from '../../providers/services';
+import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
-import { StepHeading } from '../sign-in/StepHeading';
 import { useCameraAccess } from './useCameraAccess';
 
 interface Props {

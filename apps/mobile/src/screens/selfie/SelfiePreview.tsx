@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { useChangeProfile } from '../../api/account';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
-import { Callout, FailureCallout } from '../../components/Callout';
-import { NameField, useNameForm } from '../../components/NameField';
-import { Screen, ScreenBody } from '../../components/Screen';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { StepHeading } from '../../components/layout/StepHeading';
+import { Button } from '../../components/ui/Button';
+import { Callout, FailureCallout } from '../../components/ui/Callout';
+import { NameField, useNameForm } from '../../components/ui/NameField';
 import type { Photo } from '../../device/camera';
 import { useLook } from '../../theme/useLook';
-import { StepHeading } from '../sign-in/StepHeading';
 
 interface Props {
 	readonly step?: 'selfie';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useIsForeground } from '../../hooks/useIsForeground';
-import { useServices } from '../../providers/services';
+import { useServices } from '../../session/services';
 
 export type CameraAccess = 'asking' | 'granted' | 'denied';
 

@@ -1,17 +1,17 @@
 import { formatPhone, parseSignInCode, SECOND } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { failureText } from '../../api/failure-text';
 import { useRequestCode, useVerifyCode } from '../../api/sign-in';
-import { ActionBar, ButtonRow } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
-import { FailureCallout } from '../../components/Callout';
-import { CodeField } from '../../components/CodeField';
-import { Screen, ScreenBody } from '../../components/Screen';
+import { ActionBar, ButtonRow } from '../../components/layout/ActionBar';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { StepHeading } from '../../components/layout/StepHeading';
+import { Button } from '../../components/ui/Button';
+import { FailureCallout } from '../../components/ui/Callout';
+import { CodeField } from '../../components/ui/CodeField';
+import { useFlash } from '../../hooks/useFlash';
 import { useServerTime } from '../../hooks/useServerTime';
-import { failureText } from '../../i18n/failure-text';
-import type { ScreenProps } from '../../navigation/routes';
-import { useFlash } from '../../providers/FlashProvider';
-import { StepHeading } from './StepHeading';
+import type { ScreenProps } from '../../routes';
 
 export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactNode {
 	const { t } = useTranslation();

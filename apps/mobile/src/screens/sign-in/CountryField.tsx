@@ -4,10 +4,10 @@ import englishNames from 'i18n-iso-countries/langs/en.json';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Caption } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { PickerSheet, type PickerItem } from '../../components/PickerSheet';
-import { Tappable } from '../../components/Tappable';
+import { PickerSheet, type PickerItem } from '../../components/layout/PickerSheet';
+import { AppText, Caption } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { Tappable } from '../../components/ui/Tappable';
 import { useLook } from '../../theme/useLook';
 
 countryNames.registerLocale(englishNames);

@@ -3,15 +3,15 @@ import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../api/sign-in';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
-import { FailureCallout } from '../../components/Callout';
-import { Screen, ScreenBody } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import type { ScreenProps } from '../../navigation/routes';
-import { useServices } from '../../providers/services';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { StepHeading } from '../../components/layout/StepHeading';
+import { Button } from '../../components/ui/Button';
+import { FailureCallout } from '../../components/ui/Callout';
+import { TextField } from '../../components/ui/TextField';
+import type { ScreenProps } from '../../routes';
+import { useServices } from '../../session/services';
 import { CountryField } from './CountryField';
-import { StepHeading } from './StepHeading';
 
 export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 	const { t } = useTranslation();

@@ -1,0 +1,43 @@
+import moment from 'moment';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+import { useServices } from '../../session/services';
+import { useLook } from '../../theme/useLook';
+import { Sheet } from '../layout/Sheet';
+import { Button } from '../ui/Button';
+
+registerTranslation('en', en);
+
+export interface MomentSheetProps {
+	readonly title: string;
+	readonly current: Date;
+	readonly onPick: (day: Date, hours: number, minutes: number) => void;
+	readonly onDismiss: () => void;
+}
+
+export function DaySheet({ title, current, onPick, onDismiss }: MomentSheetProps): ReactNode {
+	const { t, i18n } = useTranslation();
+	const { tw } = useLook();
+	const today = moment(useServices().connection.now()).startOf('day');
+	return (
+		<Sheet title={title} onDismiss={onDismiss}>
+			<ScrollView contentContainerStyle={tw`h-108`}>
+				<Calendar
+					mode="single"
+					locale={i18n.language}
+					startWeekOnMonday
+					startYear={today.year()}
+					endYear={Math.max(today.year() + 2, current.getFullYear())}
+					validRange={{ startDate: today.toDate() }}
+					date={current}
+					onChange={({ date }) => onPick(date ?? current, current.getHours(), current.getMinutes())}
+				/>
+			</ScrollView>
+			<View style={tw`p-4`}>
+				<Button label={t('common.cancel')} onPress={onDismiss} />
+			</View>
+		</Sheet>
+	);
+}

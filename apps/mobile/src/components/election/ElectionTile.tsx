@@ -1,0 +1,85 @@
+import { hasEnded, type Election, type ElectionStatus } from '@quorate/core';
+import { t } from 'i18next';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { hasUnconfirmedBallot } from '../../api/ballots';
+import { useStanding, type Standing } from '../../hooks/useStanding';
+import { useStack } from '../../routes';
+import { useLook } from '../../theme/useLook';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Fact, type FactProps } from '../ui/Fact';
+import { Tappable } from '../ui/Tappable';
+import { ElectionSummary } from './ElectionSummary';
+
+function ownMark(election: Election, status: ElectionStatus): FactProps {
+	const { me, turnout } = election;
+	if (hasUnconfirmedBallot(election)) {
+		return { icon: 'circle-question', color: 'warning', text: t('summary.unconfirmed') };
+	}
+	if (status === 'draft') return { icon: 'eye-slash', text: t('summary.notPublished') };
+	if (!me) return { icon: 'users', text: t('summary.turnout', { ...turnout }) };
+	if (me.hasVoted) return { icon: 'circle-check', color: 'success', text: t('summary.voted') };
+	if (me.state === 'admitted') return { icon: 'circle-minus', text: t('summary.notVoted') };
+	return me.state === 'rejected' || hasEnded(status)
+		? { icon: 'ban', color: 'error', text: t('summary.notAdmitted') }
+		: { icon: 'hourglass-half', color: 'warning', text: t('summary.awaitingReview') };
+}
+
+function shortcut({
+	canVote,
+	waitingCount,
+	status,
+	isInsider,
+}: Standing): { label: string; screen: 'CastBallot' | 'Participants' | 'Results' } | null {
+	if (canVote) return { label: t('summary.voteNow'), screen: 'CastBallot' };
+	if (waitingCount > 0) return { label: t('summary.review'), screen: 'Participants' };
+	return status === 'closed' && isInsider
+		? { label: t('summary.seeResults'), screen: 'Results' }
+		: null;
+}
+
+export const ElectionTile = memo(function ElectionTile({
+	election,
+}: {
+	readonly election: Election;
+}): ReactNode {
+	const { tw } = useLook();
+	const navigation = useStack();
+	const standing = useStanding(election);
+	const { status, waitingCount } = standing;
+	const action = shortcut(standing);
+	const params = { electionId: election.id };
+	return (
+		<Card style={tw`gap-0 p-0`}>
+			<Tappable onPress={() => navigation.navigate('Overview', params)} style={tw`rounded-xl p-4`}>
+				<ElectionSummary election={election} status={status} />
+			</Tappable>
+			{status !== 'cancelled' && (
+				<View
+					style={tw`min-h-12 flex-row flex-wrap content-center items-center justify-between border-t border-line pl-4 pr-1`}
+				>
+					<View style={tw`max-w-full gap-1 py-2`}>
+						<Fact bold {...ownMark(election, status)} />
+						{waitingCount > 0 && (
+							<Fact
+								bold
+								icon="hourglass-half"
+								color="warning"
+								text={t('summary.waiting', { count: waitingCount })}
+							/>
+						)}
+					</View>
+					{action && (
+						<Button
+							kind="plain"
+							label={action.label}
+							fullLabel={t('summary.actionOn', { action: action.label, title: election.title })}
+							onPress={() => navigation.navigate(action.screen, params)}
+						/>
+					)}
+				</View>
+			)}
+		</Card>
+	);
+});

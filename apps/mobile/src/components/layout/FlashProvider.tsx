@@ -1,0 +1,40 @@
+import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { FlashContext, type Flash, type FlashAction } from '../../hooks/useFlash';
+import { useLook } from '../../theme/useLook';
+import { AboveKeyboard } from './AboveKeyboard';
+
+const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });
+export function FlashProvider({ children }: PropsWithChildren): ReactNode {
+	const { tw } = useLook();
+	const [shown, setShown] = useState<{ text: string; action?: FlashAction } | null>(null);
+	const flash = useCallback<Flash>((text, action) => {
+		setShown({ text, action });
+		AccessibilityInfo.announceForAccessibility(text);
+	}, []);
+
+	return (
+		<FlashContext value={flash}>
+			{children}
+			<AboveKeyboard style={[StyleSheet.absoluteFill, styles.layer]}>
+				<View style={styles.layer}>
+					{shown && (
+						<Snackbar
+							key={shown.text}
+							visible
+							duration={shown.action ? 6000 : 3000}
+							action={shown.action}
+							onDismiss={() => setShown(null)}
+							// Clear of a screen's footer and the tab bar.
+							wrapperStyle={tw`bottom-32 px-2`}
+							style={tw.style('rounded-xl', { pointerEvents: shown.action ? 'auto' : 'none' })}
+						>
+							{shown.text}
+						</Snackbar>
+					)}
+				</View>
+			</AboveKeyboard>
+		</FlashContext>
+	);
+}

@@ -1,0 +1,17 @@
+export const alerts = {
+	alerts: {
+		kind: {
+			invite: 'You are invited to vote',
+			opened: 'Voting opened',
+			closing_soon: 'Last hour of voting',
+			results: 'Results are ready',
+		},
+		unread: 'Unread',
+		emptyTitle: 'No alerts',
+		empty:
+			'Join an election, and you will hear here when it opens, is about to close and has results.',
+		announceOne: 'New alert: {{kind}}',
+		announceMany: 'You have {{count}} unread alerts',
+		view: 'View',
+	},
+} as const;

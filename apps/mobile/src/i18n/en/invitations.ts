@@ -1,0 +1,32 @@
+export const invitations = {
+	invitations: {
+		title: 'Invite people',
+		share: 'Share link',
+		shareMessage: 'Vote with Quorate: {{link}}\nInvite code: {{code}}\n{{title}}',
+		copy: 'Copy code',
+		copied: 'Invite code copied',
+		bySms: 'Send by text message',
+		phones: 'Phone numbers',
+		phonesHint: 'One per line, or separated by commas.',
+		badNumbers_one: 'This is not a valid phone number: {{numbers}}',
+		badNumbers_other: 'These are not valid phone numbers: {{numbers}}',
+		contacts: 'Choose from contacts',
+		contactsTitle: 'Contacts',
+		searchContacts: 'Search contacts',
+		contactsDenied:
+			'Quorate has no access to your contacts. You can type or paste numbers instead.',
+		contactsEmpty:
+			'None of your contacts has a phone number. You can type or paste numbers instead.',
+		send: 'Send invitations',
+		sending: '{{sent}} of {{total}} sent',
+		sent: 'Invitations sent',
+		failed_one: '{{count}} text failed. Retry it from the list.',
+		failed_other: '{{count}} texts failed. Retry them from the list.',
+		list: 'Invitations',
+		none: 'Invitations that you send or share will be listed here.',
+		link: 'Shared link',
+		formerMember: 'Former member',
+		state: { sent: 'Sent', failed: 'Failed', accepted: 'Accepted' },
+		retryTo: 'Retry {{phone}}',
+	},
+} as const;

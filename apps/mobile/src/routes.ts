@@ -1,0 +1,37 @@
+import type { BallotContent, Election, HomeTab } from '@quorate/core';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+	NativeStackNavigationProp,
+	NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+	Home: { tab: HomeTab } | undefined;
+	Alerts: undefined;
+	Profile: undefined;
+};
+
+type OfElection = { electionId: string };
+
+export type StackRoutes = {
+	Phone: undefined;
+	Code: { phone: string; resendAt: number };
+	Selfie: undefined;
+	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+	Editor: { mode: 'edit' | 'duplicate'; election: Election } | undefined;
+	BallotPreview: { content: BallotContent };
+	Overview: OfElection & { editRefused?: boolean };
+	RoomCode: OfElection;
+	Participants: OfElection;
+	Invitations: OfElection;
+	Join: { code: string } | undefined;
+	CastBallot: OfElection;
+	Receipt: OfElection & { votedBefore?: boolean };
+	Results: OfElection & { closedOnBallot?: boolean };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+export type TabProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
+
+export const useStack = (): NativeStackNavigationProp<StackRoutes> => useNavigation();

@@ -1,0 +1,68 @@
+import type { Election } from '@quorate/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ElectionScreen } from '../../components/election/ElectionScreen';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import type { ScreenProps } from '../../routes';
+import { ConfirmVoteSheet } from './ConfirmVoteSheet';
+import { MarkCount } from './MarkCount';
+import { OptionBallot } from './OptionBallot';
+import { PeopleBallot } from './PeopleBallot';
+import { useMarks } from './useMarks';
+import { useSubmission } from './useSubmission';
+
+function Ballot({ election }: { readonly election: Election }): ReactNode {
+	const { t } = useTranslation();
+	const marks = useMarks(election);
+	const submission = useSubmission(
+		election,
+		marks.picked.map(({ id }) => id),
+	);
+	const [isConfirming, setConfirming] = useState(false);
+	return (
+		<>
+			{election.type === 'open' ? (
+				<PeopleBallot election={election} marks={marks} />
+			) : (
+				<OptionBallot content={election} marks={marks} />
+			)}
+			<ActionBar
+				above={
+					<>
+						{submission.isInDoubt && !isConfirming && (
+							<Callout tone="warning" text={t('ballot.earlierTry')} />
+						)}
+						<MarkCount type={election.type} marks={marks} />
+					</>
+				}
+			>
+				<Button
+					grow
+					kind="filled"
+					label={t('ballot.review')}
+					disabled={marks.picked.length === 0}
+					onPress={() => setConfirming(true)}
+				/>
+			</ActionBar>
+			{isConfirming && (
+				<ConfirmVoteSheet
+					election={election}
+					picked={marks.picked}
+					submission={submission}
+					onDismiss={() => setConfirming(false)}
+				/>
+			)}
+		</>
+	);
+}
+
+export function CastBallotScreen({ route }: ScreenProps<'CastBallot'>): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<ElectionScreen title={t('ballot.title')} electionId={route.params.electionId}>
+			{(election) => <Ballot election={election} />}
+		</ElectionScreen>
+	);
+}

@@ -1,0 +1,60 @@
+import type { BallotEntry } from '@quorate/core';
+import { memo, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { AppText } from '../../components/ui/AppText';
+import { ArrangeButtons } from '../../components/ui/ArrangeButtons';
+import { Icon } from '../../components/ui/Icon';
+import { useLook } from '../../theme/useLook';
+import type { Marks } from './useMarks';
+
+interface Props extends Pick<Marks, 'move' | 'toggle'> {
+	readonly entry: BallotEntry;
+	readonly index: number;
+	readonly isLast: boolean;
+}
+
+export const RankedRow = memo(function RankedRow({
+	entry: { id, label },
+	index,
+	isLast,
+	move,
+	toggle,
+}: Props): ReactNode {
+	const { tw } = useLook();
+	const drag = useReorderableDrag();
+	return (
+		// The list measures rows to move them, so the space between rows is their own padding.
+		<View style={tw`pt-3`}>
+			<View style={tw`flex-row rounded-xl border-2 border-success bg-successTint`}>
+				{/* The arrows do its job for screen readers and keyboards. */}
+				<Pressable
+					aria-hidden
+					tabIndex={-1}
+					testID={`drag-handle-${index + 1}`}
+					onPressIn={drag}
+					style={tw`w-12 items-center justify-center`}
+				>
+					<Icon name="grip-vertical" size={18} />
+				</Pressable>
+				<View style={tw`flex-1 flex-row flex-wrap items-center`}>
+					<View accessible style={tw`max-w-full flex-row gap-2 py-[15px]`}>
+						<AppText bold color="success">
+							{index + 1}.
+						</AppText>
+						<AppText bold style={tw`shrink`}>
+							{label}
+						</AppText>
+					</View>
+					<ArrangeButtons
+						name={label}
+						isFirst={index === 0}
+						isLast={isLast}
+						onMove={(step) => move(index, index + step)}
+						onRemove={() => toggle(id, label)}
+					/>
+				</View>
+			</View>
+		</View>
+	);
+});
