@@ -1,33 +1,10 @@
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
-
-const FEATURES = [
-	'accounts',
-	'elections',
-	'participants',
-	'ballots',
-	'results',
-	'invitations',
-	'alerts',
-];
-
-/** Keeps `files` from importing these folders, or any stand-in. */
-function mayNotImport(files, folders, packages = []) {
-	const patterns = [
-		{
-			regex: `^\\.(.*/)?(${['dev', 'test', ...folders].join('|')})/`,
-			message: 'Imports run only downward: see docs/architecture.md.',
-		},
-		{
-			regex: `^(${['@quorate/(server|mobile)', ...packages].join('|')})`,
-			message: 'This layer may not use it.',
-		},
-	];
-	return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
-}
+import { ZONES } from './eslint.layers.js';
 
 export default defineConfig(
 	globalIgnores(['**/dist', 'test-results', 'apps/mobile/{android,ios,vendor}']),
@@ -58,11 +35,22 @@ export default defineConfig(
 	// Metro and Babel load these as CommonJS.
 	{ files: ['apps/mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 
-	mayNotImport(['packages/core/src/**'], ['apps'], ['node:', 'react']),
-	mayNotImport(['apps/mobile/src/**', 'apps/mobile/index.js'], ['server']),
-	mayNotImport(['apps/mobile/src/*', 'apps/mobile/src/!(device)/**'], ['server', 'native']),
-	mayNotImport(['apps/server/src/*'], ['mobile', 'database']),
-	mayNotImport(['apps/server/src/main.ts'], ['mobile']),
-	mayNotImport(['apps/server/src/*/**/*.ts'], ['mobile', 'database', 'lifecycle', ...FEATURES]),
-	mayNotImport([`apps/server/src/{${FEATURES}}/*.ts`], ['mobile', 'database', ...FEATURES]),
+	{
+		files: ['{apps,packages}/*/src/**/*.{ts,tsx}', 'apps/mobile/index.js'],
+		plugins: { 'import-x': importX },
+		settings: {
+			'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx', '.js'] })],
+		},
+		rules: {
+			'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: ZONES }],
+		},
+	},
+	{
+		files: ['packages/core/src/**'],
+		rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*'] }] },
+	},
+	{
+		files: ['apps/server/src/{domain,messaging,crypto,store}/**'],
+		rules: { 'no-restricted-imports': ['error', { paths: ['express', 'typeorm'] }] },
+	},
 );
