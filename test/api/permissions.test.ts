@@ -127,8 +127,10 @@ test.each(ROLES.map((role, column) => ({ role, column })))(
 );
 
 test('the table holds every route', () => {
-	const routes = createApp(server, server.scheduler).router.stack.flatMap(({ route }) =>
-		route ? [`${route.stack[0].method.toUpperCase()} ${route.path}`] : [],
-	);
+	const routesOf = ({ stack = [] }) =>
+		stack.flatMap(({ route, handle }) =>
+			route ? [`${route.stack[0].method.toUpperCase()} ${route.path}`] : routesOf(handle),
+		);
+	const routes = routesOf(createApp(server, server.scheduler).router);
 	expect(routes.sort()).toEqual(Object.keys(ANSWERS).sort());
 });
