@@ -14,6 +14,11 @@ export class Table {
 		this.rows = [...this.rows, ...rows];
 	}
 
+	/** Skips a row that has the same key as another, as a unique index would. */
+	insertNew(rows, keyOf) {
+		for (const row of rows) if (!this.find(keyOf(row))) this.insert(row);
+	}
+
 	update(match, changes) {
 		const matches = matcher(match);
 		this.rows = this.rows.map((row) => (matches(row) ? { ...row, ...changes } : row));

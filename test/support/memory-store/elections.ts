@@ -54,7 +54,7 @@ export function electionTables({ elections, users, participants, headcounts, job
 			remove: (id) => elections.remove({ id }),
 		},
 		jobs: {
-			add: (added) => jobs.insert(...added),
+			add: (added) => jobs.insertNew(added, ({ electionId, kind }) => ({ electionId, kind })),
 			takeDue(now) {
 				const [job = null] = jobs
 					.where((row) => row.dueAt <= now)

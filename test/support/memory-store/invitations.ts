@@ -8,7 +8,12 @@ export function invitationTables({ invitations }) {
 				invitations.where({ phone, ...(electionId && { electionId }) }),
 			list: (electionId, slice) =>
 				sliceOf(invitations.where({ electionId }), (row) => +row.sentAt, slice, -1),
-			insert: (added) => invitations.insert(...added),
+			insert: (added) =>
+				invitations.insertNew(added, ({ electionId, channel, phone }) => ({
+					electionId,
+					channel,
+					phone,
+				})),
 			update: (where, changes) => invitations.update(where, changes),
 		},
 	};

@@ -64,6 +64,7 @@ export interface ElectionTables {
 		remove(id: string): Promise<void>;
 	};
 	readonly jobs: {
+		/** Skips a kind that its election already has. */
 		add(jobs: readonly JobRecord[]): Promise<void>;
 		/** Takes a due job that nobody else holds. It comes back if the transaction fails. */
 		takeDue(now: Date): Promise<JobRecord | null>;

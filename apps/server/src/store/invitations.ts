@@ -15,6 +15,7 @@ export interface InvitationTables {
 		findByPhones(phones: readonly string[], electionId?: string): Promise<InvitationRecord[]>;
 		/** Latest `sentAt` first. */
 		list(electionId: string, slice: Slice): Promise<InvitationRecord[]>;
+		/** Skips a phone, or a link, that its election already has. */
 		insert(invitations: readonly InvitationRecord[]): Promise<void>;
 		update(
 			where: { id: string; state?: 'failed' } | { phone: string },
