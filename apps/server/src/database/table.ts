@@ -1,22 +1,34 @@
-import { EntitySchema, type EntitySchemaColumnOptions as Column } from 'typeorm';
+import {
+	EntitySchema,
+	type EntitySchemaColumnOptions as Column,
+	type EntitySchemaOptions,
+} from 'typeorm';
+import { columnName } from './naming';
 
 export const uuid: Column = { type: 'uuid' };
 export const text: Column = { type: 'text' };
+/** Sorted byte by byte, whatever the database's language. */
+export const sortKey: Column = { type: 'text', collation: 'C' };
 export const integer: Column = { type: 'integer' };
 export const boolean: Column = { type: 'boolean' };
 export const time: Column = { type: 'timestamptz' };
 export const json: Column = { type: 'jsonb' };
 export const primary = (column: Column): Column => ({ ...column, primary: true });
 export const nullable = (column: Column): Column => ({ ...column, nullable: true });
+export const unique = (column: Column): Column => ({ ...column, unique: true });
+export const randomUuid: Column = { ...uuid, generated: 'uuid' };
 
-const columnName = (property: string): string => property.replace(/[A-Z]/g, '_$&').toLowerCase();
+/** A foreign key to another table's id. */
+export function idIn(target: string, onDelete?: 'CASCADE'): Column {
+	return { ...uuid, foreignKey: { target, onDelete } };
+}
 
-export function table<Row>(name: string, properties: Record<keyof Row, Column>): EntitySchema<Row> {
-	const columns = Object.entries<Column>(properties).map(([property, column]) => [
-		property,
-		{ ...column, name: columnName(property) },
-	]);
-	return new EntitySchema<Row>({ name, columns: Object.fromEntries(columns) as typeof properties });
+export function table<Row>(
+	name: string,
+	columns: Record<keyof Row, Column>,
+	constraints?: Pick<EntitySchemaOptions<Row>, 'indices' | 'uniques' | 'checks'>,
+): EntitySchema<Row> {
+	return new EntitySchema<Row>({ name, columns, ...constraints });
 }
 
 /** A select list that gives raw SQL's rows the shape of the entity. */

@@ -2,7 +2,7 @@ import { Any, LessThanOrEqual, type EntityManager } from 'typeorm';
 import type { Account, AccountTables } from '../../store/accounts';
 import { firstRow, onlyRow } from '../rows';
 import { selectList } from '../table';
-import { RefreshTokens, Selfies, Sessions, SignInCodes, Users } from './entities';
+import { Counters, RefreshTokens, Selfies, Sessions, SignInCodes, Users } from './entities';
 
 const ACCOUNT_OF_SESSION = `
 	SELECT ${selectList(Users, 'u')} FROM users u
@@ -59,7 +59,7 @@ export function accountTables(db: EntityManager): AccountTables {
 		expired: {
 			async remove(now) {
 				await db.delete(SignInCodes, { expiresAt: LessThanOrEqual(now) });
-				await db.query('DELETE FROM counters WHERE expires_at <= $1', [now]);
+				await db.delete(Counters, { expiresAt: LessThanOrEqual(now) });
 				await db.query(REMOVE_EXPIRED_TOKENS, [now]);
 			},
 		},

@@ -1,0 +1,1 @@
+export * from './1799366400000-create-schema';
