@@ -20,7 +20,7 @@ import {
 } from '@tanstack/react-query';
 import type { ApiClient } from '../session/api-client';
 import { failedWith } from '../session/failure';
-import { IN_MEMORY_ONLY, POLL_MS } from '../session/query-cache';
+import { POLL_MS } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import { changeCachedLists, usePaged, type Paged } from './paged';
 
@@ -122,20 +122,4 @@ export function useElectionAction(id: string): ElectionChange<ElectionAction> {
 	return useElectionChange((api, action: ElectionAction) =>
 		api.post(`${electionPath(id)}/${action}`),
 	);
-}
-
-export function useJoin(): ElectionChange<string> {
-	return useElectionChange((api, code: string) => api.post('/join', { code }));
-}
-
-export function useJoinPreview(code: string | null): UseQueryResult<Election> {
-	const { api } = useSignedIn();
-	return useQuery({
-		...IN_MEMORY_ONLY,
-		queryKey: ['/join', code],
-		queryFn: () => api.get<Election>(`/join/${code}`),
-		enabled: code !== null,
-		// Each look at a wrong code counts against the hourly limit.
-		refetchOnWindowFocus: false,
-	});
 }

@@ -1,7 +1,7 @@
 import { isUnderway, type Election, type ElectionAction } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useJoin } from '../../api/elections';
+import { useJoin } from '../../api/join';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { FailureCallout } from '../../components/ui/Callout';
