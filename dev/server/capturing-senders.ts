@@ -1,4 +1,4 @@
-import type { MailSender, SmsSender } from '../../apps/server/src/messaging/senders';
+import { SmsError, type MailSender, type SmsSender } from '../../apps/server/src/messaging/senders';
 
 export interface CapturedText {
 	readonly to: string;
@@ -11,7 +11,9 @@ export class CapturingSms implements SmsSender {
 	onText: (text: CapturedText) => void = () => {};
 
 	send(to: string, text: string): Promise<void> {
-		if (this.failsFor(to)) return Promise.reject(new Error('The stand-in gateway is set to fail.'));
+		if (this.failsFor(to)) {
+			return Promise.reject(new SmsError('refused', 'The stand-in gateway is set to fail.'));
+		}
 		this.texts.push({ to, text });
 		this.onText({ to, text });
 		return Promise.resolve();

@@ -40,5 +40,8 @@ test.each([
 test('an unreachable gateway fails without quoting its address', async () => {
 	const { server, send } = await gateway(200, '');
 	await once(server.close(), 'close');
-	await expect(send()).rejects.toThrow(new Error('The gateway did not answer (ECONNREFUSED).'));
+	await expect(send()).rejects.toMatchObject({
+		fault: 'refused',
+		message: 'The gateway could not be reached (ECONNREFUSED).',
+	});
 });

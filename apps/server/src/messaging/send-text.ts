@@ -1,35 +1,66 @@
-import { HOUR } from '@quorate/core';
+import { SECOND } from '@quorate/core';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../context';
+import { SmsError } from './senders';
+import { tellOperator } from './tell-operator';
 
-async function tellOperator(
-	{ mail, store, clock, settings }: Context,
-	reason: string,
-): Promise<void> {
-	if (!mail) return;
-	const { count } = await store.counters.add('sms-failures', 1, clock.now(), HOUR);
-	if (count > 1) return;
-	await mail.sendToOperator(
+export type TextPriority = 'sign-in' | 'queued';
+
+/** An `unconfirmed` text reached the gateway and got no answer, so it may have gone. */
+export type TextOutcome = 'sent' | 'unconfirmed' | 'refused';
+
+// With one slow last try, a code's patience must end before the app gives up on its request.
+const PATIENCE_MS: Record<TextPriority, number> = { 'sign-in': 5 * SECOND, queued: 20 * SECOND };
+const FIRST_PAUSE_MS = 200;
+const LONGEST_PAUSE_MS = 2 * SECOND;
+
+const codesUnderway = new Set<Promise<unknown>>();
+
+function report(context: Context, error: SmsError): void {
+	context.log.warn({ err: error, fault: error.fault }, 'A text message failed');
+	tellOperator(
+		context,
 		'Quorate cannot send text messages',
-		[
-			`The Quorate server at ${settings.PUBLIC_URL} failed to send a text message.`,
-			reason,
-			'People cannot sign in while texts fail. Check the gateway at SMS_GATEWAY_URL.',
-			'This notice is sent at most once an hour.',
-		].join('\n\n'),
+		error.message,
+		'People cannot sign in while texts fail. Check the gateway at SMS_GATEWAY_URL.',
 	);
 }
 
-/** Whether the text went out. */
-export async function sendText(context: Context, to: string, text: string): Promise<boolean> {
-	try {
-		await context.sms.send(to, text);
-		return true;
-	} catch (error) {
-		context.log.warn({ err: error }, 'A text message failed');
-		// The user should not wait for the mail server too.
-		tellOperator(context, String(error)).catch((err: unknown) =>
-			context.log.error({ err }, "The operator's notice failed"),
-		);
-		return false;
+async function tryWhileBusy(
+	context: Context,
+	to: string,
+	text: string,
+	priority: TextPriority,
+): Promise<TextOutcome> {
+	const deadline = performance.now() + PATIENCE_MS[priority];
+	const timeLeft = (): number => deadline - performance.now();
+	for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs = Math.min(2 * pauseMs, LONGEST_PAUSE_MS)) {
+		while (priority === 'queued' && codesUnderway.size > 0 && timeLeft() > 0) {
+			await Promise.allSettled(codesUnderway);
+		}
+		try {
+			await context.sms.send(to, text);
+			return 'sent';
+		} catch (error) {
+			if (!(error instanceof SmsError)) throw error;
+			if (error.fault !== 'busy' || timeLeft() <= 0) {
+				report(context, error);
+				return error.fault === 'unconfirmed' ? 'unconfirmed' : 'refused';
+			}
+		}
+		// At random, so that texts turned away together do not come back together.
+		await pause(Math.min(pauseMs * (0.5 + Math.random()), Math.max(timeLeft(), 0)));
 	}
+}
+
+/** Tries a busy gateway again, and lets sign-in codes go first. Settles within 45 seconds. */
+export function sendText(
+	context: Context,
+	to: string,
+	text: string,
+	priority: TextPriority,
+): Promise<TextOutcome> {
+	const sending = tryWhileBusy(context, to, text, priority);
+	if (priority === 'sign-in') codesUnderway.add(sending);
+	return sending.finally(() => codesUnderway.delete(sending));
 }

@@ -1,5 +1,18 @@
+/** `busy` and `refused` texts certainly did not go. An `unconfirmed` one may have. */
+export type SmsFault = 'busy' | 'refused' | 'unconfirmed';
+
+/** Its message must be safe to log. */
+export class SmsError extends Error {
+	constructor(
+		readonly fault: SmsFault,
+		message: string,
+	) {
+		super(message);
+	}
+}
+
 export interface SmsSender {
-	/** Rejects if the text was not taken. The error's message must be safe to log. */
+	/** Rejects with an `SmsError` unless the gateway said that it took the text. */
 	send(to: string, text: string): Promise<void>;
 }
 

@@ -40,7 +40,7 @@ export async function sendSignInCode(
 	});
 
 	const text = `${code} is your Quorate sign-in code. It expires in ${TIMING.signInCodeLifeMs / MINUTE} minutes.`;
-	if (await sendText(context, phone, text)) return;
+	if ((await sendText(context, phone, text, 'sign-in')) !== 'refused') return;
 
 	// A text that never left starts no gap and uses up no quota.
 	await store.transaction(async (tx) => {

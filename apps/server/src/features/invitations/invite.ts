@@ -53,7 +53,8 @@ async function deliver(
 	const text = invitationText(context, election);
 	const outcomes = await Promise.all(
 		invitations.map(async ({ id, phone }) => {
-			const state = phone && (await sendText(context, phone, text)) ? 'sent' : 'failed';
+			const state =
+				phone && (await sendText(context, phone, text, 'queued')) !== 'refused' ? 'sent' : 'failed';
 			await store.invitations.update({ id, state: 'failed' }, { state, sendingUntil: null });
 			return state;
 		}),
