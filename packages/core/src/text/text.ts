@@ -5,9 +5,17 @@ import type { Bounds } from '../limits';
 // Format characters, and the marks, fillers and blanks that also draw nothing.
 const INVISIBLE =
 	/\p{Cf}|\u034f|[\u115f\u1160\u2800\u3164\uffa0]|[\u17b4-\u17b5]|[\u180b-\u180f]|[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]/gu;
+// The flags of England, Scotland and Wales are a black flag and format characters that do show.
+const REGIONAL_FLAG = /(\u{1f3f4}\u{e0067}\u{e0062}[\u{e0061}-\u{e007a}]{3}\u{e007f})/u;
 // A lone surrogate cannot be stored as UTF-8.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+// Letters that Unicode does not take apart into a plain letter and a mark.
+// prettier-ignore
+const PLAIN_LETTERS: Readonly<Record<string, string>> = {
+	Æ: 'AE', Ɓ: 'B', Ð: 'D', Đ: 'D', Ɖ: 'D', Ɗ: 'D', Ə: 'E', Ɛ: 'E', Ħ: 'H', ı: 'I',
+	Ƙ: 'K', Ł: 'L', Ŋ: 'N', Ø: 'O', Ɔ: 'O', Œ: 'OE', Ŧ: 'T', Þ: 'TH', Ƴ: 'Y',
+};
 
 export function cleanText(text: string): string {
 	return text.replace(LINE_BREAK, '\n').trim().normalize('NFC');
@@ -17,16 +25,33 @@ export function codePointCount(text: string): number {
 	return Array.from(text).length;
 }
 
-/** Equal for two texts that differ only in case, spacing or invisible characters. */
-export function lookKey(text: string): string {
-	const visible = text.replace(INVISIBLE, '').replace(/\s/g, '');
-	// Going through upper case folds ß into ss.
-	return visible.toLowerCase().toUpperCase().normalize('NFC');
+function visiblePart(text: string): string {
+	return text
+		.split(REGIONAL_FLAG)
+		.map((part) => (REGIONAL_FLAG.test(part) ? part : part.replace(INVISIBLE, '')))
+		.join('');
 }
 
-/** Looser than `lookKey`, so that "zoe" finds "Zoë". */
+/** Equal for two texts that differ only in case, spacing, invisible characters or the style of a quote or dash. */
+export function lookKey(text: string): string {
+	return (
+		visiblePart(text)
+			.replace(/\s/g, '')
+			.replace(/[`´ʹʻʼ‘’‛′]/g, "'")
+			.replace(/[“”„‟″]/g, '"')
+			.replace(/[\u2010-\u2015\u2212]/g, '-')
+			.toLowerCase()
+			// Going through upper case folds ß into ss, but would make Turkish's ı an i.
+			.replace(/[^ı]+/g, (letters) => letters.toUpperCase())
+			.normalize('NFC')
+	);
+}
+
+/** Looser than `lookKey`, so that plain letters find Zoë, Łukasz and O’Neil. */
 export function searchKey(text: string): string {
-	return lookKey(text.normalize('NFKD').replace(/[\u0300-\u036f]/g, ''));
+	return lookKey(text.normalize('NFKD').replace(/[\u0300-\u036f]/g, ''))
+		.replace(/['".-]/g, '')
+		.replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
 export function isBlank(text: string): boolean {
