@@ -28,6 +28,33 @@ test('an invite code is found in its link, and in a message with the link', () =
 	});
 });
 
+test('an invite code is found in a message, among words that are spelled with its letters', () => {
+	const messages = fc.constantFrom(
+		'The code is %.',
+		'Invite code: %',
+		'% is your Quorate invite code. Ana asks you to vote on "ACCEPTED"',
+		'As expected, the agenda is attached. Enter "%" when they meet next week!',
+		'ATTACHED: the agenda. CODE: %',
+		'Call 7946 3467 or use _%_',
+		'招待コードは%です',
+	);
+	forAll(inviteCodes, fc.constantFrom('', ' ', '-', '–'), messages, (code, separator, message) => {
+		expect(parseInviteCode(message.replace('%', codeHalves(code).join(separator)))).toBe(code);
+	});
+});
+
+test.each([
+	['the code is ryn9tdt6', 'RYN9TDT6'],
+	['CODE ATTACHED: ryn9tdt6', 'RYN9TDT6'],
+	['TYPE THAT RYN9TDT6 THEN', 'RYN9TDT6'],
+	['type that RYN9 TDT6 then', 'RYN9TDT6'],
+	['The code is attached.', null],
+	['I will send the code next week', null],
+	['Tomorrow, everyone: 020 7946 3467', null],
+])('the message %j gives %j', (message, code) => {
+	expect(parseInviteCode(message)).toBe(code);
+});
+
 test.each(['', 'ACDEFHJ', 'ACDEFHJKM', 'https://vote.example.org/i/ACDEFHJKM', '<script>'])(
 	'%j is no invite code',
 	(typed) => {
