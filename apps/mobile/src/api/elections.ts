@@ -3,11 +3,8 @@ import {
 	SECOND,
 	type Election,
 	type ElectionAction,
-	type ElectionInput,
 	type HomeTab,
-	type IsoTime,
 	type Page,
-	type Schedule,
 } from '@quorate/core';
 import { useIsFocused } from '@react-navigation/native';
 import {
@@ -19,7 +16,6 @@ import {
 	type UseQueryResult,
 } from '@tanstack/react-query';
 import type { ApiClient } from '../session/api-client';
-import { failedWith } from '../session/failure';
 import { POLL_MS } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import { changeCachedLists, usePaged, type Paged } from './paged';
@@ -78,43 +74,15 @@ export async function cacheElection(queryClient: QueryClient, election: Election
 	);
 }
 
-type ElectionChange<Variables> = UseMutationResult<Election, Error, Variables>;
+export type ElectionChange<Variables> = UseMutationResult<Election, Error, Variables>;
 
-function useElectionChange<Variables>(
+export function useElectionChange<Variables>(
 	change: (api: ApiClient, variables: Variables) => Promise<Election>,
 ): ElectionChange<Variables> {
 	const { api, queryClient } = useSignedIn();
 	return useMutation({
 		mutationFn: (variables: Variables) => change(api, variables),
 		onSuccess: (election) => cacheElection(queryClient, election),
-	});
-}
-
-export interface SaveRequest {
-	readonly input: ElectionInput & { readonly id: string };
-	readonly publish: boolean;
-}
-
-/** The form names the id, so that saving again after a lost reply makes no second draft. */
-export function useSaveElection(): ElectionChange<SaveRequest> {
-	return useElectionChange(async (api, { input, publish }: SaveRequest) => {
-		const path = electionPath(input.id);
-		const created = await api.send<Election>({ method: 'post', url: LIST_PATH, data: input });
-		const draft = created.status === 201 ? created.data : await api.patch<Election>(path, input);
-		return publish ? api.post(`${path}/open`) : draft;
-	});
-}
-
-/** Publishes a saved draft, first moving it to a new schedule if one is given. */
-export function usePublishDraft(id: string): ElectionChange<Schedule<IsoTime> | null> {
-	return useElectionChange(async (api, schedule: Schedule<IsoTime> | null) => {
-		try {
-			if (schedule) await api.patch(electionPath(id), schedule);
-		} catch (error) {
-			// An earlier try, whose reply was lost, may have published it.
-			if (!failedWith(error, 'not_a_draft')) throw error;
-		}
-		return api.post(`${electionPath(id)}/open`);
 	});
 }
 

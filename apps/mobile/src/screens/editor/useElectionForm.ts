@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { useSaveElection } from '../../api/elections';
+import { useSaveElection } from '../../api/drafts';
 import { useFlash } from '../../hooks/useFlash';
 import type { StoredInput } from '../../hooks/useStoredInput';
 import { useStack } from '../../routes';

@@ -8,7 +8,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePublishDraft } from '../../api/elections';
+import { usePublishDraft } from '../../api/drafts';
 import { PublishSheet } from '../../components/election/PublishSheet';
 import { Caption } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
