@@ -29,7 +29,7 @@ export default defineConfig({
 				extends: true,
 				test: {
 					name: 'postgres',
-					include: [API_SUITE, 'test/postgres/*.test.ts'],
+					include: [API_SUITE, 'test/{postgres,upgrade}/*.test.ts'],
 					provide: { store: 'postgres' },
 					isolate: false,
 				},

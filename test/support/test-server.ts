@@ -8,8 +8,9 @@ import { peopleAt } from './people';
 
 export const STORES = {
 	memory: async () => ({ store: memoryStore(), close: async () => {} }),
-	async postgres() {
+	async postgres(dump?) {
 		const scratch = await scratchDatabase();
+		if (dump) await runSql(scratch.url, dump);
 		const database = await openDatabase(scratch.url, DEV_KEYS);
 		return {
 			store: database.store,
@@ -20,10 +21,11 @@ export const STORES = {
 };
 
 /** The real server on a free port, with capturing senders, a movable clock and a paused scheduler. */
-export async function startTestServer(storeKind, settings = {}) {
-	const { store, sql, close } = await STORES[storeKind]();
+export async function startTestServer(storeKind, settings = {}, backup?) {
+	const { store, sql, close } = await STORES[storeKind](backup?.dump);
 	const logLines = [];
 	const context = standInContext(store, settings, { write: (line) => logLines.push(line) });
+	if (backup) context.clock.freezeAt(backup.takenAt);
 	const { port, scheduler, stop } = await startServer(context, '127.0.0.1', 0);
 	await scheduler.stop();
 	const url = `http://127.0.0.1:${port}`;
