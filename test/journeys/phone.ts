@@ -1,5 +1,20 @@
 import { expect, type Page } from '@playwright/test';
 
+// A little more than the app takes for one.
+const DOUBLE_TAP = { ms: 410, points: 60 };
+
+/** Runs in the page. Waits only if a click on the element now would be half of a double tap. */
+async function outlastDoubleTap(element, { ms, points }) {
+	window.noteClick ??= (event) => (window.lastClick = event);
+	addEventListener('click', window.noteClick, true);
+	if (!window.lastClick) return;
+	element.scrollIntoViewIfNeeded();
+	const { x, y, timeStamp } = window.lastClick;
+	const box = element.getBoundingClientRect();
+	if (Math.hypot(box.x + box.width / 2 - x, box.y + box.height / 2 - y) > points) return;
+	await new Promise((resolve) => setTimeout(resolve, timeStamp + ms - performance.now()));
+}
+
 /** One person's phone, driven by the names that a screen reader gives its controls. */
 export class Phone {
 	constructor(
@@ -16,16 +31,49 @@ export class Phone {
 	field = (name) => this.control('textbox', name);
 	text = (text) => this.page.getByText(text).filter({ visible: true });
 
-	async tap(...names) {
-		for (const name of names) await this.button(name).click();
+	/** Use it in place of `click`, which can be fast enough to count as half of a double tap. */
+	async press(control) {
+		await control.evaluate(outlastDoubleTap, DOUBLE_TAP);
+		await control.click();
 	}
 
-	tab = (name) => this.control('tab', new RegExp(`^${name}`)).click();
-	choose = (name) => this.control('radio', name).click();
-	tick = (name) => this.control('checkbox', name).click();
+	async tap(...names) {
+		for (const name of names) await this.press(this.button(name));
+	}
+
+	/**
+	 * Taps the middle of each control, stamped 150 ms apart however slow this machine is.
+	 * A function among them is awaited, and then the last spot is tapped again.
+	 */
+	async tapFast(...steps) {
+		const input = await this.page.context().newCDPSession(this.page);
+		await steps[0].evaluate(outlastDoubleTap, DOUBLE_TAP);
+		await expect(steps[0]).toBeEnabled();
+		await steps[0].hover();
+		let timestamp = Date.now() / 1000;
+		let box;
+		for (const step of steps) {
+			if (typeof step === 'function') await step();
+			else box = await step.boundingBox();
+			const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2, timestamp };
+			for (const type of ['mousePressed', 'mouseReleased'] as const) {
+				await input.send('Input.dispatchMouseEvent', {
+					type,
+					button: 'left',
+					clickCount: 1,
+					...spot,
+				});
+			}
+			timestamp += 0.15;
+		}
+	}
+
+	tab = (name) => this.press(this.control('tab', new RegExp(`^${name}`)));
+	choose = (name) => this.press(this.control('radio', name));
+	tick = (name) => this.press(this.control('checkbox', name));
 	type = (name, text) => this.field(name).fill(text);
 	openElection = (title = 'Adopt the budget') =>
-		this.page.getByRole('button', { name: title }).first().click();
+		this.press(this.page.getByRole('button', { name: title }).first());
 
 	async sees(...texts) {
 		for (const text of texts) await expect(this.text(text).first()).toBeVisible();

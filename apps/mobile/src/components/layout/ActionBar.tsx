@@ -2,13 +2,12 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTapPause } from '../../hooks/useTapPause';
 import { useLook } from '../../theme/useLook';
 
 /** Buttons side by side, or stacked when they do not fit. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
 	const { tw } = useLook();
-	return <View style={[tw`flex-row flex-wrap gap-2 self-stretch`, useTapPause()]}>{children}</View>;
+	return <View style={tw`flex-row flex-wrap gap-2 self-stretch`}>{children}</View>;
 }
 
 /** A screen's footer, with its one filled button. `above` is for what the user must see before pressing it. */

@@ -1,7 +1,6 @@
-import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { pauseTaps } from '../../hooks/useTapPause';
 import { useLook } from '../../theme/useLook';
 import { Button } from '../ui/Button';
 import { FailureCallout } from '../ui/Callout';
@@ -36,12 +35,6 @@ export function ConfirmSheet({
 	const { tw } = useLook();
 	const scroll = useRef<ScrollView>(null);
 	const busy = request?.isPending;
-	// The confirming button appears where the opening one was, and gives way to another in turn.
-	useLayoutEffect(() => pauseTaps(), []);
-	function confirm(): void {
-		pauseTaps();
-		onConfirm();
-	}
 
 	return (
 		<Sheet title={title} onDismiss={() => !busy && onDismiss()}>
@@ -71,7 +64,7 @@ export function ConfirmSheet({
 						tone={destructive ? 'error' : 'primary'}
 						label={confirmLabel}
 						busy={busy}
-						onPress={confirm}
+						onPress={onConfirm}
 					/>
 				</ButtonRow>
 			</View>

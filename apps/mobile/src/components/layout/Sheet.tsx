@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { useLook } from '../../theme/useLook';
 import { Heading } from '../ui/AppText';
 import { AboveKeyboard } from './AboveKeyboard';
@@ -16,6 +17,7 @@ interface Props extends PropsWithChildren {
 export function Sheet({ title, onDismiss, tall, children }: Props): ReactNode {
 	const { tw } = useLook();
 	const insets = useSafeAreaInsets();
+	const pressScrim = useTapGuard(onDismiss);
 	useEffect(() => Keyboard.dismiss(), []);
 	return (
 		<Modal
@@ -43,7 +45,7 @@ export function Sheet({ title, onDismiss, tall, children }: Props): ReactNode {
 				<Pressable
 					aria-hidden
 					tabIndex={-1}
-					onPress={onDismiss}
+					onPress={pressScrim}
 					style={[!tall && tw`grow`, { height: insets.top + 24 }]}
 				/>
 			</AboveKeyboard>

@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+	Platform,
+	Pressable,
+	type PressableProps,
+	type StyleProp,
+	type ViewStyle,
+} from 'react-native';
+import { useTapGuard } from '../../hooks/useTapGuard';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 	readonly onPress: () => void;
@@ -13,20 +20,30 @@ interface KeyEvent {
 
 const PRESSED = { opacity: 0.6 };
 
-/** Anything that can be tapped: it has a role, and shows that it is pressed. */
-export function Tappable({ role = 'button', style, onPress, ...props }: Props): ReactNode {
+/** Anything that can be tapped: it has a role, shows that it is pressed, and takes no stray second tap. */
+export function Tappable({
+	role = 'button',
+	style,
+	onPress,
+	disabled,
+	...props
+}: Props): ReactNode {
+	const press = useTapGuard(onPress, props['aria-label']);
 	// On a keyboard, Space presses only buttons by itself.
 	const keys = role !== 'button' && {
 		onKeyDown(event: KeyEvent) {
-			if (event.nativeEvent.key !== ' ') return;
+			if (disabled || event.nativeEvent.key !== ' ') return;
 			event.preventDefault();
 			onPress();
 		},
 	};
 	return (
 		<Pressable
-			role={role}
-			onPress={() => onPress()}
+			// iOS has no trait for a tab, and its own tabs are buttons.
+			role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+			// Android leaves a view disabled when the value goes from true to undefined.
+			disabled={Boolean(disabled)}
+			onPress={press}
 			style={({ pressed }) => [style, pressed && PRESSED]}
 			{...keys}
 			{...props}
