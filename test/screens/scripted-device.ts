@@ -40,6 +40,7 @@ export function scriptedDevice(overrides = {}) {
 			getItem: async (key) => stored.get(key) ?? null,
 			setItem: async (key, value) => void stored.set(key, value),
 			removeItem: async (key) => void stored.delete(key),
+			getAllKeys: async () => [...stored.keys()],
 			clear: async () => stored.clear(),
 		},
 		network: { watch: () => () => {} },

@@ -14,12 +14,16 @@ export type TabRoutes = {
 
 type OfElection = { electionId: string };
 
+/** The phone keeps unsaved input under each name. */
+export type ElectionFormName = 'new' | `${'edit' | 'duplicate'}:${string}`;
+
 export type StackRoutes = {
 	Phone: undefined;
 	Code: { phone: string; resendAt: number };
 	Selfie: undefined;
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-	Editor: { mode: 'edit' | 'duplicate'; election: Election } | undefined;
+	/** Input kept under the form's name comes first, then the `draft` to change, then a new election's `start`. */
+	Editor: { form: ElectionFormName; draft?: Election; start?: Partial<Election> } | undefined;
 	BallotPreview: { content: BallotContent };
 	Overview: OfElection & { editRefused?: boolean };
 	RoomCode: OfElection;

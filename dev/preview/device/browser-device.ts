@@ -39,6 +39,10 @@ export const browserDevice: Device = {
 		getItem: async (key) => sessionStorage.getItem(STORAGE_PREFIX + key),
 		setItem: async (key, value) => sessionStorage.setItem(STORAGE_PREFIX + key, value),
 		removeItem: async (key) => sessionStorage.removeItem(STORAGE_PREFIX + key),
+		getAllKeys: async () =>
+			Object.keys(sessionStorage)
+				.filter((key) => key.startsWith(STORAGE_PREFIX))
+				.map((key) => key.slice(STORAGE_PREFIX.length)),
 		async clear() {
 			for (const key of Object.keys(sessionStorage)) {
 				if (key.startsWith(STORAGE_PREFIX)) sessionStorage.removeItem(key);

@@ -11,6 +11,7 @@ export interface KeyValueStorage {
 	getItem(key: string): Promise<string | null>;
 	setItem(key: string, value: string): Promise<void>;
 	removeItem(key: string): Promise<void>;
+	getAllKeys(): Promise<string[]>;
 	clear(): Promise<void>;
 }
 

@@ -1,12 +1,19 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import type * as v from 'valibot';
+import type { ElectionFormName } from '../routes';
 import { useSignedIn } from '../session/services';
+import { readStored } from '../session/stored';
 
-type FormName = 'new' | `${'edit' | 'duplicate' | 'invite'}:${string}`;
+const KEY_PREFIX = 'form:';
+
+type FormName = ElectionFormName | `invite:${string}`;
 
 export interface StoredInput<Input> {
 	/** What the form held when it was last left unsaved. */
 	readonly restored: Input | null;
-	readonly keep: (input: Input) => void;
+	/** Settles once written. A full disk must not stop the form, so it never rejects. */
+	readonly keep: (input: Input) => Promise<void>;
 	readonly forget: () => void;
 	/** Forgets, and raises `discards` so that the form can start afresh. */
 	readonly discard: () => void;
@@ -14,18 +21,21 @@ export interface StoredInput<Input> {
 }
 
 /** A form's unsaved input on this phone. Null until it has been read. */
-export function useStoredInput<Input>(formName: FormName): StoredInput<Input> | null {
+export function useStoredInput<Input>(
+	formName: FormName,
+	schema: v.GenericSchema<unknown, Input>,
+): StoredInput<Input> | null {
 	const { storage } = useSignedIn();
-	const key = `form:${formName}`;
+	const key = KEY_PREFIX + formName;
 	const [restored, setRestored] = useState<Input | null>();
 	const [discards, setDiscards] = useState(0);
 
 	useEffect(() => {
 		storage
 			.getItem(key)
-			.then((json) => setRestored(JSON.parse(json ?? 'null') as Input | null))
+			.then((json) => setRestored(readStored(schema, json)))
 			.catch(() => setRestored(null));
-	}, [storage, key]);
+	}, [storage, key, schema]);
 
 	return useMemo(() => {
 		if (restored === undefined) return null;
@@ -34,7 +44,7 @@ export function useStoredInput<Input>(formName: FormName): StoredInput<Input> | 
 			restored,
 			discards,
 			forget,
-			keep: (input) => void storage.setItem(key, JSON.stringify(input)),
+			keep: (input) => storage.setItem(key, JSON.stringify(input)).catch(() => undefined),
 			discard() {
 				forget();
 				setRestored(null);
@@ -42,4 +52,32 @@ export function useStoredInput<Input>(formName: FormName): StoredInput<Input> | 
 			},
 		};
 	}, [storage, key, restored, discards]);
+}
+
+/** The election forms that this phone keeps, read anew whenever the screen comes to the front. */
+export function useStoredElectionForms<Input>(schema: v.GenericSchema<unknown, Input>): {
+	readonly name: ElectionFormName;
+	readonly input: Input;
+	readonly forget: () => void;
+}[] {
+	const { storage } = useSignedIn();
+	const [entries, setEntries] = useState<readonly (readonly [string, string | null])[]>([]);
+
+	useFocusEffect(
+		useCallback(() => {
+			storage
+				.getAllKeys()
+				.then((keys) => keys.filter((key) => key.startsWith(KEY_PREFIX)).sort())
+				.then((keys) =>
+					Promise.all(keys.map(async (key) => [key, await storage.getItem(key)] as const)),
+				)
+				.then(setEntries, () => setEntries([]));
+		}, [storage]),
+	);
+
+	return entries.flatMap(([key, json]) => {
+		const input = readStored(schema, json);
+		const name = key.slice(KEY_PREFIX.length) as ElectionFormName;
+		return input ? [{ name, input, forget: () => void storage.removeItem(key) }] : [];
+	});
 }

@@ -92,6 +92,10 @@ export class Session {
 				getItem: (key) => storage.getItem(own(key)),
 				setItem: (key, value) => whileCurrent(() => storage.setItem(own(key), value)),
 				removeItem: (key) => storage.removeItem(own(key)),
+				getAllKeys: async () =>
+					(await storage.getAllKeys())
+						.filter((key) => key.startsWith(own('')))
+						.map((key) => key.slice(own('').length)),
 			},
 			rememberUser: (fresh) => whileCurrent(() => storage.setItem(USER_KEY, JSON.stringify(fresh))),
 		};

@@ -3,27 +3,18 @@ import { useStoredInput } from '../../hooks/useStoredInput';
 import type { ScreenProps } from '../../routes';
 import { useServices } from '../../session/services';
 import { ElectionForm } from './ElectionForm';
-import { blankValues, draftValues, duplicateValues, type FormValues } from './form-values';
+import { copiedValues, draftValues, FormValuesSchema } from './form-values';
 
-export function ElectionEditorScreen({ route: { params } }: ScreenProps<'Editor'>): ReactNode {
+export function ElectionEditorScreen({ route }: ScreenProps<'Editor'>): ReactNode {
 	const { connection } = useServices();
-	const stored = useStoredInput<FormValues>(
-		params ? `${params.mode}:${params.election.id}` : 'new',
-	);
-
-	function start(): FormValues {
-		if (!params) return blankValues();
-		return params.mode === 'edit'
-			? draftValues(params.election, connection.now())
-			: duplicateValues(params.election);
-	}
-
+	const { form, draft, start = {} } = route.params ?? { form: 'new' };
+	const stored = useStoredInput(form, FormValuesSchema);
 	return (
 		stored && (
 			<ElectionForm
 				key={stored.discards}
-				editsDraft={params?.mode === 'edit'}
-				start={start}
+				editsDraft={form.startsWith('edit:')}
+				start={() => (draft ? draftValues(draft, connection.now()) : copiedValues(start))}
 				stored={stored}
 			/>
 		)

@@ -1,41 +1,46 @@
 import {
 	checkElection,
 	DAY,
+	ELECTION_TYPES,
 	HOUR,
 	MINUTE,
+	RESULT_VISIBILITIES,
 	toIso,
 	toMillis,
 	type Election,
 	type ElectionFields,
-	type ElectionType,
 	type IsoTime,
-	type ResultVisibility,
 	type Schedule,
 } from '@quorate/core';
 import { t } from 'i18next';
 import { v4 as uuid } from 'uuid';
-import { filledRows, optionRow, paddedRows, type OptionRow } from './option-rows';
+import * as v from 'valibot';
+import { filledRows, optionRow, paddedRows } from './option-rows';
 
 export const WEEK = 7 * DAY;
 export const USUAL_LENGTHS: readonly number[] = [15 * MINUTE, HOUR, DAY, WEEK];
 
-/** Holds the fields of every type, so that switching type and back loses nothing. Stored on the phone as JSON. */
-export interface FormValues {
-	readonly id: string;
-	readonly title: string;
-	readonly description: string;
-	readonly type: ElectionType;
-	readonly options: readonly OptionRow[];
-	readonly maxSelections: number;
-	readonly votesPerVoter: number;
+/** Holds the fields of every type, so that switching type and back loses nothing. Stored on the phone. */
+export const FormValuesSchema = v.object({
+	id: v.string(),
+	title: v.string(),
+	description: v.string(),
+	type: v.picklist(ELECTION_TYPES),
+	options: v.pipe(
+		v.array(v.object({ key: v.string(), label: v.string(), isAbstain: v.boolean() })),
+		v.readonly(),
+	),
+	maxSelections: v.number(),
+	votesPerVoter: v.number(),
 	/** Null for "now". */
-	readonly opensAt: number | null;
+	opensAt: v.nullable(v.number()),
 	/** Null while `lengthMs` decides. */
-	readonly closesAt: number | null;
-	readonly lengthMs: number;
-	readonly resultVisibility: ResultVisibility;
-	readonly requireReview: boolean;
-}
+	closesAt: v.nullable(v.number()),
+	lengthMs: v.number(),
+	resultVisibility: v.picklist(RESULT_VISIBILITIES),
+	requireReview: v.boolean(),
+});
+export type FormValues = Readonly<v.InferOutput<typeof FormValuesSchema>>;
 
 export type ChangeValues = (
 	change: Partial<FormValues> | ((values: FormValues) => Partial<FormValues>),
@@ -61,31 +66,31 @@ export function blankValues(): FormValues {
 	};
 }
 
-/** A new election like this one, with its length but not its times. */
-export function duplicateValues(election: Election): FormValues {
-	const { title, description, type, resultVisibility, requireReview } = election;
+/** A new election like `start`, with its length but not its times. */
+export function copiedValues(start: Partial<Election>): FormValues {
+	const { options = [], opensAt, closesAt } = start;
 	const blank = blankValues();
 	return {
 		...blank,
-		title,
-		description,
-		type,
-		resultVisibility,
-		requireReview,
+		title: start.title ?? blank.title,
+		description: start.description ?? blank.description,
+		type: start.type ?? blank.type,
+		resultVisibility: start.resultVisibility ?? blank.resultVisibility,
+		requireReview: start.requireReview ?? blank.requireReview,
 		options: paddedRows(
-			election.options.map(({ id, label, isAbstain }) =>
+			options.map(({ id, label, isAbstain }) =>
 				isAbstain ? { key: id, label, isAbstain } : optionRow(label),
 			),
 		),
-		maxSelections: election.maxSelections ?? blank.maxSelections,
-		votesPerVoter: election.votesPerVoter ?? blank.votesPerVoter,
-		lengthMs: toMillis(election.closesAt) - toMillis(election.opensAt),
+		maxSelections: start.maxSelections ?? blank.maxSelections,
+		votesPerVoter: start.votesPerVoter ?? blank.votesPerVoter,
+		lengthMs: opensAt && closesAt ? toMillis(closesAt) - toMillis(opensAt) : blank.lengthMs,
 	};
 }
 
 /** A draft stores only times, so "now" and a length chip are read back from them. */
 export function draftValues(draft: Election, now: number): FormValues {
-	const values = { ...duplicateValues(draft), id: draft.id };
+	const values = { ...copiedValues(draft), id: draft.id };
 	const opensAt = toMillis(draft.opensAt) > now ? toMillis(draft.opensAt) : null;
 	if (USUAL_LENGTHS.includes(values.lengthMs)) return { ...values, opensAt };
 	return { ...values, opensAt, closesAt: toMillis(draft.closesAt), lengthMs: DAY };

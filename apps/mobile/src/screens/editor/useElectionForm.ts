@@ -64,7 +64,10 @@ export function useElectionForm(
 	});
 
 	const hasInput = dirty || stored.restored !== null;
-	useEffect(() => (hasInput ? stored.keep(values) : stored.forget()), [stored, hasInput, values]);
+	useEffect(
+		() => (hasInput ? void stored.keep(values) : stored.forget()),
+		[stored, hasInput, values],
+	);
 
 	const change = useCallback<ChangeValues>(
 		(update) =>

@@ -2,11 +2,14 @@ import { countryOfPhone, formatPhone, LIMITS, parsePhoneList } from '@quorate/co
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import * as v from 'valibot';
 import { failureText } from '../../api/failure-text';
 import { useInvite } from '../../api/invitations';
 import { useFlash } from '../../hooks/useFlash';
 import { useStoredInput } from '../../hooks/useStoredInput';
 import { useSignedIn } from '../../session/services';
+
+const TypedSchema = v.string();
 
 export interface TextInvitations {
 	readonly typed: string;
@@ -23,7 +26,7 @@ export function useTextInvitations(electionId: string): TextInvitations {
 	const { user } = useSignedIn();
 	const flash = useFlash();
 	const invite = useInvite(electionId);
-	const stored = useStoredInput<string>(`invite:${electionId}`);
+	const stored = useStoredInput(`invite:${electionId}`, TypedSchema);
 	const [edited, setEdited] = useState<string>();
 	const typed = edited ?? stored?.restored ?? '';
 	const [error, setError] = useState<string>();
@@ -31,7 +34,7 @@ export function useTextInvitations(electionId: string): TextInvitations {
 
 	function setTyped(text: string): void {
 		setEdited(text);
-		stored?.keep(text);
+		void stored?.keep(text);
 	}
 
 	async function sendAll(phones: readonly string[], kept: readonly string[]): Promise<void> {

@@ -56,7 +56,8 @@ export function NextStepBar({ election, standing, ask }: Props): ReactNode {
 		if (status === 'draft') {
 			return {
 				label: t('overview.edit'),
-				onPress: () => navigation.navigate('Editor', { mode: 'edit', election }),
+				onPress: () =>
+					navigation.navigate('Editor', { form: `edit:${election.id}`, draft: election }),
 			};
 		}
 		if (status !== 'open') return null;
@@ -112,7 +113,8 @@ export function OverviewMenu({ election, standing, ask }: Props): ReactNode {
 				isOrganizer && {
 					icon: 'copy',
 					label: t('overview.duplicate'),
-					onPress: () => navigation.navigate('Editor', { mode: 'duplicate', election }),
+					onPress: () =>
+						navigation.navigate('Editor', { form: `duplicate:${election.id}`, start: election }),
 				},
 				isOrganizer &&
 					isUpcoming && {

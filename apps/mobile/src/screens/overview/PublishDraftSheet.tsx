@@ -8,6 +8,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import * as v from 'valibot';
 import { usePublishDraft } from '../../api/drafts';
 import { PublishSheet } from '../../components/election/PublishSheet';
 import { Caption } from '../../components/ui/AppText';
@@ -20,6 +21,8 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { durationText } from '../../i18n/duration-text';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
+
+const AnyForm = v.object({});
 
 export function PublishDraftSheet({
 	draft,
@@ -34,7 +37,7 @@ export function PublishDraftSheet({
 	const { dayAndClock } = useTimeFormat();
 	const flash = useFlash();
 	const request = usePublishDraft(draft.id);
-	const unsavedEdit = useStoredInput<object>(`edit:${draft.id}`)?.restored;
+	const unsavedEdit = useStoredInput(`edit:${draft.id}`, AnyForm)?.restored;
 	const [choice, setChoice] = useState('restart');
 	const isStale = useServerTime((now) => restartedSchedule(draft, now) !== null);
 	const canKeepClosing = useServerTime((now) => toMillis(draft.closesAt) > now);
