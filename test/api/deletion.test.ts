@@ -53,7 +53,13 @@ test('closed at 3 of 4, a deletion changes nothing', async () => {
 	const result = await server.closeAndCount(meeting);
 	for (const voter of voters.slice(0, 2)) await voter.ok('DELETE /me');
 	expect(await chair.ok(`GET ${path}/results`)).toEqual(result);
-	expect((await chair.ok(`GET ${path}`)).turnout).toEqual({ admitted: 4, voted: 3, percent: 75 });
+	expect((await chair.ok(`GET ${path}`)).turnout).toEqual({
+		admitted: 4,
+		voted: 3,
+		percent: 75,
+		notJoined: 0,
+		eligible: 4,
+	});
 });
 
 test('signing up again, twice over, gives no second vote', async () => {

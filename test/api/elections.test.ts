@@ -39,7 +39,15 @@ describe('drafts', () => {
 				position,
 				...option,
 			})),
-			turnout: { admitted: 0, voted: 0, percent: 0 },
+			turnout: { admitted: 0, voted: 0, percent: 0, notJoined: 0, eligible: 0 },
+			revision: expect.any(String),
+			timing: { opens: 'picked', closes: 'picked' },
+			scheduleChanges: [],
+			openedAt: null,
+			withdrawal: null,
+			isMotion: false,
+			rules: { needed: 'most', of: 'votes', seats: 1, quorum: null },
+			canManage: true,
 			awaitingReview: 0,
 			me: null,
 		});
@@ -111,7 +119,7 @@ describe('drafts', () => {
 			organizerId: randomUUID(),
 			id: randomUUID(),
 		});
-		expect(renamed.body).toEqual({ ...draft, title: 'Renamed' });
+		expect(renamed.body).toEqual({ ...draft, revision: expect.any(String), title: 'Renamed' });
 		await expectInvalid(edit({ opensAt: fromNow(2 * DAY) }), 'closesAt');
 		await expectInvalid(edit({ type: 'open' }), 'options', 'votesPerVoter');
 		await edit({ type: 'open', options: [], votesPerVoter: 3 });

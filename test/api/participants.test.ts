@@ -14,6 +14,7 @@ describe('joining', () => {
 			inviteCode: null,
 			inviteLink: null,
 			awaitingReview: null,
+			canManage: false,
 		});
 		expect(await statusOf(guest.call(`GET ${path}`))).toBe(404);
 	});

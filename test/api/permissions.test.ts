@@ -45,6 +45,8 @@ const ANSWERS = {
 	'GET /elections/:id/invitations':   [401, 404, 404, 403, 403, 403, 200],
 	'POST /elections/:id/invitations':  [401, 404, 404, 403, 403, 403, 201],
 	'POST /invitations/:id/retry':      [401, 404, 404, 403, 403, 403, 200],
+	'POST /elections/:id/schedule':     [401, 404, 404, 403, 403, 403, 200],
+	'POST /elections/:id/withdraw':     [401, 404, 404, 403, 403, 403, 200],
 	'POST /elections/:id/close':        [401, 404, 404, 403, 403, 403, 200],
 	'GET /join/:code':                  [401, 200, 200, 200, 200, 200, 410],
 	'POST /join':                       [401, 403, 200, 200, 200, 200, 410],
@@ -103,6 +105,7 @@ async function setScene() {
 				choices: [{ targetUserId: candidate.id }],
 			},
 			'POST /elections/:id/invitations': { channel: 'link' },
+			'POST /elections/:id/withdraw': { reason: 'A typo' },
 			'POST /join': { code: election.inviteCode },
 		},
 	};

@@ -24,6 +24,8 @@ test('an abstention is counted and never wins', async () => {
 	expect(await resultOf({}, [...repeat(['Yes'], 2), ['No'], ...repeat(['Abstain'], 7)])).toEqual({
 		electionId: expect.any(String),
 		type: 'single',
+		unreadable: 0,
+		verdict: { outcome: 'won', base: 3, needed: null, eligible: 10, quorum: null, tiedIds: [] },
 		final: true,
 		ballotCount: 10,
 		winnerIds: ['Yes'],
@@ -77,8 +79,8 @@ test('open: with P→Q, R→Q and Q→P, Q wins', async () => {
 	const result = await server.closeAndCount(meeting);
 	expect(result.winnerIds).toEqual([q.id]);
 	expect(result.tallies.scores).toEqual([
-		{ userId: q.id, displayName: 'Q', score: 0.486441, rank: 1 },
-		{ userId: p.id, displayName: 'P', score: 0.463559, rank: 2 },
+		{ userId: q.id, displayName: 'Q', score: 0.5, rank: 1 },
+		{ userId: p.id, displayName: 'P', score: 0.45, rank: 2 },
 		{ userId: r.id, displayName: 'R', score: 0.05, rank: 3 },
 	]);
 });

@@ -75,7 +75,7 @@ test.each(Object.keys(BALLOTS))(
 		expect(closed.sealed_ballots).toEqual([]);
 		// Three kinds of ballot make three piles only if no pile names its voter.
 		const piles = closed.ballot_piles.map(({ choices }) => choices.join());
-		expect(piles).toHaveLength(3);
+		expect(piles).toHaveLength(type === 'open' ? 0 : 3);
 		expect(piles).toEqual(piles.toSorted());
 	},
 );

@@ -31,15 +31,9 @@ const piles = fc.array(
 );
 
 describe('plurality', () => {
-	const options = CANDIDATES.map((id) => ({ id, isAbstain: id === 'E' }));
-
-	test('abstentions alone give no winner', () => {
-		expect(countPlurality(options, [{ choices: ['E'], count: 3 }]).winnerIds).toEqual([]);
-	});
-
 	test('ballot order never changes the result', () => {
 		forAll(withShuffled(piles), ([cast, shuffled]) => {
-			expect(countPlurality(options, shuffled)).toEqual(countPlurality(options, cast));
+			expect(countPlurality(CANDIDATES, shuffled)).toEqual(countPlurality(CANDIDATES, cast));
 		});
 	});
 
@@ -150,9 +144,10 @@ describe('trust rank', () => {
 
 	test('the table keeps ten, and beyond them only tied winners', () => {
 		const onePick = finish(countTrust(PEOPLE.length, [{ voter: 0, picks: [13] }]));
-		expect(onePick.map(({ rank }) => rank)).toEqual([1, ...Array(9).fill(2)]);
+		expect(onePick.moreLevel).toBe(4);
+		expect(onePick.places.map(({ rank }) => rank)).toEqual([1, ...Array(9).fill(2)]);
 		const ring = PEOPLE.map((voter) => ({ voter, picks: [(voter + 1) % PEOPLE.length] }));
-		expect(finish(countTrust(PEOPLE.length, ring)).map(({ rank }) => rank)).toEqual(
+		expect(finish(countTrust(PEOPLE.length, ring)).places.map(({ rank }) => rank)).toEqual(
 			Array(14).fill(1),
 		);
 	});

@@ -13,13 +13,17 @@ export function alertTables({ alerts, participants }) {
 	return {
 		alerts: {
 			add,
-			addForAdmitted: (alert, who) =>
-				add(
-					participants
-						.where({ electionId: alert.electionId, state: 'admitted' })
-						.filter((row) => row.displayName !== null && (who === 'all' || !row.hasVoted))
-						.map(({ userId }) => ({ ...alert, userId })),
-				),
+			addForAll(alert, who, renewBefore) {
+				const { electionId, kind } = alert;
+				const state = who === 'not_rejected' ? ['admitted', 'awaiting_review'] : 'admitted';
+				for (const { userId, displayName, hasVoted } of participants.where({ electionId, state })) {
+					if (displayName === null || (who === 'not_voted' && hasVoted)) continue;
+					const own = { userId, electionId, kind };
+					if (alerts.find(own)?.createdAt < renewBefore)
+						alerts.update(own, { ...alert, read: false });
+					add([{ ...alert, userId }]);
+				}
+			},
 			list: (userId, slice) =>
 				sliceOf(alerts.where({ userId }), (row) => +row.createdAt, slice, -1),
 			countUnread: (userId) => alerts.where({ userId, read: false }).length,

@@ -22,10 +22,12 @@ export function ballotTables({
 			},
 			forEachSealed: (electionId, visit) =>
 				sealedBallots.where({ electionId }).forEach(({ sealed }) => visit(sealed)),
-			replaceSealedWith(electionId, counted) {
-				piles.insert(...counted.map((pile) => ({ electionId, ...pile })));
-				sealedBallots.remove({ electionId });
-			},
+			addPiles: (electionId, counted) =>
+				piles.insert(...counted.map((pile) => ({ electionId, ...pile }))),
+			removeSealed: (electionId, except) =>
+				sealedBallots.remove(
+					(row) => row.electionId === electionId && !except.includes(row.sealed),
+				),
 		},
 		results: {
 			find: (electionId) => results.find({ electionId }),

@@ -3,14 +3,30 @@ import { sliceOf } from './data';
 
 const FAR = 1e15;
 
-export function electionTables({ elections, users, participants, headcounts, jobs }) {
+const sameJob = (job) => (row) =>
+	row.electionId === job.electionId && row.kind === job.kind && +row.dueAt === +job.dueAt;
+
+export function electionTables({ invitations, elections, users, participants, headcounts, jobs }) {
 	function viewOf(election, userId) {
 		const changes = headcounts.where({ electionId: election.id });
 		const total = (field) => changes.reduce((sum, change) => sum + (change[field] ?? 0), 0);
 		return {
 			...election,
 			organizerName: users.find({ id: election.organizerId }).displayName,
-			headcount: { admitted: total('admitted'), waiting: total('waiting'), voted: total('voted') },
+			headcount: {
+				admitted: total('admitted'),
+				waiting: total('waiting'),
+				voted: total('voted'),
+				notJoined: invitations.where({ electionId: election.id }).filter(
+					({ phone }) =>
+						phone &&
+						!participants.find({
+							electionId: election.id,
+							userId: users.find({ phone })?.id,
+							state: ['admitted', 'rejected'],
+						}),
+				).length,
+			},
 			me: participants.find({ electionId: election.id, userId }),
 		};
 	}
@@ -54,7 +70,11 @@ export function electionTables({ elections, users, participants, headcounts, job
 			remove: (id) => elections.remove({ id }),
 		},
 		jobs: {
-			add: (added) => jobs.insertNew(added, ({ electionId, kind }) => ({ electionId, kind })),
+			add: (added) =>
+				jobs.insertNew(
+					added.map((job) => ({ ...job, failures: 0 })),
+					sameJob,
+				),
 			takeDue(now) {
 				const [job = null] = jobs
 					.where((row) => row.dueAt <= now)
@@ -62,7 +82,7 @@ export function electionTables({ elections, users, participants, headcounts, job
 				jobs.remove((row) => row === job);
 				return job;
 			},
-			postpone: ({ electionId, kind }, dueAt) => jobs.update({ electionId, kind }, { dueAt }),
+			postpone: (job, dueAt) => jobs.update(sameJob(job), { dueAt, failures: job.failures + 1 }),
 		},
 	};
 }

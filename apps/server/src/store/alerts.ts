@@ -12,11 +12,15 @@ export interface AlertRecord {
 
 export type NewAlert = Omit<AlertRecord, 'id' | 'read'>;
 
+/** Which participants hear of something. */
+export type Audience = 'admitted' | 'not_voted' | 'not_rejected';
+
 export interface AlertTables {
 	readonly alerts: {
 		/** Both ways of adding keep one alert per user, election and kind. */
 		add(alerts: readonly NewAlert[]): Promise<void>;
-		addForAdmitted(alert: Omit<NewAlert, 'userId'>, who: 'all' | 'not_voted'): Promise<void>;
+		/** One that a user has from before `renewBefore` becomes new again. */
+		addForAll(alert: Omit<NewAlert, 'userId'>, who: Audience, renewBefore?: Date): Promise<void>;
 		/** Newest first. */
 		list(userId: string, slice: Slice): Promise<AlertRecord[]>;
 		countUnread(userId: string): Promise<number>;

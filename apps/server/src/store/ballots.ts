@@ -1,4 +1,4 @@
-import type { BallotPile, OptionCount, Round } from '@quorate/core';
+import type { BallotPile, OptionCount, Round, Verdict } from '@quorate/core';
 
 export interface Cast {
 	readonly electionId: string;
@@ -21,10 +21,12 @@ export interface ResultRecord {
 	readonly electionId: string;
 	readonly final: boolean;
 	readonly ballotCount: number;
+	readonly unreadable: number;
+	readonly verdict: Verdict | null;
 	readonly tallies:
 		| { readonly options: readonly OptionCount[] }
 		| { readonly rounds: readonly Round[] }
-		| { readonly scores: readonly ParticipantScore[] };
+		| { readonly scores: readonly ParticipantScore[]; readonly moreLevel: number };
 	/** Option ids, or participant ids in open voting. */
 	readonly winnerIds: readonly string[];
 	readonly computedAt: Date;
@@ -40,7 +42,8 @@ export interface BallotTables {
 		cast(cast: Cast): Promise<boolean>;
 		/** Within a transaction. Reads in batches, between which other requests are served. */
 		forEachSealed(electionId: string, visit: (sealed: Buffer) => void): Promise<void>;
-		replaceSealedWith(electionId: string, piles: readonly BallotPile[]): Promise<void>;
+		addPiles(electionId: string, piles: readonly BallotPile[]): Promise<void>;
+		removeSealed(electionId: string, except: readonly Buffer[]): Promise<void>;
 	};
 	readonly results: {
 		find(electionId: string): Promise<ResultRecord | null>;

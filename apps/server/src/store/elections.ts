@@ -4,12 +4,16 @@ import type {
 	HomeTab,
 	Option,
 	ResultVisibility,
+	Rules,
+	ScheduleChange,
+	Timing,
 } from '@quorate/core';
 import type { BallotStub, Headcount, ParticipantRecord } from './participants';
 import type { Slice } from './slice';
 
 export interface ElectionRecord {
 	readonly id: string;
+	readonly revision: string;
 	readonly organizerId: string;
 	readonly title: string;
 	readonly description: string;
@@ -18,7 +22,13 @@ export interface ElectionRecord {
 	readonly status: ElectionStatus;
 	readonly opensAt: Date;
 	readonly closesAt: Date;
+	readonly timing: Timing;
+	readonly scheduleChanges: readonly ScheduleChange[];
+	readonly openedAt: Date | null;
 	readonly closedAt: Date | null;
+	readonly withdrawalReason: string | null;
+	readonly isMotion: boolean;
+	readonly rules: Rules;
 	readonly options: readonly Option[];
 	readonly maxSelections: number | null;
 	readonly votesPerVoter: number | null;
@@ -36,19 +46,28 @@ export interface ElectionView extends ElectionRecord {
 }
 
 export type JobKind =
-	'open' | 'announce_opening' | 'remind' | 'close' | 'count' | 'announce_results';
+	| 'open'
+	| 'announce_opening'
+	| 'remind'
+	| 'close'
+	| 'count'
+	| 'announce_results'
+	| 'announce_cancellation';
 
 export interface JobRecord {
 	readonly electionId: string;
 	readonly kind: JobKind;
 	readonly dueAt: Date;
+	readonly failures: number;
 }
+
+export type NewJob = Omit<JobRecord, 'failures'>;
 
 export interface ElectionTables {
 	readonly elections: {
 		find(where: { id: string } | { inviteCode: string }): Promise<ElectionRecord | null>;
 		findAll(ids: readonly string[]): Promise<ElectionRecord[]>;
-		view(id: string, userId: string): Promise<ElectionView | null>;
+		view(id: string, userId: string | null): Promise<ElectionView | null>;
 		/** In ascending order of `sortKey`. */
 		listTab(
 			userId: string,
@@ -64,10 +83,11 @@ export interface ElectionTables {
 		remove(id: string): Promise<void>;
 	};
 	readonly jobs: {
-		/** Skips a kind that its election already has. */
-		add(jobs: readonly JobRecord[]): Promise<void>;
+		/** Skips one that is already planned for the same time. */
+		add(jobs: readonly NewJob[]): Promise<void>;
 		/** Takes a due job that nobody else holds. It comes back if the transaction fails. */
 		takeDue(now: Date): Promise<JobRecord | null>;
+		/** After a failure, which it counts. */
 		postpone(job: JobRecord, dueAt: Date): Promise<void>;
 	};
 }

@@ -31,6 +31,7 @@ export interface Headcount {
 	readonly admitted: number;
 	readonly waiting: number;
 	readonly voted: number;
+	readonly notJoined: number;
 }
 
 export interface ParticipantTables {
@@ -66,6 +67,6 @@ export interface ParticipantTables {
 		clearReturnHashes(): Promise<void>;
 	};
 	readonly headcounts: {
-		add(electionId: string, change: Omit<Headcount, 'voted'>): Promise<void>;
+		add(electionId: string, change: Pick<Headcount, 'admitted' | 'waiting'>): Promise<void>;
 	};
 }

@@ -1,7 +1,7 @@
 import type { Page } from '../api/conventions';
 import type { IsoTime } from '../time';
 
-export type AlertKind = 'invite' | 'opened' | 'closing_soon' | 'results';
+export type AlertKind = 'invite' | 'opened' | 'closing_soon' | 'results' | 'cancelled';
 
 export interface Alert {
 	readonly id: string;

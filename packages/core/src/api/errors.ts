@@ -14,6 +14,7 @@ export const ERRORS = {
 	invite_unknown: { status: 404, message: 'No election has this code. Check it and try again.' },
 	wrong_state: { status: 409, message: 'This has changed in the meantime.' },
 	not_a_draft: { status: 409, message: 'This is no longer a draft, so it cannot be changed.' },
+	draft_changed: { status: 409, message: 'This draft was changed on another phone.' },
 	already_voted: { status: 409, message: 'You have already voted in this election.' },
 	voting_closed: { status: 410, message: 'Voting has closed' },
 	invite_expired: { status: 410, message: 'This code has expired: its election has ended.' },
@@ -22,6 +23,7 @@ export const ERRORS = {
 	too_often: { status: 429, message: 'Too many tries.' },
 	internal: { status: 500, message: 'Something went wrong on the server. Try again.' },
 	sms_failed: { status: 502, message: 'The text message could not be sent. Try again.' },
+	busy: { status: 503, message: 'The server is busy. Try again in a moment.' },
 	unavailable: { status: 503, message: 'The server is not available right now. Try again.' },
 } as const;
 

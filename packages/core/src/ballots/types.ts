@@ -4,6 +4,8 @@ import type { Election } from '../elections/types';
 import type { IsoTime } from '../time';
 
 export interface Receipt {
+	/** Which of the ballots that the voter's phones sent is the one that counts. */
+	readonly clientBallotId: string;
 	readonly receiptCode: string;
 	readonly castAt: IsoTime;
 }

@@ -3,7 +3,8 @@ import { IdSchema, TimeSchema } from '../api/conventions';
 import { check, problem, type Checked, type Problem } from '../api/problems';
 import { LIMITS, type Bounds } from '../limits';
 import { lookKey, textSchema } from '../text/text';
-import { toMillis } from '../time';
+import { DEFAULT_RULES, RulesSchema } from './rules';
+import { lengthProblem, TimingSchema } from './schedule';
 import { ELECTION_TYPES, RESULT_VISIBILITIES } from './types';
 
 const OptionSchema = v.object({
@@ -16,12 +17,15 @@ const ballotFields = {
 	options: v.nullish(v.array(OptionSchema), []),
 	maxSelections: v.nullish(v.number(problem('maxSelectionsRange')), null),
 	votesPerVoter: v.nullish(v.number(problem('votesPerVoterRange')), null),
+	isMotion: v.nullish(v.boolean(), false),
+	rules: v.nullish(RulesSchema, {}),
 };
 const BallotDesignSchema = v.object(ballotFields);
 const ScheduleSchema = v.object({ opensAt: TimeSchema, closesAt: TimeSchema });
 
 const ElectionFieldsSchema = v.object({
 	id: v.optional(IdSchema),
+	revision: v.optional(IdSchema),
 	title: textSchema({ length: LIMITS.title, tooShort: 'titleShort', tooLong: 'titleLong' }),
 	description: v.nullish(
 		textSchema({ length: LIMITS.description, tooLong: 'descriptionLong', multiline: true }),
@@ -29,8 +33,23 @@ const ElectionFieldsSchema = v.object({
 	),
 	...ballotFields,
 	...ScheduleSchema.entries,
+	timing: v.nullish(TimingSchema, {}),
 	resultVisibility: v.optional(v.picklist(RESULT_VISIBILITIES), 'after_close'),
 	requireReview: v.optional(v.boolean(), false),
+});
+
+/** Names the revision of a draft that a change or publishing is meant for. */
+export const PreconditionSchema = v.object({
+	ifRevision: v.optional(IdSchema),
+	revision: v.optional(IdSchema),
+});
+
+export const WithdrawalSchema = v.object({
+	reason: textSchema({
+		length: LIMITS.withdrawalReason,
+		tooShort: 'reasonShort',
+		tooLong: 'reasonLong',
+	}),
 });
 
 export type ElectionInput = v.InferInput<typeof ElectionFieldsSchema>;
@@ -73,25 +92,50 @@ function* capFindings({ type, options, maxSelections, votesPerVoter }: BallotDes
 	}
 }
 
+/** For, against, and at most an abstention after them. */
+export function hasMotionShape(options: readonly { readonly isAbstain: boolean }[]): boolean {
+	return (
+		options.length <= 3 && options.every(({ isAbstain }, index) => isAbstain === (index === 2))
+	);
+}
+
+function* ruleFindings({ type, options, isMotion, rules }: BallotDesign): Findings {
+	if (isMotion && type !== 'single') yield ['isMotion', 'notForType'];
+	else if (isMotion && !hasMotionShape(options)) yield ['isMotion', 'motionShape'];
+	const takesShare = type === 'single' || type === 'multiple';
+	for (const rule of ['needed', 'of'] as const) {
+		if (!takesShare && rules[rule] !== DEFAULT_RULES[rule]) yield [`rules.${rule}`, 'notForType'];
+	}
+	if (rules.seats === DEFAULT_RULES.seats) return;
+	if (type !== 'multiple') yield ['rules.seats', 'notForType'];
+	else if (rules.seats > options.length) yield ['rules.seats', 'seatsRange'];
+}
+
 // Each group is judged as soon as its own fields are readable, so a form gets all its errors at once.
 function* crossFieldFindings(input: unknown): Findings {
 	const design = v.safeParse(BallotDesignSchema, input);
 	if (design.typed) {
 		yield* optionFindings(design.output);
 		yield* capFindings(design.output);
+		yield* ruleFindings(design.output);
 	}
-	if (v.is(ScheduleSchema, input)) {
-		const length = toMillis(input.closesAt) - toMillis(input.opensAt);
-		if (length < LIMITS.votingMs.min) yield ['closesAt', 'votingShort'];
-		if (length > LIMITS.votingMs.max) yield ['closesAt', 'votingLong'];
-	}
+	const length = v.is(ScheduleSchema, input) && lengthProblem(input);
+	if (length) yield ['closesAt', length];
+}
+
+/** For a motion, having the most votes is having a majority. */
+function withMotionRule(fields: ElectionFields): ElectionFields {
+	const { isMotion, rules } = fields;
+	return isMotion && rules.needed === 'most'
+		? { ...fields, rules: { ...rules, needed: 'majority' } }
+		: fields;
 }
 
 /** The one judge of an election's fields, for the form and for the routes. */
 export function checkElection(input: unknown): Checked<ElectionFields> {
 	const fields = check(ElectionFieldsSchema, input);
 	const findings = [...crossFieldFindings(input)];
-	if (findings.length === 0) return fields;
+	if (fields.ok && findings.length === 0) return { ok: true, value: withMotionRule(fields.value) };
 	return {
 		ok: false,
 		problems: { ...Object.fromEntries(findings), ...(fields.ok ? {} : fields.problems) },

@@ -1,6 +1,8 @@
 import type { Receipt } from '../ballots/types';
 import type { ParticipantState } from '../participants/types';
 import type { IsoTime } from '../time';
+import type { Rules } from './rules';
+import type { Timing } from './schedule';
 
 export const ELECTION_TYPES = ['single', 'multiple', 'ranked', 'open'] as const;
 export type ElectionType = (typeof ELECTION_TYPES)[number];
@@ -24,6 +26,17 @@ export interface Turnout {
 	readonly admitted: number;
 	readonly voted: number;
 	readonly percent: number;
+	/** Listed people who are neither admitted nor rejected. */
+	readonly notJoined: number;
+	/** What a quorum is taken of. Editing the list while voting is open does not move it. */
+	readonly eligible: number;
+}
+
+/** The times that the chair set, and when. */
+export interface ScheduleChange {
+	readonly at: IsoTime;
+	readonly opensAt: IsoTime;
+	readonly closesAt: IsoTime;
 }
 
 /** The caller's own place in an election. */
@@ -36,6 +49,8 @@ export interface Membership {
 
 export interface Election {
 	readonly id: string;
+	/** Names the draft's last save. */
+	readonly revision: string;
 	readonly organizerId: string;
 	readonly organizerName: string;
 	readonly title: string;
@@ -44,8 +59,16 @@ export interface Election {
 	readonly status: ElectionStatus;
 	readonly opensAt: IsoTime;
 	readonly closesAt: IsoTime;
+	readonly timing: Timing;
+	readonly scheduleChanges: readonly ScheduleChange[];
+	/** When voting really opened. */
+	readonly openedAt: IsoTime | null;
 	/** When it closed or was cancelled. */
 	readonly closedAt: IsoTime | null;
+	/** Set on a closed vote that the chair withdrew, which decides nothing. */
+	readonly withdrawal: { readonly reason: string } | null;
+	readonly isMotion: boolean;
+	readonly rules: Rules;
 	readonly maxSelections: number | null;
 	readonly votesPerVoter: number | null;
 	readonly resultVisibility: ResultVisibility;
@@ -58,5 +81,7 @@ export interface Election {
 	readonly turnout: Turnout;
 	/** How many people wait to be admitted; null for all but the organizer. */
 	readonly awaitingReview: number | null;
+	/** Whether the caller organizes it. */
+	readonly canManage: boolean;
 	readonly me: Membership | null;
 }

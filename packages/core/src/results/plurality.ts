@@ -1,25 +1,13 @@
-import type { Option } from '../elections/types';
 import type { BallotPile, OptionCount } from './types';
 
-export interface PluralityOutcome {
-	readonly options: OptionCount[];
-	readonly winnerIds: string[];
-}
-
-/** Single and multiple choice. Equal highest counts all win; an abstention never does. */
+/** Single and multiple choice: each option's votes, in the order given. */
 export function countPlurality(
-	options: readonly Pick<Option, 'id' | 'isAbstain'>[],
+	optionIds: readonly string[],
 	piles: readonly BallotPile[],
-): PluralityOutcome {
+): OptionCount[] {
 	const votes = new Map<string, number>();
-	const votesFor = (id: string): number => votes.get(id) ?? 0;
 	for (const { choices, count } of piles) {
-		for (const id of choices) votes.set(id, votesFor(id) + count);
+		for (const id of choices) votes.set(id, (votes.get(id) ?? 0) + count);
 	}
-	const contenders = options.filter((option) => !option.isAbstain).map((option) => option.id);
-	const highest = Math.max(...contenders.map(votesFor));
-	return {
-		options: options.map(({ id }) => ({ optionId: id, count: votesFor(id) })),
-		winnerIds: highest > 0 ? contenders.filter((id) => votesFor(id) === highest) : [],
-	};
+	return optionIds.map((optionId) => ({ optionId, count: votes.get(optionId) ?? 0 }));
 }

@@ -45,6 +45,18 @@ export interface TrustPlace {
 	readonly rank: number;
 }
 
+export interface TrustOutcome {
+	readonly places: TrustPlace[];
+	/** How many more people share the last place. */
+	readonly moreLevel: number;
+}
+
+/** How many steps a published score has between 0 and 1. Finer ones could be solved for the ballots. */
+export function scoreSteps(peopleCount: number): number {
+	if (peopleCount <= 20) return 20;
+	return peopleCount <= 200 ? 100 : 1000;
+}
+
 /**
  * The top ten, and beyond them only tied winners: a full table would give away people's picks.
  * Without ballots nobody is placed.
@@ -52,8 +64,8 @@ export interface TrustPlace {
 export function* countTrust(
 	peopleCount: number,
 	ballots: readonly TrustBallot[],
-): Counting<TrustPlace[]> {
-	if (ballots.length === 0) return [];
+): Counting<TrustOutcome> {
+	if (ballots.length === 0) return { places: [], moreLevel: 0 };
 	// Floating-point sums depend on their order, and a result must not.
 	const inVoterOrder = [...ballots].sort((a, b) => a.voter - b.voter);
 	const exact = yield* scoreTrust(peopleCount, inVoterOrder);
@@ -63,7 +75,10 @@ export function* countTrust(
 	const leaders = [...scores.entries()]
 		.filter(([, score]) => score >= cutoff)
 		.map(([person, score]) => ({ person, score }));
-	return withPlaces(leaders, ({ score }) => score).filter(
-		({ rank }, index) => index < LIMITS.trustTableSize || rank === 1,
-	);
+	const ranked = withPlaces(leaders, ({ score }) => score);
+	const steps = scoreSteps(peopleCount);
+	const places = ranked
+		.filter(({ rank }, index) => index < LIMITS.trustTableSize || rank === 1)
+		.map((place) => ({ ...place, score: Math.round(place.score * steps) / steps }));
+	return { places, moreLevel: ranked.length - places.length };
 }

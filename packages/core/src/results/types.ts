@@ -1,4 +1,5 @@
 import type { IsoTime } from '../time';
+import type { Verdict } from './verdict';
 
 /** Identical ballots, as option ids (in order of preference when ranked) and how many cast them. */
 export interface BallotPile {
@@ -24,6 +25,7 @@ export interface Round {
 export interface TrustScore {
 	readonly userId: string;
 	readonly displayName: string;
+	/** Rounded, so ties are read from `rank`. */
 	readonly score: number;
 	readonly rank: number;
 }
@@ -33,6 +35,10 @@ interface ResultOf<Type, Tallies> {
 	readonly type: Type;
 	readonly final: boolean;
 	readonly ballotCount: number;
+	/** Ballots that were cast, and were damaged in storage. */
+	readonly unreadable: number;
+	/** Null while live, and for a withdrawn vote. */
+	readonly verdict: Verdict | null;
 	readonly winnerIds: readonly string[];
 	readonly computedAt: IsoTime;
 	readonly tallies: Tallies;
@@ -43,7 +49,14 @@ export type PluralityResult = ResultOf<
 	{ readonly options: readonly OptionCount[] }
 >;
 export type RankedResult = ResultOf<'ranked', { readonly rounds: readonly Round[] }>;
-export type TrustResult = ResultOf<'open', { readonly scores: readonly TrustScore[] }>;
+export type TrustResult = ResultOf<
+	'open',
+	{
+		readonly scores: readonly TrustScore[];
+		/** How many more people share the last row's rank. */
+		readonly moreLevel: number;
+	}
+>;
 export type Result = PluralityResult | RankedResult | TrustResult;
 
 /** A count that pauses between rounds or iterations, so that a server can answer others meanwhile. */

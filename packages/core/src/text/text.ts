@@ -54,6 +54,14 @@ export function searchKey(text: string): string {
 		.replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
+/** A name is found if its `searchKey` contains each of these, in any order. */
+export function searchWords(typed: string): string[] {
+	return typed
+		.split(/[\s,]+/)
+		.map(searchKey)
+		.filter(Boolean);
+}
+
 export function isBlank(text: string): boolean {
 	return lookKey(text) === '';
 }

@@ -5,6 +5,7 @@ export const alerts = {
 			opened: 'Voting opened',
 			closing_soon: 'Last hour of voting',
 			results: 'Results are ready',
+			cancelled: 'This vote was called off',
 		},
 		unread: 'Unread',
 		emptyTitle: 'No alerts',

@@ -18,6 +18,7 @@ const ICONS: Record<AlertKind, IconName> = {
 	opened: 'lock-open',
 	closing_soon: 'hourglass-end',
 	results: 'chart-simple',
+	cancelled: 'ban',
 };
 
 function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {

@@ -105,7 +105,10 @@ export function scheduleOf(
 	return { opensAt: toIso(opensAt), closesAt: toIso(values.closesAt ?? opensAt + values.lengthMs) };
 }
 
-export function toFields(values: FormValues, now: number): ElectionFields & { id: string } {
+export function toFields(
+	values: FormValues,
+	now: number,
+): Omit<ElectionFields, 'timing' | 'isMotion' | 'rules'> & { id: string } {
 	const { id, title, description, type, resultVisibility, requireReview } = values;
 	const rows = type === 'open' ? [] : filledRows(values.options);
 	return {

@@ -3,19 +3,28 @@ import type { AlertTables } from '../../store/alerts';
 import { insertNew, newestFirst } from '../rows';
 import { Alerts } from './entities';
 
-const ALERT_ADMITTED = `
+const ALERT_ALL = `
 	INSERT INTO alerts (user_id, election_id, kind, created_at)
 	SELECT user_id, election_id, $2, $3 FROM participants
-	WHERE election_id = $1 AND state = 'admitted' AND display_name IS NOT NULL AND ($4 OR NOT has_voted)
+	WHERE election_id = $1 AND state = ANY($4) AND display_name IS NOT NULL AND ($5 OR NOT has_voted)
 	ORDER BY user_id
-	ON CONFLICT DO NOTHING`;
+	ON CONFLICT (user_id, election_id, kind) DO UPDATE SET read = false, created_at = $3
+	WHERE alerts.created_at < $6`;
 
 export function alertTables(db: EntityManager): AlertTables {
 	return {
 		alerts: {
 			add: async (alerts) => void (await insertNew(db, Alerts, [...alerts])),
-			async addForAdmitted({ electionId, kind, createdAt }, who) {
-				await db.query(ALERT_ADMITTED, [electionId, kind, createdAt, who === 'all']);
+			async addForAll({ electionId, kind, createdAt }, who, renewBefore) {
+				const states = who === 'not_rejected' ? ['admitted', 'awaiting_review'] : ['admitted'];
+				await db.query(ALERT_ALL, [
+					electionId,
+					kind,
+					createdAt,
+					states,
+					who !== 'not_voted',
+					renewBefore,
+				]);
 			},
 			list: (userId, slice) =>
 				newestFirst(db.createQueryBuilder(Alerts, 'r').where({ userId }), 'createdAt', slice),

@@ -1,6 +1,17 @@
 import type { BallotPile } from '@quorate/core';
 import type { ResultRecord } from '../../store/ballots';
-import { boolean, idIn, integer, json, primary, randomUuid, table, time, uuid } from '../table';
+import {
+	boolean,
+	idIn,
+	integer,
+	json,
+	nullable,
+	primary,
+	randomUuid,
+	table,
+	time,
+	uuid,
+} from '../table';
 
 export const SealedBallots = table<{ electionId: string; id: string; sealed: Buffer }>(
 	'sealed_ballots',
@@ -22,6 +33,8 @@ export const Results = table<ResultRecord>('results', {
 	electionId: primary(idIn('elections')),
 	final: boolean,
 	ballotCount: integer,
+	unreadable: integer,
+	verdict: nullable(json),
 	tallies: json,
 	winnerIds: { ...uuid, array: true },
 	computedAt: time,

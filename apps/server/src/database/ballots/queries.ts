@@ -13,6 +13,9 @@ const OPEN_BOX = 'DECLARE box CURSOR FOR SELECT sealed FROM sealed_ballots WHERE
 const INSERT_PILES = `
 	INSERT INTO ballot_piles SELECT $1, * FROM json_to_recordset($2) AS (choices uuid[], count integer)`;
 
+const REMOVE_SEALED = `
+	DELETE FROM sealed_ballots WHERE election_id = $1 AND sealed <> ALL($2::bytea[])`;
+
 const RESULT = `SELECT ${selectList(Results, 'r')} FROM results r WHERE election_id = $1`;
 
 export function ballotTables(db: EntityManager): BallotTables {
@@ -28,12 +31,14 @@ export function ballotTables(db: EntityManager): BallotTables {
 				} while (batch.length === BATCH_SIZE);
 				await db.query('CLOSE box');
 			},
-			async replaceSealedWith(electionId, piles) {
+			async addPiles(electionId, piles) {
 				for (let start = 0; start < piles.length; start += BATCH_SIZE) {
 					const batch = piles.slice(start, start + BATCH_SIZE);
 					await db.query(INSERT_PILES, [electionId, JSON.stringify(batch)]);
 				}
-				await db.query('DELETE FROM sealed_ballots WHERE election_id = $1', [electionId]);
+			},
+			async removeSealed(electionId, except) {
+				await db.query(REMOVE_SEALED, [electionId, except]);
 			},
 		},
 		results: {

@@ -17,6 +17,7 @@ export const Elections = table<ElectionRecord>(
 	'elections',
 	{
 		id: primary(uuid),
+		revision: uuid,
 		organizerId: idIn('users'),
 		title: text,
 		description: text,
@@ -24,7 +25,13 @@ export const Elections = table<ElectionRecord>(
 		status: text,
 		opensAt: time,
 		closesAt: time,
+		timing: json,
+		scheduleChanges: json,
+		openedAt: nullable(time),
 		closedAt: nullable(time),
+		withdrawalReason: nullable(text),
+		isMotion: boolean,
+		rules: json,
 		options: json,
 		maxSelections: nullable(integer),
 		votesPerVoter: nullable(integer),
@@ -41,7 +48,8 @@ export const Jobs = table<JobRecord>(
 	{
 		electionId: primary(idIn('elections')),
 		kind: primary(text),
-		dueAt: time,
+		dueAt: primary(time),
+		failures: { ...integer, default: 0 },
 	},
 	{ indices: [{ columns: ['dueAt'] }] },
 );

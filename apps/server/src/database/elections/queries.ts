@@ -24,11 +24,11 @@ export function electionTables(db: EntityManager): ElectionTables {
 					order: { dueAt: 'ASC', kind: 'ASC' },
 					lock: { mode: 'pessimistic_write', onLocked: 'skip_locked' },
 				});
-				if (job) await db.delete(Jobs, { electionId: job.electionId, kind: job.kind });
+				if (job) await db.delete(Jobs, job);
 				return job;
 			},
-			postpone: async ({ electionId, kind }, dueAt) =>
-				void (await db.update(Jobs, { electionId, kind }, { dueAt })),
+			postpone: async ({ failures, ...key }, dueAt) =>
+				void (await db.update(Jobs, key, { dueAt, failures: failures + 1 })),
 		},
 	};
 }

@@ -12,7 +12,11 @@ const VIEW_COLUMNS = `
 	(SELECT json_build_object(
 		'admitted', coalesce(sum(admitted), 0),
 		'waiting', coalesce(sum(waiting), 0),
-		'voted', coalesce(sum(voted), 0)
+		'voted', coalesce(sum(voted), 0),
+		'notJoined', (
+			SELECT count(phone) FROM invitations i WHERE election_id = e.id AND NOT EXISTS (
+				SELECT FROM users u JOIN participants p ON p.user_id = u.id
+				WHERE u.phone = i.phone AND p.election_id = e.id AND p.state <> 'awaiting_review'))
 	) FROM headcounts WHERE election_id = e.id) AS headcount,
 	(SELECT json_build_object(
 		'id', id, 'state', state, 'hasVoted', has_voted,

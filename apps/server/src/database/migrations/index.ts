@@ -1,1 +1,2 @@
 export * from './1799366400000-create-schema';
+export * from './1799446000000-add-verdicts';

@@ -48,7 +48,9 @@ export const Participants = table<ParticipantRecord>(
 	},
 );
 
-export const Headcounts = table<Headcount & { electionId: string; shard: number }>('headcounts', {
+export const Headcounts = table<
+	Omit<Headcount, 'notJoined'> & { electionId: string; shard: number }
+>('headcounts', {
 	electionId: primary(idIn('elections')),
 	shard: primary(integer),
 	admitted: integer,

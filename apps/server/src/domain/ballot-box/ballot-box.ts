@@ -65,7 +65,8 @@ export class BallotBox {
 		const rules = await this.rules.fetch(submission.electionId);
 		const cast = rules && (await this.prepare(submission, rules, now));
 		if (cast?.ok && (await this.context.store.ballots.cast(cast.value))) {
-			return { receipt: { receiptCode: cast.value.receiptCode, castAt: toIso(now) }, isNew: true };
+			const { clientBallotId, receiptCode } = cast.value;
+			return { receipt: { clientBallotId, receiptCode, castAt: toIso(now) }, isNew: true };
 		}
 		const receipt = await this.earlierReceiptOrRefusal(submission, now);
 		if (receipt) return { receipt, isNew: false };

@@ -1,123 +1,71 @@
-import {
-	countInstantRunoff,
-	countPlurality,
-	countTrust,
-	type BallotPile,
-	type Counting,
-} from '@quorate/core';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { decide } from '@quorate/core';
 import type { Context } from '../../context';
+import { tellOperator } from '../../messaging/tell-operator';
 import type { ResultRecord } from '../../store/ballots';
-import type { ElectionRecord } from '../../store/elections';
+import type { ElectionRecord, ElectionView } from '../../store/elections';
 import type { Transaction } from '../../store/store';
-import { unseal } from './seal';
+import { turnoutOf } from '../present-election';
+import { openBox, type OpenedBox } from './open-box';
+import { tally } from './tally';
 
-type Outcome = Pick<ResultRecord, 'tallies' | 'winnerIds'>;
-
-interface OpenedBox {
-	readonly ballotCount: number;
-	/** Sorted, so that their order says nothing of when a ballot was cast. */
-	readonly piles: BallotPile[];
-	/** Open voting only: each voter followed by their picks. Never stored. */
-	readonly trustLinks: string[][];
-}
-
-async function openBox(
-	{ keys }: Context,
+async function resultOf(
+	{ clock }: Context,
 	tx: Transaction,
-	election: ElectionRecord,
-): Promise<OpenedBox> {
-	const key = keys.ballotBox(election.id);
-	const counts = new Map<string, number>();
-	const trustLinks: string[][] = [];
-	let ballotCount = 0;
-	await tx.ballots.forEachSealed(election.id, (sealed) => {
-		const ids = unseal(key, sealed);
-		if (election.type === 'open') trustLinks.push(ids);
-		const choices = (election.type === 'open' ? ids.slice(1) : ids).join();
-		counts.set(choices, (counts.get(choices) ?? 0) + 1);
-		ballotCount += 1;
-	});
-
-	const piles = [...counts.keys()]
-		.sort()
-		.map((choices) => ({ choices: choices.split(','), count: counts.get(choices) ?? 0 }));
-	return { ballotCount, piles, trustLinks };
-}
-
-async function inTurns<T>(counting: Counting<T>): Promise<T> {
-	for (;;) {
-		await nextTurn();
-		const step = counting.next();
-		if (step.done) return step.value;
-	}
-}
-
-async function trustOutcome(
-	people: readonly string[],
-	links: readonly string[][],
-): Promise<Outcome> {
-	const numbers = new Map(people.map((id, index) => [id, index]));
-	const numberOf = (id: string = ''): number => {
-		const number = numbers.get(id);
-		if (number === undefined) throw new Error('A ballot names someone who was not admitted.');
-		return number;
-	};
-	const ballots = links.map(([voter, ...picks]) => ({
-		voter: numberOf(voter),
-		picks: picks.map(numberOf),
-	}));
-	const places = await inTurns(countTrust(people.length, ballots));
-	const scores = places.map(({ person, score, rank }) => ({
-		participantId: people[person] ?? '',
-		score,
-		rank,
-	}));
-	const winners = scores.filter(({ rank }) => rank === 1);
-	return { tallies: { scores }, winnerIds: winners.map(({ participantId }) => participantId) };
-}
-
-async function outcomeOf(
-	tx: Transaction,
-	election: ElectionRecord,
+	election: ElectionView,
 	box: OpenedBox,
-): Promise<Outcome> {
-	switch (election.type) {
-		case 'single':
-		case 'multiple': {
-			const { winnerIds, ...tallies } = countPlurality(election.options, box.piles);
-			return { tallies, winnerIds };
-		}
-		case 'ranked': {
-			const candidateIds = election.options.map(({ id }) => id);
-			const { winnerIds, ...tallies } = await inTurns(countInstantRunoff(candidateIds, box.piles));
-			return { tallies, winnerIds };
-		}
-		case 'open':
-			// Read after the ballots, so that a live count knows everyone whom they name.
-			return trustOutcome(await tx.participants.admittedIds(election.id), box.trustLinks);
-	}
+): Promise<ResultRecord> {
+	const { tallies, lead } = await tally(tx, election, box);
+	const counted = { ballotCount: box.ballotCount, unreadable: box.damaged.length };
+	return {
+		electionId: election.id,
+		final: true,
+		tallies,
+		...counted,
+		...decide(election, { ...counted, lead, eligible: turnoutOf(election).eligible }),
+		computedAt: clock.now(),
+	};
 }
 
-/**
- * Counts the box and stores the result, under the election's `count` lock. The final count also
- * replaces the sealed ballots with their piles.
- */
-export async function countBallots(
+/** Stores a snapshot of an open election, under its `count` lock. */
+export async function countLive(
 	context: Context,
 	tx: Transaction,
-	election: ElectionRecord,
-	kind: 'live' | 'final',
+	election: ElectionView,
 ): Promise<ResultRecord> {
 	const box = await openBox(context, tx, election);
-	const result: ResultRecord = {
-		electionId: election.id,
-		final: kind === 'final',
-		ballotCount: box.ballotCount,
-		...(await outcomeOf(tx, election, box)),
-		computedAt: context.clock.now(),
-	};
+	const result = { ...(await resultOf(context, tx, election, box)), final: false, verdict: null };
 	await tx.results.save(result);
-	if (result.final) await tx.ballots.replaceSealedWith(election.id, box.piles);
 	return result;
+}
+
+/** Stores the result of a closed election, and replaces its sealed ballots with their piles. */
+export async function countFinal(
+	context: Context,
+	tx: Transaction,
+	election: ElectionView,
+): Promise<void> {
+	const { id, withdrawalReason } = election;
+	await tx.lock('count', id);
+	if (staysHidden(election)) return tx.ballots.removeSealed(id, []);
+
+	const box = await openBox(context, tx, election);
+	const result = await resultOf(context, tx, election, box);
+	await tx.results.save(withdrawalReason ? { ...result, verdict: null, winnerIds: [] } : result);
+	await tx.ballots.addPiles(id, box.piles);
+	await tx.ballots.removeSealed(id, box.damaged);
+	if (result.unreadable > 0) reportDamage(context, result);
+}
+
+function reportDamage(context: Context, { electionId, unreadable }: ResultRecord): void {
+	context.log.error({ electionId, unreadable }, 'Sealed ballots are damaged');
+	tellOperator(
+		context,
+		'Quorate found damaged ballots',
+		`In election ${electionId}, ${unreadable} could not be read. They stay in sealed_ballots, and the rest were counted.`,
+	);
+}
+
+/** A withdrawal shows nothing that the room had not seen. */
+export function staysHidden({ withdrawalReason, resultVisibility }: ElectionRecord): boolean {
+	return withdrawalReason !== null && resultVisibility === 'after_close';
 }

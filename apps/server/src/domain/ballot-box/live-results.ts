@@ -1,9 +1,9 @@
 import { TIMING } from '@quorate/core';
 import type { Context } from '../../context';
 import type { ResultRecord } from '../../store/ballots';
-import type { ElectionRecord } from '../../store/elections';
+import type { ElectionView } from '../../store/elections';
 import type { Tables } from '../../store/store';
-import { countBallots } from './count';
+import { countLive } from './count';
 
 /** Serves a stored snapshot, which one request in one process recounts when it has aged. */
 export class LiveResults {
@@ -12,7 +12,7 @@ export class LiveResults {
 
 	constructor(private readonly context: Context) {}
 
-	async of(election: ElectionRecord): Promise<ResultRecord> {
+	async of(election: ElectionView): Promise<ResultRecord> {
 		const snapshot = await this.freshSnapshot(this.context.store, election.id);
 		if (snapshot) return snapshot;
 		const recount =
@@ -22,11 +22,11 @@ export class LiveResults {
 		return recount;
 	}
 
-	private recount(election: ElectionRecord): Promise<ResultRecord> {
+	private recount(election: ElectionView): Promise<ResultRecord> {
 		return this.context.store.transaction(async (tx) => {
 			await tx.lock('count', election.id);
 			const countedMeanwhile = await this.freshSnapshot(tx, election.id);
-			return countedMeanwhile ?? countBallots(this.context, tx, election, 'live');
+			return countedMeanwhile ?? countLive(this.context, tx, election);
 		});
 	}
 
@@ -34,6 +34,7 @@ export class LiveResults {
 		const result = await tables.results.find(electionId);
 		if (!result) return null;
 		const age = this.context.clock.now().getTime() - result.computedAt.getTime();
-		return result.final || age < TIMING.liveResultsMs ? result : null;
+		// The age is negative after the clock has stepped back.
+		return result.final || Math.abs(age) < TIMING.liveResultsMs ? result : null;
 	}
 }

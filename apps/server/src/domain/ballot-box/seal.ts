@@ -16,7 +16,9 @@ export function seal(key: KeyObject, ids: readonly string[], slots: number): Buf
 
 /** Throws if the ballot was altered, or sealed for another election. */
 export function unseal(key: KeyObject, sealed: Buffer): string[] {
-	const decipher = createDecipheriv(CIPHER, key, sealed.subarray(0, IV_BYTES));
+	const decipher = createDecipheriv(CIPHER, key, sealed.subarray(0, IV_BYTES), {
+		authTagLength: TAG_BYTES,
+	});
 	decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
 	const padded = decipher.update(sealed.subarray(IV_BYTES, -TAG_BYTES));
 	decipher.final();

@@ -4,7 +4,8 @@ import type { JobRecord } from '../../store/elections';
 import { runJob } from './jobs';
 
 const POLL_MS = SECOND;
-const RETRY_MS = 3 * SECOND;
+const FIRST_RETRY_MS = 3 * SECOND;
+const LONGEST_RETRY_MS = 10 * MINUTE;
 const TIDY_MS = 10 * MINUTE;
 // More than one, so that a large count holds up no other election.
 const MAX_WORKERS = 3;
@@ -13,7 +14,7 @@ const MAX_WORKERS = 3;
 export class Scheduler {
 	private readonly workers = new Set<Promise<void>>();
 	private timer: NodeJS.Timeout | undefined;
-	private nextTidyAt = 0;
+	private tidiedAt = 0;
 
 	constructor(private readonly context: Context) {}
 
@@ -32,7 +33,7 @@ export class Scheduler {
 	wake(): void {
 		if (!this.timer || this.workers.size >= MAX_WORKERS) return;
 		const worker: Promise<void> = this.runDue()
-			.catch((err: unknown) => this.context.log.error({ err }, 'A scheduled job failed'))
+			.catch((err: unknown) => this.context.log.error({ err }, 'Jobs cannot be read'))
 			.finally(() => this.workers.delete(worker));
 		this.workers.add(worker);
 	}
@@ -47,22 +48,30 @@ export class Scheduler {
 		let job: JobRecord | null = null;
 		try {
 			await store.transaction(async (tx) => {
-				job = await tx.jobs.takeDue(clock.now());
-				if (job) await runJob(this.context, tx, job);
+				const now = clock.now();
+				job = await tx.jobs.takeDue(now);
+				if (job) await runJob(this.context, tx, job, now);
 			});
 		} catch (error) {
-			// Moved back, so that a job that keeps failing does not block those behind it.
-			if (job) await store.jobs.postpone(job, new Date(clock.now().getTime() + RETRY_MS));
-			throw error;
+			if (!job) throw error;
+			await this.backOff(job, error);
 		}
 		return job !== null;
+	}
+
+	/** So that a job that keeps failing holds up none behind it. */
+	private async backOff(job: JobRecord, err: unknown): Promise<void> {
+		const { store, clock, log } = this.context;
+		log.error({ err, ...job }, 'A scheduled job failed');
+		const waitMs = Math.min(FIRST_RETRY_MS * 2 ** job.failures, LONGEST_RETRY_MS);
+		await store.jobs.postpone(job, new Date(clock.now().getTime() + waitMs));
 	}
 
 	private async tidy(): Promise<void> {
 		const { store, clock } = this.context;
 		const now = clock.now();
-		if (now.getTime() < this.nextTidyAt) return;
-		this.nextTidyAt = now.getTime() + TIDY_MS;
+		if (Math.abs(now.getTime() - this.tidiedAt) < TIDY_MS) return;
+		this.tidiedAt = now.getTime();
 		await store.expired.remove(now);
 		// Catches a hash that a deletion left just as its election ended.
 		await store.participants.clearReturnHashes();

@@ -1,6 +1,7 @@
-import { hasEnded, TIMING, type ElectionStatus } from '@quorate/core';
-import type { ElectionRecord, JobKind, JobRecord } from '../../store/elections';
+import { hasEnded, isUnderway, statusAt, type ElectionStatus } from '@quorate/core';
+import type { ElectionRecord, NewJob } from '../../store/elections';
 import type { LockMode, Transaction } from '../../store/store';
+import { timedJobs } from './schedule';
 
 export async function knownElection(tx: Transaction, id: string): Promise<ElectionRecord> {
 	const election = await tx.elections.find({ id });
@@ -18,22 +19,14 @@ export async function lockElection(
 	return knownElection(tx, id);
 }
 
-function followUps(election: ElectionRecord, status: ElectionStatus, now: Date): JobRecord[] {
-	const { id, opensAt, closesAt } = election;
-	const jobs: JobRecord[] = [];
-	const plan = (kind: JobKind, dueAt: Date): unknown => jobs.push({ electionId: id, kind, dueAt });
-
-	if (election.status === 'draft' && !hasEnded(status)) {
-		plan(
-			'remind',
-			new Date(Math.max(opensAt.getTime(), closesAt.getTime() - TIMING.closingSoonMs)),
-		);
-		plan('close', closesAt);
-	}
-	if (status === 'scheduled') plan('open', opensAt);
-	if (status === 'open' && election.status === 'scheduled') plan('announce_opening', opensAt);
-	if (status === 'closed') plan('count', now);
-	return jobs;
+function followUps(election: ElectionRecord, status: ElectionStatus, now: Date): NewJob[] {
+	const { id: electionId, opensAt, closesAt } = election;
+	if (election.status === 'draft')
+		return isUnderway(status) ? timedJobs({ ...election, status }) : [];
+	if (status === 'open') return [{ electionId, kind: 'announce_opening', dueAt: opensAt }];
+	if (status === 'cancelled') return [{ electionId, kind: 'announce_cancellation', dueAt: now }];
+	// A room is waiting for a close by hand, so its count goes before whatever else is due.
+	return [{ electionId, kind: 'count', dueAt: now < closesAt ? new Date(0) : closesAt }];
 }
 
 /**
@@ -46,12 +39,24 @@ export async function recordStatus(
 	status: ElectionStatus,
 	now: Date,
 ): Promise<void> {
-	const { id, closesAt, organizerId } = election;
+	const { id, opensAt, closesAt, organizerId } = election;
+	const hasOpened = status === 'open' || status === 'closed';
+	const openedAt = election.openedAt ?? (election.status === 'draft' ? now : opensAt);
 	const endedAt = status === 'closed' && closesAt < now ? closesAt : now;
-	await tx.elections.update(id, { status, closedAt: hasEnded(status) ? endedAt : null });
+	await tx.elections.update(id, {
+		status,
+		openedAt: hasOpened ? openedAt : null,
+		closedAt: hasEnded(status) ? endedAt : null,
+	});
 	await tx.jobs.add(followUps(election, status, now));
 	if (status === 'open') {
 		await tx.alerts.add([{ userId: organizerId, electionId: id, kind: 'opened', createdAt: now }]);
 	}
 	if (hasEnded(status)) await tx.participants.clearReturnHashes();
+}
+
+/** Records an opening or a close that the clock has brought, under the election's exclusive lock. */
+export async function catchUp(tx: Transaction, election: ElectionRecord, now: Date): Promise<void> {
+	const status = statusAt(election, now);
+	if (status !== election.status) await recordStatus(tx, election, status, now);
 }

@@ -1,4 +1,11 @@
-import { checkElection, INVITE_CODE_LENGTH, toIso, type ElectionFields } from '@quorate/core';
+import {
+	checkElection,
+	INVITE_CODE_LENGTH,
+	PreconditionSchema,
+	toIso,
+	type ElectionFields,
+	type ElectionInput,
+} from '@quorate/core';
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import type { Context } from '../../context';
@@ -13,9 +20,10 @@ import type { ElectionRecord, ElectionView } from '../../store/elections';
 
 type DraftContent = Pick<ElectionRecord, Exclude<keyof ElectionFields, 'id'>>;
 
-function toContent({ id: _id, ...fields }: ElectionFields): DraftContent {
+function toContent({ id: _id, revision = randomUUID(), ...fields }: ElectionFields): DraftContent {
 	return {
 		...fields,
+		revision,
 		opensAt: new Date(fields.opensAt),
 		closesAt: new Date(fields.closesAt),
 		options: fields.options.map((option, position) => ({ id: randomUUID(), position, ...option })),
@@ -39,7 +47,10 @@ export function createDraft(
 				id,
 				organizerId: account.id,
 				status: 'draft',
+				scheduleChanges: [],
+				openedAt: null,
 				closedAt: null,
+				withdrawalReason: null,
 				inviteCode: randomCode(INVITE_CODE_LENGTH),
 				createdAt: context.clock.now(),
 			});
@@ -51,6 +62,32 @@ export function createDraft(
 	});
 }
 
+/** Refuses a request that was made for an earlier save of the draft, unless it is that save repeated. */
+export function requireRevision({ revision }: ElectionRecord, body: unknown): void {
+	const { ifRevision = revision, revision: named } = parse(PreconditionSchema, body);
+	if (ifRevision !== revision && named !== revision) throw new Refusal('draft_changed');
+}
+
+/** What stays of a draft under these changes, where they do not say. */
+function keptUnder(changes: Record<string, unknown>, draft: ElectionRecord): ElectionInput {
+	const alters = (field: 'type' | 'isMotion'): boolean =>
+		field in changes && changes[field] !== draft[field];
+	const { opens, closes } = draft.timing;
+	return {
+		...draft,
+		revision: undefined,
+		options: [...draft.options],
+		opensAt: toIso(draft.opensAt),
+		closesAt: toIso(draft.closesAt),
+		timing: {
+			opens: 'opensAt' in changes ? 'picked' : opens,
+			closes: 'closesAt' in changes ? 'picked' : closes,
+		},
+		isMotion: draft.isMotion && !alters('type'),
+		rules: alters('type') || alters('isMotion') ? { quorum: draft.rules.quorum } : draft.rules,
+	};
+}
+
 export function editDraft(
 	{ store }: Context,
 	account: Account,
@@ -59,10 +96,10 @@ export function editDraft(
 ): Promise<ElectionView> {
 	return asOrganizer(store, account, id, async (tx, draft) => {
 		if (draft.status !== 'draft') throw new Refusal('not_a_draft');
+		requireRevision(draft, body);
 
 		const changes = parse(v.looseObject({}), body);
-		const stored = { ...draft, opensAt: toIso(draft.opensAt), closesAt: toIso(draft.closesAt) };
-		const merged = toContent(accepted(checkElection({ ...stored, ...changes })));
+		const merged = toContent(accepted(checkElection({ ...keptUnder(changes, draft), ...changes })));
 		const content = 'options' in changes ? merged : { ...merged, options: draft.options };
 		await tx.elections.update(id, content);
 		return { ...draft, ...content };

@@ -8,7 +8,7 @@ import { presentElection } from '../../domain/present-election';
 import { signedIn } from '../../http/authentication';
 import { parse, pathId } from '../../http/input';
 import { NumberKey, readSlice, toPage } from '../../http/paging';
-import { actOnElection } from './actions';
+import { ACTIONS, actOnElection } from './actions';
 import { createDraft, editDraft } from './drafts';
 
 const TabQuery = v.object({ tab: v.picklist(HOME_TABS) });
@@ -49,12 +49,12 @@ export function electionRoutes(context: Context, scheduler: Scheduler): Router {
 		res.json(presentElection(context, account, election));
 	});
 
-	for (const action of ['open', 'close', 'cancel'] as const) {
-		router.post(`/elections/:id/${action}`, async (req, res) => {
+	for (const [name, act] of Object.entries(ACTIONS)) {
+		router.post(`/elections/:id/${name}`, async (req, res) => {
 			const account = await signedIn(context, req);
-			const election = await actOnElection(context, account, pathId(req.params.id), action);
+			const election = await actOnElection(context, account, pathId(req.params.id), act, req.body);
 			// The room is waiting for the count.
-			if (action === 'close') scheduler.wake();
+			if (election.status === 'closed') scheduler.wake();
 			res.json(presentElection(context, account, election));
 		});
 	}

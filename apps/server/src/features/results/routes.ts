@@ -1,7 +1,8 @@
-import { showsResults, statusAt } from '@quorate/core';
+import { LIMITS, showsResults, statusAt } from '@quorate/core';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { isInsider, visibleElection } from '../../domain/access';
+import { staysHidden } from '../../domain/ballot-box/count';
 import { LiveResults } from '../../domain/ballot-box/live-results';
 import { Refusal } from '../../domain/refusal';
 import { signedIn } from '../../http/authentication';
@@ -18,12 +19,15 @@ export function resultRoutes(context: Context): Router {
 		const election = await visibleElection(store, account, pathId(req.params.id));
 		if (!isInsider(account, election)) throw new Refusal('not_admitted');
 		const status = statusAt(election, clock.now());
-		if (!showsResults(status, election.resultVisibility)) throw new Refusal('results_hidden');
+		if (!showsResults(status, election.resultVisibility) || staysHidden(election)) {
+			throw new Refusal('results_hidden');
+		}
 
 		const result =
 			status === 'open' ? await live.of(election) : await store.results.find(election.id);
 		if (result && (result.final || status === 'open')) {
-			res.json(await presentResult(store, election, result));
+			const winnerLimit = req.query.winners === 'all' ? Infinity : LIMITS.tiedWinnersListed;
+			res.json(await presentResult(store, election, result, winnerLimit));
 		} else {
 			res.status(202).set('Retry-After', '1').json({ electionId: election.id, counting: true });
 		}
