@@ -2,15 +2,15 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { loadEnvFile } from '../../apps/server/src/env-file';
 
-const ENV_FILE = '.env';
 const DEBIAN_SOCKETS = '/var/run/postgresql';
 const HOMEBREW_SOCKETS = '/tmp';
 const NO_SUCH_DATABASE = '3D000';
 
 /** `DATABASE_URL`, or else `quorate_dev` on the local server, as the OS user over the Unix socket. */
 export function devDatabaseUrl(): string {
-	if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+	loadEnvFile();
 	const host = existsSync(DEBIAN_SOCKETS) ? DEBIAN_SOCKETS : HOMEBREW_SOCKETS;
 	const login = new URLSearchParams({ host, user: userInfo().username });
 	return process.env.DATABASE_URL || `postgres:///quorate_dev?${login.toString()}`;

@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs';
 import { deriveKeys } from './crypto/keys';
 import { openDatabase } from './database/data-source';
+import { loadEnvFile } from './env-file';
 import { createLog } from './log';
 import { gatewaySender } from './messaging/sms-gateway';
 import { smtpSender } from './messaging/smtp';
@@ -8,7 +8,7 @@ import { startServer } from './server';
 import { readSettings, SettingsError } from './settings';
 
 async function serveUntilSignalled(): Promise<void> {
-	if (existsSync('.env')) process.loadEnvFile();
+	loadEnvFile();
 	const settings = readSettings(process.env);
 	const { SMTP_URL, MAIL_FROM, OPERATOR_EMAIL, HOST, PORT } = settings;
 	const keys = deriveKeys(settings.SERVER_SECRET);
