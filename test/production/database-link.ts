@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
 
-/** A loopback relay to the test's database that can be cut and restored. */
+/** A loopback relay to the test's database that can be cut and restored, or fall silent. */
 export async function databaseLink(databaseUrl) {
 	const { host, port, user, password, database } = new pg.Client(databaseUrl);
 	const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
@@ -24,6 +24,9 @@ export async function databaseLink(databaseUrl) {
 	return {
 		url: `postgres://127.0.0.1:${relayPort}/${database}?${new URLSearchParams({ user, password: password ?? '' })}`,
 		cut,
+		connections: () => sockets.size,
+		/** The connections made so far stay open, and nothing sent on them arrives. */
+		silence: () => sockets.forEach((socket) => socket.unpipe().resume()),
 		restore: () => once(relay.listen(relayPort, '127.0.0.1'), 'listening'),
 	};
 }
