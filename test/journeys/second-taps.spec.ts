@@ -1,4 +1,6 @@
+import { HOUR, SECOND } from '@quorate/core';
 import { expect, test } from './fixtures';
+import { inspect } from './inspect';
 
 test('a second tap presses nothing that came under the finger, and quick deliberate taps all count', async ({
 	server,
@@ -48,4 +50,66 @@ test('a double tap on Take photo leaves the selfie to be looked at', async ({
 	);
 	await phone.tap('Take photo');
 	await phone.sees('Submit');
+});
+
+const tops = (controls) => Promise.all(controls.map(async (one) => (await one.boundingBox()).y));
+
+/** Opens a phone whose next poll can be brought forward. */
+async function openPolling(openPhone, person) {
+	const phone = await openPhone(person);
+	await phone.page.clock.install();
+	await phone.restart();
+	return { phone, poll: () => phone.page.clock.fastForward(10 * SECOND) };
+}
+
+test('with large text, no review card moves when one is decided here or on a second phone', async ({
+	server,
+	openPhone,
+}) => {
+	const { chair, participantIds } = await server.meeting(['Ada', 'Ben', 'Cleo'], {
+		requireReview: true,
+	});
+	const { phone, poll } = await openPolling(openPhone, chair);
+	await phone.page.setViewportSize({ width: 320, height: 1200 });
+	await phone.page.evaluate(() => document.body.classList.add('large-text'));
+	await phone.tab('Organizing');
+	await phone.tap(/^Review:/);
+	const last = [phone.button('Reject Cleo')];
+	const before = await tops(last);
+
+	await phone.tap('Reject Ada');
+	await expect(phone.button('Admit Ada')).toBeHidden();
+	expect(await tops(last)).toEqual(before);
+	await chair.ok(`POST /participants/${participantIds[1]}/admit`);
+	await poll();
+	await phone.sees('Already decided');
+	expect(await tops(last)).toEqual(before);
+});
+
+test('a poll moves no card on Home and no candidate', async ({ server, openPhone }) => {
+	const { chair, voters, election } = await server.meeting(['Ada', 'Zoe'], { type: 'open' });
+	async function another(title) {
+		const input = server.electionInput({ title, closesAt: server.fromNow(2 * HOUR) });
+		return voters[0].join(await chair.publish(input));
+	}
+	const first = await another('First motion');
+	const { phone, poll } = await openPolling(openPhone, voters[0]);
+	const card = [phone.button('Vote now: Adopt the budget')];
+	const cardBefore = await tops(card);
+	await chair.ok(`POST /elections/${first.id}/close`);
+	await another('Second motion');
+	await poll();
+	await phone.sees('See results', 'Second motion');
+	expect(await tops(card)).toEqual(cardBefore);
+	await inspect(phone, 'home-held', 'Show latest');
+	await phone.tap('Show latest');
+	await phone.doesNotSee('First motion');
+
+	await phone.tap('Vote now: Adopt the budget');
+	const zoe = [phone.control('checkbox', 'Zoe')];
+	const zoeBefore = await tops(zoe);
+	await (await server.member('Ben')).join(election);
+	await poll();
+	await phone.sees('Ben');
+	expect(await tops(zoe)).toEqual(zoeBefore);
 });

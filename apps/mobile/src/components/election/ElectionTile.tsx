@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasUnconfirmedBallot } from '../../api/ballots';
+import { useElection } from '../../api/elections';
 import { useStanding, type Standing } from '../../hooks/useStanding';
 import { useStack } from '../../routes';
 import { useLook } from '../../theme/useLook';
@@ -83,3 +84,8 @@ export const ElectionTile = memo(function ElectionTile({
 		</Card>
 	);
 });
+
+/** The tile of an election that its list no longer reports on, such as one that has just closed. */
+export function UnlistedElectionTile({ election }: { readonly election: Election }): ReactNode {
+	return <ElectionTile election={useElection(election.id).data ?? election} />;
+}

@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl } from 'react-native';
+import { FlatList, RefreshControl, View } from 'react-native';
 import type { Paged } from '../../api/paged';
+import { useSteadyRows, type SteadyRow } from '../../hooks/useSteadyRows';
 import { useLook } from '../../theme/useLook';
 import { Button } from '../ui/Button';
 import { PendingContent, type ContentShape } from './PendingContent';
@@ -10,63 +11,87 @@ import { useScrollProps } from './Screen';
 interface Props<Item> {
 	readonly list: Paged<Item>;
 	readonly shape: ContentShape;
-	readonly row: (item: Item) => ReactElement;
+	/** A row that `hasLeft` the list keeps its place for as long as the list is in sight. */
+	readonly row: (item: Item, hasLeft: boolean) => ReactElement;
 	/** Needed only for items without an `id`. */
 	readonly keyOf?: (item: Item) => string;
 	readonly header?: ReactElement | null;
 	readonly empty: ReactElement;
+	/** The person is adding rows, which go straight to their places. */
+	readonly isGrowing?: boolean;
 }
+
+const idOf = (item: unknown): string => (item as { id: string }).id;
 
 export function PagedList<Item>({
 	list: { items, query },
 	shape,
 	row,
-	keyOf,
+	keyOf = idOf,
 	header,
 	empty,
+	isGrowing = false,
 }: Props<Item>): ReactNode {
 	const { t } = useTranslation();
-	const { colors } = useLook();
+	const { tw, colors } = useLook();
+	const view = useRef<FlatList<SteadyRow<Item>>>(null);
+	const { rows, hasNewFirst, hold, release } = useSteadyRows({ items, query }, keyOf, isGrowing);
 	// Not the query's own flag, which would show the spinner at every poll.
 	const [isPulled, setPulled] = useState(false);
 
 	function refresh(): void {
+		release();
 		setPulled(true);
 		void query.refetch().finally(() => setPulled(false));
 	}
 	function loadMore(): void {
 		if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
 	}
+	function showLatest(): void {
+		release();
+		view.current?.scrollToOffset({ offset: 0 });
+	}
+	function noteTouch(): false {
+		hold();
+		return false;
+	}
 
 	return (
-		<FlatList
-			{...useScrollProps()}
-			data={items}
-			keyExtractor={keyOf}
-			renderItem={({ item }) => row(item)}
-			initialNumToRender={shape === 'cards' ? 5 : 12}
-			windowSize={7}
-			ListHeaderComponent={header}
-			ListEmptyComponent={query.data ? empty : <PendingContent query={query} shape={shape} />}
-			ListFooterComponent={
-				query.hasNextPage ? (
-					<Button
-						kind="plain"
-						label={t('common.loadMore')}
-						busy={query.isFetchingNextPage}
-						onPress={loadMore}
+		<View style={tw`flex-1`} onStartShouldSetResponderCapture={noteTouch}>
+			<FlatList
+				ref={view}
+				{...useScrollProps()}
+				data={rows}
+				renderItem={({ item: { item, hasLeft } }) => row(item, hasLeft)}
+				initialNumToRender={shape === 'cards' ? 5 : 12}
+				windowSize={7}
+				ListHeaderComponent={header}
+				ListEmptyComponent={query.data ? empty : <PendingContent query={query} shape={shape} />}
+				ListFooterComponent={
+					query.hasNextPage ? (
+						<Button
+							kind="plain"
+							label={t('common.loadMore')}
+							busy={query.isFetchingNextPage}
+							onPress={loadMore}
+						/>
+					) : null
+				}
+				onEndReached={loadMore}
+				refreshControl={
+					<RefreshControl
+						refreshing={isPulled}
+						onRefresh={refresh}
+						tintColor={colors.muted}
+						colors={[colors.primary]}
 					/>
-				) : null
-			}
-			onEndReached={loadMore}
-			refreshControl={
-				<RefreshControl
-					refreshing={isPulled}
-					onRefresh={refresh}
-					tintColor={colors.muted}
-					colors={[colors.primary]}
-				/>
-			}
-		/>
+				}
+			/>
+			{hasNewFirst && (
+				<View style={tw`absolute top-1 self-center rounded-full bg-card shadow-md`}>
+					<Button icon="arrow-up" label={t('common.showLatest')} onPress={showLatest} />
+				</View>
+			)}
+		</View>
 	);
 }

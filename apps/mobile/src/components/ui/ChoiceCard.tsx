@@ -11,6 +11,7 @@ interface Props {
 	readonly label: string;
 	readonly detail?: string;
 	readonly checked: boolean;
+	readonly disabled?: boolean;
 	readonly onChoose: (id: string, label: string) => void;
 }
 
@@ -20,6 +21,7 @@ export const ChoiceCard = memo(function ChoiceCard({
 	label,
 	detail,
 	checked,
+	disabled,
 	onChoose,
 }: Props): ReactNode {
 	const { tw } = useLook();
@@ -28,12 +30,14 @@ export const ChoiceCard = memo(function ChoiceCard({
 			role={role}
 			aria-checked={checked}
 			aria-label={detail ? `${label}, ${detail}` : label}
+			disabled={disabled}
 			onPress={() => onChoose(id, label)}
 			style={tw.style(
 				'flex-row items-center gap-4 rounded-xl',
 				checked
 					? 'border-2 border-success bg-successTint p-[15px]'
 					: 'border border-line bg-card p-4',
+				disabled && 'opacity-50',
 			)}
 		>
 			<View style={tw`flex-1`}>

@@ -10,6 +10,7 @@ export const common = {
 		save: 'Save',
 		loading: 'Loading',
 		loadMore: 'Show more',
+		showLatest: 'Show latest',
 		offline: 'Offline. Showing what was last saved.',
 		characterCount: '{{used}} / {{max}}',
 		moveUp: 'Move {{name}} up',

@@ -18,6 +18,7 @@ export const participants = {
 		},
 		admit: 'Admit',
 		reject: 'Reject',
+		decided: 'Already decided',
 		decisionOn: '{{decision}} {{name}}',
 		selfieOf: 'Selfie of {{name}}',
 	},

@@ -41,12 +41,14 @@ export function PeopleBallot({
 			list={candidates}
 			shape="rows"
 			keyOf={({ userId }) => userId}
-			row={({ userId, displayName }) => (
+			row={({ userId, displayName }, hasLeft) => (
 				<ChoiceCard
 					id={userId}
 					role="checkbox"
 					label={displayName}
 					checked={marks.has(userId)}
+					// With more to load, the person may only have moved to the next page.
+					disabled={hasLeft && !candidates.query.hasNextPage && !marks.has(userId)}
 					onChoose={marks.toggle}
 				/>
 			)}

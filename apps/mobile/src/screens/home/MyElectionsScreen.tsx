@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useElectionList } from '../../api/elections';
-import { ElectionTile } from '../../components/election/ElectionTile';
+import { ElectionTile, UnlistedElectionTile } from '../../components/election/ElectionTile';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
@@ -54,7 +54,13 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 				key={tab}
 				list={list}
 				shape="cards"
-				row={(election) => <ElectionTile election={election} />}
+				row={(election, hasLeft) =>
+					hasLeft ? (
+						<UnlistedElectionTile election={election} />
+					) : (
+						<ElectionTile election={election} />
+					)
+				}
 				header={isBlocked ? blockedNotice : null}
 				empty={
 					<EmptyState

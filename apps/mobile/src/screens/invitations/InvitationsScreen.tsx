@@ -30,6 +30,7 @@ function OrganizerInvites({ election }: { readonly election: Election }): ReactN
 			<PagedList
 				list={invitations}
 				shape="rows"
+				isGrowing={progress !== null || recordLink.isPending}
 				row={(invitation) => <InvitationRow invitation={invitation} />}
 				empty={<Caption>{t('invitations.none')}</Caption>}
 				header={

@@ -16,7 +16,6 @@ import { Segments } from '../../components/ui/Segments';
 import { useStanding } from '../../hooks/useStanding';
 import type { ScreenProps } from '../../routes';
 import { ReviewCard } from './ReviewCard';
-import { useSteadyRows } from './useSteadyRows';
 
 function ParticipantList({
 	election,
@@ -27,11 +26,10 @@ function ParticipantList({
 }): ReactNode {
 	const { t } = useTranslation();
 	const { status } = useStanding(election);
-	const { items, query } = useParticipants(election.id, state);
-	const { rows, pin } = useSteadyRows(items);
+	const list = useParticipants(election.id, state);
 	return (
 		<PagedList
-			list={{ items: rows, query }}
+			list={list}
 			shape="rows"
 			empty={
 				<EmptyState
@@ -40,13 +38,13 @@ function ParticipantList({
 					text={t(`participants.empty.${state}.text`)}
 				/>
 			}
-			row={(participant) =>
+			row={(participant, hasLeft) =>
 				election.requireReview ? (
 					<ReviewCard
 						electionId={election.id}
 						participant={participant}
-						canDecide={isUnderway(status) && participant.state === state}
-						pin={pin}
+						canDecide={isUnderway(status)}
+						hasLeft={hasLeft}
 					/>
 				) : (
 					<Card>
