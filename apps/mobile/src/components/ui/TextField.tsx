@@ -1,7 +1,7 @@
 import { cleanText, codePointCount } from '@quorate/core';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useLook } from '../../theme/useLook';
 import { Caption } from './AppText';
 import { FieldError } from './FieldError';
@@ -32,6 +32,8 @@ export function TextField({
 	const { t } = useTranslation();
 	const { tw, colors } = useLook();
 	const [focused, setFocused] = useState(false);
+	const [isFull, setFull] = useState(false);
+	const maxHeight = StyleSheet.flatten(style)?.maxHeight;
 	const used = limit ? codePointCount(cleanText(input.value)) : 0;
 	return (
 		<View style={tw`gap-1.5`}>
@@ -47,6 +49,14 @@ export function TextField({
 				cursorColor={colors.primary}
 				onFocus={() => setFocused(true)}
 				onBlur={() => setFocused(false)}
+				// iOS lifts a multiline field above the keyboard only if the field itself does not scroll:
+				// https://github.com/react/react-native/issues/16826
+				scrollEnabled={isFull}
+				onLayout={
+					typeof maxHeight === 'number'
+						? ({ nativeEvent }) => setFull(Math.ceil(nativeEvent.layout.height) >= maxHeight)
+						: undefined
+				}
 				{...input}
 				style={[
 					tw.style(
