@@ -1,7 +1,7 @@
 import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
@@ -23,18 +23,26 @@ export function DaySheet({ title, current, onPick, onDismiss }: MomentSheetProps
 	const today = moment(useServices().connection.now()).startOf('day');
 	return (
 		<Sheet title={title} onDismiss={onDismiss}>
-			<ScrollView contentContainerStyle={tw`h-108`}>
-				<Calendar
-					mode="single"
-					locale={i18n.language}
-					startWeekOnMonday
-					startYear={today.year()}
-					endYear={Math.max(today.year() + 2, current.getFullYear())}
-					validRange={{ startDate: today.toDate() }}
-					date={current}
-					onChange={({ date }) => onPick(date ?? current, current.getHours(), current.getMinutes())}
-				/>
-			</ScrollView>
+			{/* It scrolls on a low screen. The calendar holds a list, which may not go in a ScrollView. */}
+			<FlatList
+				data={null}
+				renderItem={null}
+				ListHeaderComponentStyle={tw`h-108`}
+				ListHeaderComponent={
+					<Calendar
+						mode="single"
+						locale={i18n.language}
+						startWeekOnMonday
+						startYear={today.year()}
+						endYear={Math.max(today.year() + 2, current.getFullYear())}
+						validRange={{ startDate: today.toDate() }}
+						date={current}
+						onChange={({ date }) =>
+							onPick(date ?? current, current.getHours(), current.getMinutes())
+						}
+					/>
+				}
+			/>
 			<View style={tw`p-4`}>
 				<Button label={t('common.cancel')} onPress={onDismiss} />
 			</View>
