@@ -19,6 +19,11 @@ export interface Context {
 	readonly log: Logger;
 	readonly settings: Pick<
 		Settings,
-		'PUBLIC_URL' | 'TRUST_PROXY' | 'SMS_DAILY_LIMIT' | 'IOS_APP_URL' | 'ANDROID_APP_URL'
+		| 'PUBLIC_URL'
+		| 'TRUST_PROXY'
+		| 'SMS_DAILY_LIMIT'
+		| 'SMS_COUNTRIES'
+		| 'IOS_APP_URL'
+		| 'ANDROID_APP_URL'
 	>;
 }

@@ -1,3 +1,4 @@
+import { getCountries } from '@quorate/core';
 import * as v from 'valibot';
 
 const urlWith = (protocols: RegExp, message: string): v.GenericSchema<string> =>
@@ -27,6 +28,18 @@ const pattern = v.pipe(
 	}),
 );
 
+const countries = v.pipe(
+	v.string(),
+	v.transform((list) =>
+		list
+			.toUpperCase()
+			.split(/[\s,]+/)
+			.filter(Boolean),
+	),
+	v.array(v.picklist(getCountries(), 'must be a two-letter country code, such as GB')),
+	v.nonEmpty('must name a country'),
+);
+
 const SettingsSchema = v.object(
 	{
 		DATABASE_URL: v.pipe(
@@ -46,6 +59,7 @@ const SettingsSchema = v.object(
 		TRUST_PROXY: wholeNumber(0, 10),
 		SMS_SUCCESS_PATTERN: v.optional(pattern),
 		SMS_DAILY_LIMIT: v.optional(wholeNumber(1, 1_000_000_000), '20000'),
+		SMS_COUNTRIES: v.optional(countries),
 		SMTP_URL: v.optional(urlWith(/^smtps?:\/\//, 'must be an smtp:// or smtps:// address')),
 		MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'must hold an e-mail address'))),
 		OPERATOR_EMAIL: v.optional(v.pipe(v.string(), v.rfcEmail('must be an e-mail address'))),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { getExampleNumber } from 'libphonenumber-js/max';
 import examples from 'libphonenumber-js/mobile/examples';
 import { expect, test } from 'vitest';
-import { getCountries, parsePhone, parsePhoneList } from '../src';
+import { getCountries, parsePhone, parsePhoneList, untextable } from '../src';
 import { forAll } from './seeded';
 import typedPhones from './typed-phone-numbers.json';
 
@@ -27,6 +27,31 @@ test("every country's mobile reads the same in any script and format, with hidde
 			expect(parsePhone(typed.slice(0, at) + mark + typed.slice(at), country)).toBe(phone.number);
 		},
 	);
+});
+
+test.each([
+	['+52 1 222 123 4567', undefined, '+522221234567'],
+	['+55 11 8123-4567', undefined, '+5511981234567'],
+	['(21) 9123-4567', 'BR', '+5521991234567'],
+	['+55 11 2345-6789', undefined, '+551123456789'],
+])('the older form %s is read as it is dialled today', (typed, country, e164) => {
+	expect(parsePhone(typed, country)).toBe(e164);
+});
+
+test.each([
+	['+442079460000', 'phoneLandline'],
+	['+449098790000', 'phonePremium'],
+	['+447012345678', 'phonePremium'],
+	['+19002345678', 'phonePremium'],
+	['+881612345678', 'phoneSatellite'],
+	['+870773111632', 'phoneSatellite'],
+])('%s is not texted: %s', (e164, reason) => {
+	expect(untextable(e164)).toBe(reason);
+});
+
+test("every country's mobile can be texted", () => {
+	const mobiles = getCountries().map((country) => getExampleNumber(country, examples).number);
+	expect(mobiles.filter(untextable)).toEqual([]);
 });
 
 test('a parsed number parses to itself', () => {
