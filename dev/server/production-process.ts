@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
+import type { SmsError } from '../../apps/server/src/messaging/senders';
 import { CapturingSms } from './capturing-senders';
 import { DEV_SECRET } from './stand-in-context';
 
@@ -21,7 +22,9 @@ export async function startLocalGateway(): Promise<LocalGateway> {
 		const query = new URL(req.url ?? '', 'http://127.0.0.1').searchParams;
 		sms.send(query.get('to') ?? '', query.get('text') ?? '').then(
 			() => res.writeHead(202).end(),
-			() => res.writeHead(500).end(),
+			({ fault }: SmsError) => {
+				if (fault !== 'unconfirmed') res.writeHead(fault === 'busy' ? 429 : 500).end();
+			},
 		);
 	});
 	await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,5 +1,6 @@
-import { DAY, MINUTE, SECOND } from '@quorate/core';
-import { describe, expect, test } from 'vitest';
+import { DAY, HOUR, MINUTE, SECOND } from '@quorate/core';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { Caller } from '../../dev/samples/api-client';
 import { newPhone, times } from '../support/people';
 import { expectInvalid, repeat, serverForFile, statusesOf, statusOf } from './suite';
@@ -42,6 +43,8 @@ describe('sign-in codes', () => {
 	test.each([
 		['+4407400123456', '+447400123456'],
 		['+541123456789', '+5491123456789'],
+		['+5212221234567', '+522221234567'],
+		['+552191234567', '+5521991234567'],
 	])('%s and %s are one account', async (typed, stored) => {
 		await visitor.ok('POST /auth/phone', { phone: typed });
 		const { user } = (await verify(typed, sms.latestCode(stored))).body;
@@ -69,7 +72,7 @@ describe('sign-in codes', () => {
 		expect(sms.textsTo(phone)).toHaveLength(2);
 	});
 
-	test('the last two codes work, and signing in spends both', async () => {
+	test('a code outlasts later ones, and signing in spends them all', async () => {
 		const phone = newPhone();
 		const codes = [];
 		for (let sent = 0; sent < 3; sent += 1) {
@@ -78,7 +81,47 @@ describe('sign-in codes', () => {
 		}
 		const statuses = [];
 		for (const code of codes) statuses.push(await statusOf(verify(phone, code)));
-		expect(statuses).toEqual([400, 200, 400]);
+		expect(statuses).toEqual([200, 400, 400]);
+	});
+
+	test('a right code can be repeated by the attempt that used it, and by nobody else', async () => {
+		const phone = newPhone();
+		const attempt = { phone, code: await requestCode(phone), attemptId: randomUUID() };
+		const { user } = await visitor.ok('POST /auth/verify', attempt);
+		for (const attemptId of [undefined, randomUUID()]) {
+			await expectInvalid(visitor.call('POST /auth/verify', { ...attempt, attemptId }), 'code');
+		}
+		expect((await visitor.ok('POST /auth/verify', attempt)).user).toEqual(user);
+		clock.advance(10 * MINUTE);
+		await expectInvalid(visitor.call('POST /auth/verify', attempt), 'code');
+	});
+
+	test('after the clock steps back, a resend waits 30 seconds and no longer', async () => {
+		const phone = newPhone();
+		await requestCode(phone);
+		clock.advance(-HOUR);
+		await requestCode(phone);
+		expect(await statusOf(visitor.call('POST /auth/phone', { phone }))).toBe(429);
+	});
+
+	test.each([
+		['+442079460000', /landline/],
+		['+449098790000', /premium/],
+		['+881612345678', /Satellite/],
+	])('%s is not texted, and is told why', async (phone, reason) => {
+		const fields = await expectInvalid(visitor.call('POST /auth/phone', { phone }), 'phone');
+		expect(fields.phone).toMatch(reason);
+		expect(sms.textsTo(phone)).toEqual([]);
+	});
+
+	test("outside the operator's countries, only a number with an account is texted", async () => {
+		const { phone } = await server.signIn('+4915123456789');
+		server.settings.SMS_COUNTRIES = ['GB', 'IE'];
+		onTestFinished(() => void delete server.settings.SMS_COUNTRIES);
+		const stranger = visitor.call('POST /auth/phone', { phone: '+4915123456780' });
+		expect((await expectInvalid(stranger, 'phone')).phone).toMatch(/country/);
+		await requestCode(phone);
+		await requestCode(newPhone());
 	});
 
 	test('a code expires after 10 minutes', async () => {
@@ -161,6 +204,18 @@ describe('tokens', () => {
 		expect(await statusOf(voter.call('POST /auth/sign-out'))).toBe(204);
 		expect(await statusOf(voter.vote(election, ['Yes']))).toBe(401);
 		expect(await statusOf(refresh(voter.signIn.refreshToken))).toBe(401);
+	});
+
+	test('a refresh that shows its last access token learns of a deletion', async () => {
+		const [deleted, signedOut] = await times(2, () => server.signIn());
+		await deleted.ok('DELETE /me');
+		await signedOut.ok('POST /auth/sign-out');
+		clock.advance(DAY);
+		const ask = ({ signIn: { refreshToken, accessToken } }) =>
+			visitor.call('POST /auth/refresh', { refreshToken, lastAccessToken: accessToken });
+		expect((await ask(deleted)).body.error.code).toBe('account_deleted');
+		expect(await statusOf(ask(signedOut))).toBe(401);
+		expect(await statusOf(refresh(deleted.signIn.refreshToken))).toBe(401);
 	});
 
 	test('a token without its signature is refused', async () => {

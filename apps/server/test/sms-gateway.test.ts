@@ -7,7 +7,8 @@ async function gateway(status, body, successPattern?) {
 	const queries = [];
 	const server = createServer((req, res) => {
 		queries.push(Object.fromEntries(new URL(req.url, 'http://127.0.0.1').searchParams));
-		res.writeHead(status, { location: '/login' }).end(body);
+		if (status === 'cut') res.destroy();
+		else res.writeHead(status, { location: '/login' }).end(body);
 	});
 	await once(server.listen(0, '127.0.0.1'), 'listening');
 	onTestFinished(() => void server.close());
@@ -35,6 +36,16 @@ test.each([
 	[200, 'ERR no credit', /^OK/, /SMS_SUCCESS_PATTERN/],
 ])('an answer of %i %j is a failure', async (status, body, pattern, message) => {
 	await expect((await gateway(status, body, pattern)).send()).rejects.toThrow(message);
+});
+
+test.each([
+	[400, 'refused'],
+	[429, 'busy'],
+	[503, 'busy'],
+	[504, 'unconfirmed'],
+	['cut', 'unconfirmed'],
+])('after an answer of %s the text is %s', async (status, fault) => {
+	await expect((await gateway(status, '')).send()).rejects.toMatchObject({ fault });
 });
 
 test('an unreachable gateway fails without quoting its address', async () => {

@@ -12,7 +12,7 @@ export function accountTables({ users, selfies, signInCodes, sessions, refreshTo
 			removeOf: (userId) => selfies.remove({ userId }),
 		},
 		signInCodes: {
-			newest: (phoneHash, limit) => signInCodes.where({ phoneHash }).reverse().slice(0, limit),
+			findAll: (phoneHash) => signInCodes.where({ phoneHash }),
 			insert: (code) => signInCodes.insert(code),
 			setWrongTries: (id, wrongTries) => signInCodes.update({ id }, { wrongTries }),
 			remove: (where) => signInCodes.remove(where),

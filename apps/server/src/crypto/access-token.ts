@@ -22,10 +22,15 @@ export function signAccessToken(context: Signer, { userId, sessionId }: Claims):
 }
 
 /** Null unless the token is ours and still good. */
-export function verifyAccessToken(context: Signer, token: string): Claims | null {
+export function verifyAccessToken(
+	context: Signer,
+	token: string,
+	{ ignoreExpiration }: Pick<jwt.VerifyOptions, 'ignoreExpiration'> = {},
+): Claims | null {
 	try {
 		const { sub, sid } = jwt.verify(token, context.keys.accessToken, {
 			algorithms: ['HS256'],
+			ignoreExpiration,
 			clockTimestamp: epochSeconds(context),
 		}) as { sub: string; sid: string };
 		return { userId: sub, sessionId: sid };

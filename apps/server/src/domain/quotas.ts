@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '@quorate/core';
 import type { Context } from '../context';
+import { tellOperator } from '../messaging/tell-operator';
 import type { Transaction } from '../store/store';
 import { Refusal } from './refusal';
 
@@ -8,42 +9,73 @@ export interface Quota {
 	readonly of: readonly string[];
 	readonly max: number;
 	readonly windowMs: number;
+	/** What the operator is told has run out. */
+	readonly reported?: string;
+}
+
+/** Where a request came from. For IPv4 the two are the same. */
+export interface ClientAddress {
+	readonly host: string;
+	readonly range: string;
 }
 
 const daily = (max: number, ...of: string[]): Quota => ({ of, max, windowMs: DAY });
-const quarterOf = (limit: number): number => Math.ceil(limit / 4);
 
-// Each address runs out well before the phone does, so one address cannot lock a phone out.
+/** A share of `SMS_DAILY_LIMIT`, which only the operator can raise. */
+const texts = (max: number, reported: string, ...of: string[]): Quota => ({
+	...daily(Math.ceil(max), ...of),
+	reported,
+});
+
+// An address and its range run out well before the phone does, so neither can lock a phone out.
 export const QUOTAS = {
-	wrongSignInCodes: (phone: string, address: string): Quota[] => [
-		daily(20, 'wrong-code', phone, address),
+	wrongSignInCodes: (phone: string, { host, range }: ClientAddress): Quota[] => [
+		daily(20, 'wrong-code', phone, host),
+		daily(50, 'wrong-code-range', phone, range),
 		daily(100, 'wrong-code', phone),
 	],
-	codesSent: (phone: string, address: string, smsLimit: number): Quota[] => [
-		daily(10, 'code', phone, address),
+	unusedCodesFrom: ({ host, range }: ClientAddress, smsLimit: number): Quota[] => [
+		texts(smsLimit / 4, 'sign-in codes for one address', 'code-from', host),
+		texts(smsLimit / 3, 'sign-in codes for one range of addresses', 'code-from-range', range),
+	],
+	unusedCodesToStrangers: (smsLimit: number): Quota[] => [
+		texts(smsLimit / 2, 'sign-in codes to unknown numbers', 'code-to-stranger'),
+	],
+	codesSent: (phone: string, { host, range }: ClientAddress, smsLimit: number): Quota[] => [
+		daily(10, 'code', phone, host),
+		daily(20, 'code-range', phone, range),
 		daily(40, 'code', phone),
-		daily(quarterOf(smsLimit), 'code-from', address),
-		daily(smsLimit, 'code'),
+		texts(smsLimit, 'sign-in codes', 'code'),
 	],
 	wrongInviteCodes: (phone: string): Quota[] => [
 		{ of: ['wrong-invite', phone], max: 20, windowMs: HOUR },
 	],
 	invitationsSent: (organizerPhone: string, smsLimit: number): Quota[] => [
-		daily(quarterOf(smsLimit), 'invitation', organizerPhone),
-		daily(smsLimit, 'invitation'),
+		texts(smsLimit / 4, 'invitations for one organizer', 'invitation', organizerPhone),
+		texts(smsLimit, 'invitations', 'invitation'),
 	],
 	electionsCreated: (phone: string): Quota[] => [daily(200, 'election', phone)],
 } as const;
 
+function reportLimit(context: Context, what: string, max: number, until: Date): void {
+	tellOperator(
+		context,
+		`Quorate has reached its daily limit of ${what}`,
+		`No more than ${max} are sent until ${until.toISOString()}.`,
+		'If members need more, raise SMS_DAILY_LIMIT. If strangers are using them up, set SMS_COUNTRIES.',
+	);
+}
+
 /** A refusal fails the transaction, so a refused request uses up nothing. A negative amount gives back. */
 export async function spend(
-	{ clock, keys }: Context,
+	context: Context,
 	tx: Transaction,
 	quotas: readonly Quota[],
 	amount: number = 1,
 ): Promise<void> {
+	const { clock, keys } = context;
 	const now = clock.now();
-	for (const { of, max, windowMs } of quotas) {
+	for (const { of, max, windowMs, reported } of quotas) {
 		const { count, expiresAt } = await tx.counters.add(
 			keys.hash('counter', ...of),
 			amount,
@@ -51,6 +83,7 @@ export async function spend(
 			windowMs,
 		);
 		if (amount > 0 && count > max) {
+			if (reported) reportLimit(context, reported, max, expiresAt);
 			throw new Refusal('too_often', { retryAfterMs: expiresAt.getTime() - now.getTime() });
 		}
 	}

@@ -61,7 +61,7 @@ export interface AccountTables {
 		removeOf(userId: string): Promise<void>;
 	};
 	readonly signInCodes: {
-		newest(phoneHash: string, limit: number): Promise<SignInCodeRecord[]>;
+		findAll(phoneHashes: readonly string[]): Promise<SignInCodeRecord[]>;
 		insert(code: SignInCodeRecord): Promise<void>;
 		setWrongTries(id: string, wrongTries: number): Promise<void>;
 		remove(where: { id: string } | { phoneHash: string }): Promise<void>;

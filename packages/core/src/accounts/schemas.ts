@@ -14,9 +14,13 @@ export const VerifySchema = v.object({
 		v.transform(parseSignInCode),
 		v.string(problem('signInCodeShape')),
 	),
+	attemptId: v.optional(v.pipe(v.string(), v.uuid())),
 });
 
-export const RefreshSchema = v.object({ refreshToken: v.string() });
+export const RefreshSchema = v.object({
+	refreshToken: v.string(),
+	lastAccessToken: v.optional(v.string()),
+});
 
 export const ProfileSchema = v.object({
 	displayName: textSchema({

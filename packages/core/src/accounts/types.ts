@@ -1,6 +1,13 @@
 import type { IsoTime } from '../time';
 
-export type IdentityStatus = 'unverified' | 'phone_ok' | 'pending_selfie_ok' | 'verified';
+export const IDENTITY_STATUSES = [
+	'unverified',
+	'phone_ok',
+	'pending_selfie_ok',
+	'verified',
+] as const;
+
+export type IdentityStatus = (typeof IDENTITY_STATUSES)[number];
 
 export const UNNAMED_MEMBER = 'Member';
 export const FORMER_MEMBER = 'Former member';

@@ -18,6 +18,7 @@ export const ERRORS = {
 	already_voted: { status: 409, message: 'You have already voted in this election.' },
 	voting_closed: { status: 410, message: 'Voting has closed' },
 	invite_expired: { status: 410, message: 'This code has expired: its election has ended.' },
+	account_deleted: { status: 410, message: 'This account has been deleted.' },
 	too_large: { status: 413, message: 'This is too large to send.' },
 	resend_too_soon: { status: 429, message: 'A code was sent a moment ago.' },
 	too_often: { status: 429, message: 'Too many tries.' },

@@ -35,8 +35,7 @@ export function accountTables(db: EntityManager): AccountTables {
 			removeOf: async (userId) => void (await db.delete(Selfies, { userId })),
 		},
 		signInCodes: {
-			newest: (phoneHash, take) =>
-				db.find(SignInCodes, { where: { phoneHash }, order: { sentAt: 'DESC' }, take }),
+			findAll: (phoneHashes) => db.findBy(SignInCodes, { phoneHash: Any(phoneHashes) }),
 			insert: async (code) => void (await db.insert(SignInCodes, code)),
 			setWrongTries: async (id, wrongTries) =>
 				void (await db.update(SignInCodes, { id }, { wrongTries })),

@@ -16,8 +16,9 @@ export function accountRoutes(context: Context): Router {
 	const router = Router();
 
 	router.post('/auth/phone', async (req, res) => {
-		await sendSignInCode(context, parse(CodeRequestSchema, req.body).phone, clientAddress(req));
-		res.sendStatus(204);
+		const { phone } = parse(CodeRequestSchema, req.body);
+		const outcome = await sendSignInCode(context, phone, clientAddress(req));
+		res.status(outcome === 'sent' ? 204 : 202).end();
 	});
 
 	router.post('/auth/verify', async (req, res) => {
@@ -27,7 +28,8 @@ export function accountRoutes(context: Context): Router {
 	});
 
 	router.post('/auth/refresh', async (req, res) => {
-		res.json(await refreshSession(context, parse(RefreshSchema, req.body).refreshToken));
+		const { refreshToken, lastAccessToken } = parse(RefreshSchema, req.body);
+		res.json(await refreshSession(context, refreshToken, lastAccessToken));
 	});
 
 	router.post('/auth/sign-out', async (req, res) => {

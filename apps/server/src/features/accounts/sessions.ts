@@ -1,7 +1,7 @@
 import { TIMING, type Tokens } from '@quorate/core';
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
-import { signAccessToken, type Claims } from '../../crypto/access-token';
+import { signAccessToken, verifyAccessToken, type Claims } from '../../crypto/access-token';
 import { accountOf, asAccount } from '../../domain/account';
 import { Refusal } from '../../domain/refusal';
 import type { Transaction } from '../../store/store';
@@ -32,11 +32,22 @@ export async function startSession(
 	return { accessToken: signAccessToken(context, { userId, sessionId }), refreshToken };
 }
 
-export async function refreshSession(context: Context, presented: string): Promise<Tokens> {
+/** A phone keeps what it stored after an expiry, so it must be told of a deletion. */
+async function whyEnded(context: Context, lastAccessToken: string): Promise<Refusal> {
+	const claims = verifyAccessToken(context, lastAccessToken, { ignoreExpiration: true });
+	const [user] = claims ? await context.store.users.findAll([claims.userId]) : [];
+	return new Refusal(user?.phone === null ? 'account_deleted' : 'signed_out');
+}
+
+export async function refreshSession(
+	context: Context,
+	presented: string,
+	lastAccessToken: string = '',
+): Promise<Tokens> {
 	const { store, keys, clock } = context;
 	const token = await store.refreshTokens.find(keys.hash('refresh-token', presented));
 	const account = token && (await store.sessions.findAccount(token.sessionId));
-	if (!account || token.expiresAt <= clock.now()) throw new Refusal('signed_out');
+	if (!account || token.expiresAt <= clock.now()) throw await whyEnded(context, lastAccessToken);
 
 	const { sessionId } = token;
 	// Derived, not random, so that a refresh whose reply was lost gives the same token again.
