@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { lookKey, searchKey } from '../src';
+import { cleanText, lookKey, searchKey } from '../src';
 import { forAll } from './seeded';
 
 const tags = (letters: string): string =>
@@ -49,5 +49,17 @@ test('neither key changes with spaces and invisible characters', () => {
 	forAll(names, fc.constantFrom(' ', '\u00a0', '\u200b', '\u2066', '\ufe0f'), (name, filler) => {
 		const padded = Array.from(name).join(filler);
 		expect([lookKey(padded), searchKey(padded)]).toEqual([lookKey(name), searchKey(name)]);
+	});
+});
+
+test('a letter with up to thirty marks is normalized as Unicode says', () => {
+	const marks = fc.string({
+		unit: fc.constantFrom('\u0301', '\u0316', '\u0323', '\u0302'),
+		maxLength: 30,
+		size: 'max',
+	});
+	forAll(marks, marks, (first: string, second: string) => {
+		const text = `e${first}o${second}`;
+		expect(cleanText(text)).toBe(text.normalize('NFC'));
 	});
 });

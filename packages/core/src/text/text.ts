@@ -10,6 +10,8 @@ const REGIONAL_FLAG = /(\u{1f3f4}\u{e0067}\u{e0062}[\u{e0061}-\u{e007a}]{3}\u{e0
 // A lone surrogate cannot be stored as UTF-8.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+// More than any script puts on one letter. The two half-width kana signs normalize to marks.
+const PILE_OF_MARKS = /((?:\p{M}|[\uff9e-\uff9f]){31})/u;
 // Letters that Unicode does not take apart into a plain letter and a mark.
 // prettier-ignore
 const PLAIN_LETTERS: Readonly<Record<string, string>> = {
@@ -17,8 +19,16 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
 	Ƙ: 'K', Ł: 'L', Ŋ: 'N', Ø: 'O', Ɔ: 'O', Œ: 'OE', Ŧ: 'T', Þ: 'TH', Ƴ: 'Y',
 };
 
+/** Sorting a run of marks takes quadratic time, so an absurd run is normalized in pieces. */
+function normalized(text: string, form: 'NFC' | 'NFKC' | 'NFKD'): string {
+	return text
+		.split(PILE_OF_MARKS)
+		.map((piece) => piece.normalize(form))
+		.join('');
+}
+
 export function cleanText(text: string): string {
-	return text.replace(LINE_BREAK, '\n').trim().normalize('NFC');
+	return normalized(text.replace(LINE_BREAK, '\n').trim(), 'NFC');
 }
 
 export function codePointCount(text: string): number {
@@ -34,22 +44,20 @@ function visiblePart(text: string): string {
 
 /** Equal for two texts that differ only in case, spacing, invisible characters or the style of a quote or dash. */
 export function lookKey(text: string): string {
-	return (
-		visiblePart(text)
-			.replace(/\s/g, '')
-			.replace(/[`´ʹʻʼ‘’‛′]/g, "'")
-			.replace(/[“”„‟″]/g, '"')
-			.replace(/[\u2010-\u2015\u2212]/g, '-')
-			.toLowerCase()
-			// Going through upper case folds ß into ss, but would make Turkish's ı an i.
-			.replace(/[^ı]+/g, (letters) => letters.toUpperCase())
-			.normalize('NFC')
-	);
+	const folded = visiblePart(text)
+		.replace(/\s/g, '')
+		.replace(/[`´ʹʻʼ‘’‛′]/g, "'")
+		.replace(/[“”„‟″]/g, '"')
+		.replace(/[\u2010-\u2015\u2212]/g, '-')
+		.toLowerCase()
+		// Going through upper case folds ß into ss, but would make Turkish's ı an i.
+		.replace(/[^ı]+/g, (letters) => letters.toUpperCase());
+	return normalized(folded, 'NFC');
 }
 
 /** Looser than `lookKey`, so that plain letters find Zoë, Łukasz and O’Neil. */
 export function searchKey(text: string): string {
-	return lookKey(text.normalize('NFKD').replace(/[\u0300-\u036f]/g, ''))
+	return lookKey(normalized(text, 'NFKD').replace(/[\u0300-\u036f]/g, ''))
 		.replace(/['".-]/g, '')
 		.replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
@@ -84,8 +92,7 @@ function digitValue(digit: string): string {
 
 /** For codes and phone numbers: plain letters and digits, whichever keyboard typed them. */
 export function plainCharacters(typed: string): string {
-	return typed
-		.normalize('NFKC')
+	return normalized(typed, 'NFKC')
 		.replace(INVISIBLE, '')
 		.replace(/(?![0-9])\p{Nd}/gu, digitValue);
 }
