@@ -35,6 +35,8 @@ export const PROBLEMS = {
 	closesBeforeOpening: 'Voting must close after it opens',
 	closingEarlier: 'An open vote can only be given more time',
 	alreadyOpen: 'Voting has already opened',
+	openingPassed: 'This time has passed. Pick a later one, or choose Now.',
+	closingNear: `The closing time is less than ${LIMITS.votingMs.min / MINUTE} minutes away`,
 	closingPassed: 'The closing time has already passed',
 	phoneInvalid: 'This is not a valid phone number. Check the country and the digits.',
 	phoneLandline: 'This is a landline, which gets no texts. Use a mobile number.',

@@ -26,6 +26,13 @@ export function lengthProblem({ opensAt, closesAt }: Schedule): Problem | null {
 	return length > LIMITS.votingMs.max ? 'votingLong' : null;
 }
 
+/** The app's check before publishing. The API itself publishes until the closing time. */
+export function closingProblem(schedule: Schedule, now: Instant): Problem | null {
+	const left = toMillis(schedule.closesAt) - toMillis(now);
+	if (left <= 0) return 'closingPassed';
+	return lengthProblem(schedule) ?? (left < LIMITS.votingMs.min ? 'closingNear' : null);
+}
+
 /** The times that a draft gets if it is published now. A picked time never moves. */
 export function scheduleOnPublishing(
 	draft: Schedule & { readonly timing: Timing },
