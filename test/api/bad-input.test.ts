@@ -1,8 +1,9 @@
+import { LIMITS, PROBLEMS } from '@quorate/core';
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { newPhone } from '../support/people';
-import { serverForFile, statusOf } from './suite';
+import { expectInvalid, serverForFile, statusOf } from './suite';
 
 const server = await serverForFile();
 const { chair, election, path } = await server.meeting(0, { type: 'ranked' });
@@ -106,4 +107,41 @@ test('broken JSON, a missing body and a broken path are 4xx', async () => {
 	for (const route of ['GET /elections/7', 'GET /join/%E0%A4%A', 'GET /join/%00', 'GET /nowhere']) {
 		expect(await statusOf(chair.call(route))).toBe(404);
 	}
+});
+
+test('a huge text or list is refused by name, before any route works on it', async () => {
+	const { textHuge, listHuge } = PROBLEMS;
+	const marks = '\u0301\u0316'.repeat(16_000);
+	for (const [route, body, field, message] of [
+		['POST /auth/phone', { phone: marks }, 'phone', textHuge],
+		[
+			'POST /elections',
+			{ options: [{ label: 'A' }, { label: marks }] },
+			'options.1.label',
+			textHuge,
+		],
+		['POST /elections', { options: Array(20_000).fill({}) }, 'options', listHuge],
+		[`POST ${path}/ballots`, { choices: Array(30_000).fill(1) }, 'choices', listHuge],
+		[`GET /elections/${trust.id}/candidates?q=${'a+'.repeat(5000)}`, undefined, 'q', textHuge],
+	]) {
+		expect(await expectInvalid(chair.call(route, body), field)).toEqual({ [field]: message });
+	}
+	expect(await statusOf(chair.call(`GET /i/${election.inviteCode}${'!'.repeat(10_000)}`))).toBe(
+		404,
+	);
+});
+
+test('a body nested thousands deep is a 400', async () => {
+	const deep = fetch(`${server.url}/auth/phone`, {
+		method: 'POST',
+		headers: { 'content-type': 'application/json' },
+		body: `{"phone":${'['.repeat(30_000)}${']'.repeat(30_000)}}`,
+	});
+	expect(await statusOf(deep)).toBe(400);
+});
+
+test('the longest description is taken, even with every letter sent in four parts', async () => {
+	const description = 'ᾂ'.repeat(LIMITS.description.max);
+	const input = server.electionInput({ description: description.normalize('NFD') });
+	expect(await chair.ok('POST /elections', input)).toMatchObject({ description });
 });

@@ -157,7 +157,7 @@ test('a JSON body: 64 KB', async () => {
 		server.visitor.call('POST /auth/refresh', {
 			refreshToken: 'x'.repeat(bytes - '{"refreshToken":""}'.length),
 		});
-	expect(await statusOf(ofSize(65_536))).toBe(401);
+	expect(await statusOf(ofSize(65_536))).toBe(400);
 	expect(await ofSize(65_537)).toMatchObject({
 		status: 413,
 		body: { error: { code: 'too_large' } },

@@ -11,6 +11,7 @@ import { invitationRoutes } from './features/invitations/routes';
 import { participantRoutes } from './features/participants/routes';
 import { resultRoutes } from './features/results/routes';
 import { answerErrors } from './http/answer-errors';
+import { boundInput } from './http/bound-input';
 
 export function createApp(context: Context, scheduler: Scheduler): Express {
 	const app = express();
@@ -25,6 +26,7 @@ export function createApp(context: Context, scheduler: Scheduler): Express {
 		next();
 	});
 	app.use(express.json({ limit: LIMITS.jsonBytes }));
+	app.use(boundInput);
 
 	// Routes are tried in order, so those that a whole hall calls at once come first.
 	app.use(ballotRoutes(context));

@@ -20,6 +20,9 @@ export const LIMITS = {
 	trustTableSize: 10,
 	tiedWinnersListed: 100,
 	jsonBytes: 64 * 1024,
+	jsonStringLength: 10_000,
+	jsonArrayLength: 500,
+	urlPartLength: 2048,
 	selfieBytes: 10 * 1024 * 1024,
 	selfiePixels: 50_000_000,
 } as const;

@@ -7,6 +7,8 @@ export const PROBLEMS = {
 	required: 'This is required',
 	invalid: 'This value is not valid',
 	jsonInvalid: 'Send a JSON object in UTF-8',
+	textHuge: 'This is far too long',
+	listHuge: 'This list has far too many entries',
 	controlCharacters: 'Remove line breaks and hidden control characters',
 	nameEmpty: 'Enter your name',
 	nameLong: `At most ${LIMITS.displayName.max} characters`,
