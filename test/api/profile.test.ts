@@ -70,3 +70,19 @@ test('a selfie is limited to 10 MB and 50 megapixels', async () => {
 	expect(await statusOf(upload(person, await padded(12 * 2 ** 20)))).toBe(413);
 	expect(await statusOf(upload(person, await blank(7100, 7100).jpeg().toBuffer()))).toBe(413);
 });
+
+test('a progressive JPEG is taken, unless it repeats a scan hundreds of times', async () => {
+	const person = await server.signIn();
+	const jpeg = await blank(64, 64).jpeg({ progressive: true }).toBuffer();
+	expect(await statusOf(upload(person, jpeg))).toBe(200);
+
+	const scan = Buffer.from(jpeg.subarray(jpeg.lastIndexOf('ffda', undefined, 'hex'), -2));
+	// Marked as a first pass, it can be repeated without a warning from the decoder.
+	scan[9] = 0;
+	const endless = Buffer.concat([
+		jpeg.subarray(0, -2),
+		...Array(300).fill(scan),
+		jpeg.subarray(-2),
+	]);
+	await expectInvalid(upload(person, endless), 'selfie');
+});

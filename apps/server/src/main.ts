@@ -1,6 +1,7 @@
 import { deriveKeys } from './crypto/keys';
 import { openDatabase } from './database/data-source';
 import { loadEnvFile } from './env-file';
+import { decodeOnlyJpeg } from './features/accounts/selfie-upload';
 import { createLog } from './log';
 import { gatewaySender } from './messaging/sms-gateway';
 import { smtpSender } from './messaging/smtp';
@@ -8,6 +9,7 @@ import { startServer } from './server';
 import { readSettings, SettingsError } from './settings';
 
 async function serveUntilSignalled(): Promise<void> {
+	decodeOnlyJpeg();
 	loadEnvFile();
 	const settings = readSettings(process.env);
 	const { SMTP_URL, MAIL_FROM, OPERATOR_EMAIL, HOST, PORT } = settings;

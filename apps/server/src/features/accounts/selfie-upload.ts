@@ -2,14 +2,40 @@ import { LIMITS } from '@quorate/core';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '../../domain/refusal';
 
 const STORED_SIDE = 640;
+const SCAN_MARKER = Buffer.from([0xff, 0xda]);
+// A photo has a dozen at most, but a video clip stored behind it can hold these bytes by chance.
+const MAX_SCANS = 256;
+
+// A large photo can take 300 MB to decode. The app sends small ones, which never wait behind those.
+const SMALL_PIXELS = 2_000_000;
+const decodeSmall = pLimit(2);
+const decodeLarge = pLimit(1);
 
 const readMultipart = promisify(
 	multer({ limits: { fileSize: LIMITS.selfieBytes, parts: 8, fieldSize: 1024 } }).single('selfie'),
 );
+
+/** For the whole process. Merely asking the size of a hostile SVG takes seconds and a gigabyte. */
+export function decodeOnlyJpeg(): void {
+	sharp.block({ operation: ['VipsForeignLoad'] });
+	sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer'] });
+	sharp.cache(false);
+}
+
+/** Each scan of a progressive JPEG is a pass over all its pixels, and can be a few bytes long. */
+function hasTooManyScans(jpeg: Buffer): boolean {
+	let at = 0;
+	for (let scans = 0; scans <= MAX_SCANS; scans += 1) {
+		at = jpeg.indexOf(SCAN_MARKER, at + 1);
+		if (at < 0) return false;
+	}
+	return true;
+}
 
 function refuseAsUnreadable(): never {
 	throw new Refusal('invalid', { problems: { selfie: 'selfieUnreadable' } });
@@ -28,7 +54,7 @@ export async function readSelfie(req: Request, res: Response): Promise<Buffer> {
 	await readMultipart(req, res).catch(({ code }: NodeJS.ErrnoException) =>
 		code === 'LIMIT_FILE_SIZE' ? refuseAsTooLarge() : refuseAsUnreadable(),
 	);
-	if (!req.file?.size) refuseAsUnreadable();
+	if (!req.file?.size || hasTooManyScans(req.file.buffer)) refuseAsUnreadable();
 
 	const image = sharp(req.file.buffer, { limitInputPixels: false, failOn: 'error' });
 	const { format, width, height } = await image.metadata().catch(refuseAsUnreadable);
@@ -36,5 +62,8 @@ export async function readSelfie(req: Request, res: Response): Promise<Buffer> {
 	if (width * height > LIMITS.selfiePixels) refuseAsTooLarge();
 
 	const side = Math.min(STORED_SIDE, width, height);
-	return image.autoOrient().resize(side, side).jpeg().toBuffer().catch(refuseAsUnreadable);
+	const inTurn = width * height <= SMALL_PIXELS ? decodeSmall : decodeLarge;
+	return inTurn(() => image.autoOrient().resize(side, side).jpeg().toBuffer()).catch(
+		refuseAsUnreadable,
+	);
 }
