@@ -7,7 +7,9 @@ import type { SmsError } from '../../apps/server/src/messaging/senders';
 import { CapturingSms } from './capturing-senders';
 import { DEV_SECRET } from './stand-in-context';
 
-const BUILT_SERVER = fileURLToPath(new URL('../../apps/server/dist/main.js', import.meta.url));
+export const BUILT_SERVER = fileURLToPath(
+	new URL('../../apps/server/dist/main.js', import.meta.url),
+);
 
 export interface LocalGateway {
 	readonly template: string;
@@ -73,9 +75,8 @@ export async function spawnListener(
 	};
 }
 
-/** What `npm start` runs, on a free port. */
-export function spawnBuiltServer(settings: NodeJS.ProcessEnv): Promise<ServerProcess> {
-	return spawnListener([BUILT_SERVER], {
+export function serverEnvironment(settings: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+	return {
 		// The database driver takes the login from these when the address has none.
 		USER: process.env.USER,
 		PGPASSWORD: process.env.PGPASSWORD,
@@ -84,5 +85,10 @@ export function spawnBuiltServer(settings: NodeJS.ProcessEnv): Promise<ServerPro
 		TRUST_PROXY: '0',
 		PORT: '0',
 		...settings,
-	});
+	};
+}
+
+/** What `npm start` runs, on a free port. */
+export function spawnBuiltServer(settings: NodeJS.ProcessEnv): Promise<ServerProcess> {
+	return spawnListener([BUILT_SERVER], serverEnvironment(settings));
 }
