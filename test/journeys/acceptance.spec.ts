@@ -128,9 +128,9 @@ test('8. Q ranks first and is marked as the winner', async ({ server, openPhone 
 	await chairs.closeEarly();
 	await expect(chairs.page.getByRole('row')).toHaveText([
 		/^Rank/,
-		/^1Q.*Winner0.486441$/,
-		'2P0.463559',
-		'3R0.050000',
+		/^1Q.*Winner50%$/,
+		'2P45%',
+		'3R5%',
 	]);
 	await expect.poll(phone.stored).toContain('receiptCode');
 	expect(await phone.stored()).not.toContain(q.id);
@@ -172,8 +172,8 @@ test('10. tallies are hidden from the organizer until the close, and then appear
 	await expect(phone.page.getByRole('listitem')).toHaveCount(0);
 	await chair.ok(`POST ${path}/close`);
 	await expect(phone.page.getByRole('listitem')).toHaveText([
-		'Yes0 votes0%',
 		/^No.*Winner1 vote100%$/,
+		'Yes0 votes0%',
 	]);
 });
 

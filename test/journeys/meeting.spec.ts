@@ -37,7 +37,7 @@ test('a whole meeting, from sign-in to result, at 320 points with 200% text', as
 	await chair.tap('Close early', 'Close voting');
 	for (const phone of [chair, voter]) {
 		await phone.returnToApp();
-		await expect(phone.page.getByRole('status')).toHaveText(/WinnerYes$/);
+		await expect(phone.page.getByRole('status')).toHaveText(/Yes wins$/);
 		await phone.sees('1 abstention');
 	}
 });
@@ -74,7 +74,7 @@ test('the core job works by keyboard alone', async ({ server, openPhone }) => {
 	await confirm('Cast vote');
 	await pressAll('Done', 'Close early');
 	await confirm('Close voting');
-	await expect(phone.page.getByRole('status')).toHaveText(/WinnerNo$/);
+	await expect(phone.page.getByRole('status')).toHaveText(/No wins$/);
 });
 
 test('a ballot keeps its choice through a refetch, casts nothing when left, and sends a double tap once', async ({

@@ -22,6 +22,7 @@ export * from './phone-numbers/phone-numbers';
 export * from './results/instant-runoff';
 export * from './results/places';
 export * from './results/plurality';
+export * from './results/reading';
 export * from './results/trust-rank';
 export * from './results/types';
 export * from './results/verdict';

@@ -1,4 +1,4 @@
-import type { ElectionStatus, ElectionType } from '@quorate/core';
+import type { Election, ElectionStatus, ElectionType } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,26 +14,30 @@ export const TYPE_ICONS: Record<ElectionType, IconName> = {
 	open: 'circle-nodes',
 };
 
-const STATUS_LOOKS: Record<ElectionStatus, PillLook> = {
+export const WITHDRAWN_LOOK: PillLook = { tone: 'muted', icon: 'rotate-left' };
+
+const STATUS_LOOKS: Record<ElectionStatus | 'withdrawn', PillLook> = {
 	draft: { tone: 'muted', icon: 'pen' },
 	scheduled: { tone: 'primary', icon: 'calendar' },
 	open: { tone: 'success', icon: 'lock-open' },
 	closed: { tone: 'muted', icon: 'lock' },
 	cancelled: { tone: 'error', icon: 'ban' },
+	withdrawn: WITHDRAWN_LOOK,
 };
 
 export function ElectionLabels({
+	election: { type, withdrawal },
 	status,
-	type,
 }: {
+	readonly election: Election;
 	readonly status: ElectionStatus;
-	readonly type: ElectionType;
 }): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
+	const shown = withdrawal ? 'withdrawn' : status;
 	return (
 		<View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
-			<Pill {...STATUS_LOOKS[status]} label={t(`status.${status}`)} />
+			<Pill {...STATUS_LOOKS[shown]} label={t(`status.${shown}`)} />
 			<Fact icon={TYPE_ICONS[type]} text={t(`type.${type}`)} />
 		</View>
 	);

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { reasonText } from '../../i18n/verdict-text';
 import { useLook } from '../../theme/useLook';
 import { AppText } from '../ui/AppText';
 import { Fact } from '../ui/Fact';
-import { ElectionLabels } from './ElectionLabels';
+import { ElectionLabels, WITHDRAWN_LOOK } from './ElectionLabels';
 
 /** An election's status, type, title and times, at a glance. */
 export function ElectionSummary({
@@ -19,10 +20,11 @@ export function ElectionSummary({
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { dayAndClock } = useTimeFormat();
+	const { withdrawal } = election;
 	const ending = hasEnded(status) ? status : 'closes';
 	return (
 		<View style={tw`gap-2`}>
-			<ElectionLabels status={status} type={election.type} />
+			<ElectionLabels election={election} status={status} />
 			<AppText size="section" bold>
 				{election.title}
 			</AppText>
@@ -31,8 +33,11 @@ export function ElectionSummary({
 			)}
 			<Fact
 				icon="clock"
-				text={t(`summary.${ending}`, { time: dayAndClock(election.closedAt ?? election.closesAt) })}
+				text={t(`summary.${withdrawal ? 'withdrawn' : ending}`, {
+					time: dayAndClock(election.closedAt ?? election.closesAt),
+				})}
 			/>
+			{withdrawal && <Fact icon={WITHDRAWN_LOOK.icon} text={reasonText(withdrawal)} />}
 		</View>
 	);
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { hasUnconfirmedBallot } from '../../api/ballots';
 import { useElection } from '../../api/elections';
 import { useStanding, type Standing } from '../../hooks/useStanding';
+import { turnoutText } from '../../i18n/turnout-text';
 import { useStack } from '../../routes';
 import { useLook } from '../../theme/useLook';
 import { Button } from '../ui/Button';
@@ -19,7 +20,7 @@ function ownMark(election: Election, status: ElectionStatus): FactProps {
 		return { icon: 'circle-question', color: 'warning', text: t('summary.unconfirmed') };
 	}
 	if (status === 'draft') return { icon: 'eye-slash', text: t('summary.notPublished') };
-	if (!me) return { icon: 'users', text: t('summary.turnout', { ...turnout }) };
+	if (!me) return { icon: 'users', text: turnoutText(turnout) };
 	if (me.hasVoted) return { icon: 'circle-check', color: 'success', text: t('summary.voted') };
 	if (me.state === 'admitted') return { icon: 'circle-minus', text: t('summary.notVoted') };
 	return me.state === 'rejected' || hasEnded(status)

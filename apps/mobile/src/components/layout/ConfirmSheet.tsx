@@ -16,7 +16,8 @@ interface Props extends PropsWithChildren {
 	readonly request?: { readonly isPending: boolean; readonly error: unknown };
 	/** Shown in place of the usual words for the request's error. */
 	readonly failure?: ReactNode;
-	readonly onConfirm: () => void;
+	/** Left out once there is nothing to confirm any more. */
+	readonly onConfirm?: () => void;
 	readonly onDismiss: () => void;
 }
 
@@ -58,14 +59,16 @@ export function ConfirmSheet({
 						disabled={busy}
 						onPress={onDismiss}
 					/>
-					<Button
-						grow
-						kind="filled"
-						tone={destructive ? 'error' : 'primary'}
-						label={confirmLabel}
-						busy={busy}
-						onPress={onConfirm}
-					/>
+					{onConfirm && (
+						<Button
+							grow
+							kind="filled"
+							tone={destructive ? 'error' : 'primary'}
+							label={confirmLabel}
+							busy={busy}
+							onPress={onConfirm}
+						/>
+					)}
 				</ButtonRow>
 			</View>
 		</Sheet>

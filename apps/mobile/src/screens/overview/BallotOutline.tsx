@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { TYPE_ICONS } from '../../components/election/ElectionLabels';
+import { RuleFact } from '../../components/election/RuleFact';
 import { AppText, Heading } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Fact } from '../../components/ui/Fact';
@@ -27,6 +28,7 @@ export function BallotOutline({ election }: { readonly election: Election }): Re
 			))}
 			<Divider style={tw`my-1`} />
 			<Fact icon={TYPE_ICONS[election.type]} text={`${ballotInstruction(election)}.`} />
+			<RuleFact election={election} eligible={election.turnout.eligible} />
 			<Fact icon="chart-simple" text={t(`overview.resultsRule.${election.resultVisibility}`)} />
 			<Fact
 				icon="users"

@@ -1,8 +1,8 @@
-import { isUnderway, type Election, type ElectionAction } from '@quorate/core';
+import { isUnderway, type Election } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ElectionLabels } from '../../components/election/ElectionLabels';
+import { ElectionLabels, WITHDRAWN_LOOK } from '../../components/election/ElectionLabels';
 import { ElectionScreen } from '../../components/election/ElectionScreen';
 import { TurnoutCard } from '../../components/election/TurnoutCard';
 import { ScreenBody } from '../../components/layout/Screen';
@@ -11,10 +11,11 @@ import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { Fact } from '../../components/ui/Fact';
 import { useStanding } from '../../hooks/useStanding';
+import { reasonText } from '../../i18n/verdict-text';
 import { useStack, type ScreenProps } from '../../routes';
 import { useLook } from '../../theme/useLook';
 import { BallotOutline } from './BallotOutline';
-import { EndElectionSheet } from './EndElectionSheet';
+import { CHAIR_SHEETS, type Ask } from './chair/sheets';
 import { InviteCodeCard } from './InviteCodeCard';
 import { NextStepBar, OverviewMenu } from './OverviewActions';
 import { OwnStatus } from './OwnStatus';
@@ -22,20 +23,15 @@ import { PublishDraftSheet } from './PublishDraftSheet';
 import { TimeLeft } from './TimeLeft';
 import { Timeline } from './Timeline';
 
-function Overview({
-	election,
-	editRefused,
-}: {
-	readonly election: Election;
-	readonly editRefused?: boolean;
-}): ReactNode {
+function Overview({ election }: { readonly election: Election }): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const navigation = useStack();
 	const standing = useStanding(election);
-	const [asking, ask] = useState<ElectionAction | null>(null);
+	const [asking, ask] = useState<Ask | null>(null);
 	const { status, isOrganizer, waitingCount } = standing;
-	const { id: electionId, inviteCode } = election;
+	const { id: electionId, inviteCode, withdrawal } = election;
+	const AskedSheet = asking && asking !== 'publish' && CHAIR_SHEETS[asking];
 	const menu = <OverviewMenu election={election} standing={standing} ask={ask} />;
 	const inviteCard = isUnderway(status) && inviteCode !== null && (
 		<InviteCodeCard electionId={electionId} code={inviteCode} />
@@ -44,15 +40,21 @@ function Overview({
 	return (
 		<>
 			<ScreenBody>
-				{editRefused && (
-					<Callout tone="error" title={t('editor.notSaved')} text={t('editor.alreadyPublished')} />
-				)}
 				<View style={tw`gap-2 pb-1`}>
-					<ElectionLabels status={status} type={election.type} />
+					<ElectionLabels election={election} status={status} />
 					<Heading size="title">{election.title}</Heading>
 					<Fact icon="gavel" text={t('summary.organizer', { name: election.organizerName })} />
-					{isUnderway(status) && <TimeLeft election={election} isOpen={status === 'open'} />}
+					{isUnderway(status) && (
+						<TimeLeft election={election} isOpen={status === 'open'} ask={ask} />
+					)}
 				</View>
+				{withdrawal && (
+					<Callout
+						{...WITHDRAWN_LOOK}
+						title={t('overview.withdrawnTitle')}
+						text={reasonText(withdrawal)}
+					/>
+				)}
 				<OwnStatus election={election} status={status} />
 				{waitingCount > 0 && (
 					<Callout
@@ -68,7 +70,7 @@ function Overview({
 				)}
 				{isOrganizer && inviteCard}
 				{election.description !== '' && <AppText style={tw`py-1`}>{election.description}</AppText>}
-				{status !== 'draft' && status !== 'cancelled' && <TurnoutCard turnout={election.turnout} />}
+				{status !== 'draft' && status !== 'cancelled' && <TurnoutCard election={election} />}
 				{status !== 'draft' && menu}
 				<BallotOutline election={election} />
 				<Timeline election={election} status={status} />
@@ -76,10 +78,8 @@ function Overview({
 				{!isOrganizer && inviteCard}
 			</ScreenBody>
 			<NextStepBar election={election} standing={standing} ask={ask} />
-			{asking === 'open' && <PublishDraftSheet draft={election} onDismiss={() => ask(null)} />}
-			{asking && asking !== 'open' && (
-				<EndElectionSheet election={election} action={asking} onDismiss={() => ask(null)} />
-			)}
+			{asking === 'publish' && <PublishDraftSheet draft={election} onDismiss={() => ask(null)} />}
+			{AskedSheet && <AskedSheet election={election} onDismiss={() => ask(null)} />}
 		</>
 	);
 }
@@ -88,7 +88,7 @@ export function ElectionOverviewScreen({ route: { params } }: ScreenProps<'Overv
 	const { t } = useTranslation();
 	return (
 		<ElectionScreen title={t('overview.title')} electionId={params.electionId}>
-			{(election) => <Overview election={election} editRefused={params.editRefused} />}
+			{(election) => <Overview election={election} />}
 		</ElectionScreen>
 	);
 }

@@ -1,19 +1,21 @@
-import { isUnderway, type Election, type ElectionAction } from '@quorate/core';
+import { isUnderway, type Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJoin } from '../../api/join';
+import { WITHDRAWN_LOOK } from '../../components/election/ElectionLabels';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { FailureCallout } from '../../components/ui/Callout';
 import { Menu } from '../../components/ui/Menu';
 import type { Standing } from '../../hooks/useStanding';
 import { useStack } from '../../routes';
+import type { Ask } from './chair/sheets';
 
 interface Props {
 	readonly election: Election;
 	readonly standing: Standing;
 	/** Opens the sheet that confirms an action. */
-	readonly ask: (action: ElectionAction) => void;
+	readonly ask: (action: Ask) => void;
 }
 
 export function NextStepBar({ election, standing, ask }: Props): ReactNode {
@@ -27,7 +29,7 @@ export function NextStepBar({ election, standing, ask }: Props): ReactNode {
 	type Step = { label: string; onPress: () => void } | null;
 
 	function mainStep(): Step {
-		if (status === 'draft') return { label: t('publish.action'), onPress: () => ask('open') };
+		if (status === 'draft') return { label: t('publish.action'), onPress: () => ask('publish') };
 		if (canVote) {
 			return {
 				label: t('summary.voteNow'),
@@ -60,8 +62,11 @@ export function NextStepBar({ election, standing, ask }: Props): ReactNode {
 					navigation.navigate('Editor', { form: `edit:${election.id}`, draft: election }),
 			};
 		}
+		if (status === 'scheduled' && isOrganizer) {
+			return { label: t('chair.openNow.action'), onPress: () => ask('openNow') };
+		}
 		if (status !== 'open') return null;
-		if (isOrganizer) return { label: t('overview.close.action'), onPress: () => ask('close') };
+		if (isOrganizer) return { label: t('chair.close.action'), onPress: () => ask('close') };
 		return me?.hasVoted
 			? { label: t('summary.seeResults'), onPress: () => navigation.navigate('Results', params) }
 			: null;
@@ -69,10 +74,10 @@ export function NextStepBar({ election, standing, ask }: Props): ReactNode {
 
 	const [main, side] = [mainStep(), sideStep()];
 	return (
-		main && (
+		(main ?? side) && (
 			<ActionBar above={!me && <FailureCallout error={join.error} />}>
 				{side && <Button grow {...side} />}
-				<Button grow kind="filled" busy={join.isPending} {...main} />
+				{main && <Button grow kind="filled" busy={join.isPending} {...main} />}
 			</ActionBar>
 		)
 	);
@@ -120,8 +125,15 @@ export function OverviewMenu({ election, standing, ask }: Props): ReactNode {
 					isUpcoming && {
 						icon: 'ban',
 						destructive: true,
-						label: t('overview.cancel.action'),
+						label: t('chair.cancel.action'),
 						onPress: () => ask('cancel'),
+					},
+				isOrganizer &&
+					status === 'open' && {
+						icon: WITHDRAWN_LOOK.icon,
+						destructive: true,
+						label: t('chair.withdraw.action'),
+						onPress: () => ask('withdraw'),
 					},
 			]}
 		/>

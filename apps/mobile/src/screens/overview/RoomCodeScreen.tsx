@@ -7,6 +7,7 @@ import { ScreenBody } from '../../components/layout/Screen';
 import { AppText, Heading, MONOSPACE } from '../../components/ui/AppText';
 import { spelledOut } from '../../components/ui/GroupedCode';
 import { useStanding } from '../../hooks/useStanding';
+import { turnoutText } from '../../i18n/turnout-text';
 import { useStack, type ScreenProps } from '../../routes';
 import { useLook } from '../../theme/useLook';
 
@@ -45,7 +46,7 @@ function RoomCode({ election }: { readonly election: Election }): ReactNode {
 				{inviteLink}
 			</AppText>
 			<AppText size="section" bold centered color="primary">
-				{t('summary.turnout', { ...turnout })}
+				{turnoutText(turnout)}
 			</AppText>
 		</ScreenBody>
 	);

@@ -1,66 +1,63 @@
-import { wholePercent, withPlaces, type Election, type PluralityResult } from '@quorate/core';
+import { optionTotals, type Election, type PluralityResult } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppText, Caption } from '../../components/ui/AppText';
+import type { BarMark } from '../../components/ui/Bar';
 import { Card } from '../../components/ui/Card';
 import { useLook } from '../../theme/useLook';
-import { TallyRow, type Fate } from './TallyRow';
+import { barTone, fateOf } from './fate';
+import { TallyRow } from './TallyRow';
 
 interface Props {
-	readonly options: Election['options'];
+	readonly election: Election;
 	readonly result: PluralityResult;
 }
 
-export function OptionTally({ options, result }: Props): ReactNode {
+export function OptionTally({ election, result }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const { final, winnerIds, tallies } = result;
+	const { contenders, abstentions, base } = optionTotals(election, result);
+	const { isMotion, rules } = election;
 	const isMultiple = result.type === 'multiple';
+	const needed = result.verdict?.needed;
 
-	const counted = options.map((option) => ({
-		...option,
-		count: tallies.options.find(({ optionId }) => optionId === option.id)?.count ?? 0,
-	}));
-	const abstention = counted.find(({ isAbstain }) => isAbstain);
-	const decidedBallots = result.ballotCount - (abstention?.count ?? 0);
-	const rows = withPlaces(
-		counted.filter(({ isAbstain }) => !isAbstain),
-		({ count }) => count,
-	);
-	if (!isMultiple) rows.sort((a, b) => a.position - b.position);
-
-	function fateOf(id: string, count: number): Fate | null {
-		if (final && winnerIds.includes(id)) return winnerIds.length > 1 ? 'tied' : 'winner';
-		const isLevel = rows.some((other) => other.id !== id && other.count === count);
-		return isMultiple && isLevel && decidedBallots > 0 ? 'tied' : null;
+	function markOn(row: number): BarMark | undefined {
+		if (!needed || base === 0 || (isMotion && row > 0)) return undefined;
+		const label = row === 0 ? t('results.needed', { needed }) : '';
+		return { percent: (needed * 100) / base, label };
 	}
 
-	const plainNote = isMultiple ? 'results.percentNoteMultiple' : 'results.percentNote';
+	const percentOf = rules.of === 'votes' && abstentions === null ? 'ballots' : rules.of;
 	return (
 		<>
 			<Card>
 				<View role="list" style={tw`gap-4 pb-1`}>
-					{rows.map(({ id, label, count, rank }) => (
+					{contenders.map(({ id, label, count, rank }, row) => (
 						<TallyRow
 							key={id}
 							label={label}
 							count={count}
-							percent={wholePercent(count, decidedBallots)}
-							place={isMultiple && decidedBallots > 0 ? rank : undefined}
-							fate={fateOf(id, count)}
+							outOf={base}
+							place={isMultiple && result.ballotCount > 0 ? rank : undefined}
+							fate={fateOf(id, election, result)}
+							tone={barTone(id, result)}
+							mark={markOn(row)}
 						/>
 					))}
 				</View>
-				{abstention && (
+				{abstentions !== null && (
 					<>
 						<Divider />
-						<AppText>{t('results.abstentions', { count: abstention.count })}</AppText>
+						<AppText>{t('results.abstentions', { count: abstentions })}</AppText>
 					</>
 				)}
 			</Card>
-			<Caption>{t(abstention ? 'results.percentNoteAbstain' : plainNote)}</Caption>
+			<Caption>
+				{t(`results.percentOf.${percentOf}`)}
+				{isMultiple && ` ${t('results.severalPicks')}`}
+			</Caption>
 		</>
 	);
 }

@@ -1,28 +1,35 @@
-import { wholePercent, type RankedResult, type Round } from '@quorate/core';
+import { nameFinder, type Election, type RankedResult, type Round } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption, Heading } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Fact } from '../../components/ui/Fact';
+import type { Tone } from '../../theme/palette';
 import { useLook } from '../../theme/useLook';
-import { TallyRow, type Fate } from './TallyRow';
+import { barTone, fateOf, type Fate } from './fate';
+import { TallyRow } from './TallyRow';
 
 export function RoundTallies({
+	election,
 	result,
-	nameOf,
 }: {
+	readonly election: Election;
 	readonly result: RankedResult;
-	readonly nameOf: (id: string) => string;
 }): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const { final, winnerIds, ballotCount } = result;
+	const { final, ballotCount } = result;
+	const nameOf = nameFinder(election, result);
 	const { rounds } = result.tallies;
 
-	function fateOf(id: string, round: Round): Fate | null {
-		if (id === round.eliminatedId) return final ? 'eliminated' : 'lastSoFar';
-		return final && round === rounds.at(-1) && winnerIds.includes(id) ? 'winner' : null;
+	function lookIn(round: Round, id: string): { fate: Fate | null; tone: Tone } {
+		if (id === round.eliminatedId) {
+			return { fate: final ? 'eliminated' : 'lastSoFar', tone: 'muted' };
+		}
+		// Nobody has won before the last round.
+		const soFar = round === rounds.at(-1) ? result : { ...result, winnerIds: [] };
+		return { fate: fateOf(id, election, soFar), tone: barTone(id, soFar) };
 	}
 
 	return (
@@ -40,8 +47,8 @@ export function RoundTallies({
 										key={optionId}
 										label={nameOf(optionId)}
 										count={count}
-										percent={wholePercent(count, ballotCount - round.exhausted)}
-										fate={fateOf(optionId, round)}
+										outOf={ballotCount - round.exhausted}
+										{...lookIn(round, optionId)}
 									/>
 								))}
 						</View>

@@ -3,26 +3,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResult } from '../../api/results';
 import { ElectionScreen } from '../../components/election/ElectionScreen';
+import { RuleFact } from '../../components/election/RuleFact';
 import { TurnoutCard } from '../../components/election/TurnoutCard';
+import { VerdictCard } from '../../components/election/VerdictCard';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PendingContent } from '../../components/layout/PendingContent';
 import { ScreenBody } from '../../components/layout/Screen';
 import { Heading } from '../../components/ui/AppText';
+import { Fact } from '../../components/ui/Fact';
 import { useStanding } from '../../hooks/useStanding';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import type { ScreenProps } from '../../routes';
 import { ClosedOnBallotNotice } from './ClosedOnBallotNotice';
-import { OptionTally } from './OptionTally';
-import { RoundTallies } from './RoundTallies';
-import { TrustTable } from './TrustTable';
-import { Verdict } from './Verdict';
+import { Count } from './Count';
+import { ShareNamesButton, ShareReportBar } from './ReportActions';
 
-interface Props {
+function NoCount({
+	election,
+	status,
+}: {
 	readonly election: Election;
 	readonly status: ElectionStatus;
-}
-
-function Hidden({ election, status }: Props): ReactNode {
+}): ReactNode {
 	const { t } = useTranslation();
 	const { dayAndClock } = useTimeFormat();
 	if (status === 'cancelled') {
@@ -35,48 +37,24 @@ function Hidden({ election, status }: Props): ReactNode {
 			/>
 		);
 	}
+	if (election.withdrawal) {
+		return (
+			<>
+				<VerdictCard election={election} result={null} />
+				<Fact icon="eye-slash" text={t('results.neverCounted')} />
+				<TurnoutCard election={election} />
+			</>
+		);
+	}
 	const text =
 		election.resultVisibility === 'live'
 			? t('results.hiddenUntilOpen', { time: dayAndClock(election.opensAt) })
 			: t('results.hiddenUntilClose', { time: dayAndClock(election.closesAt) });
 	return (
 		<>
-			<TurnoutCard turnout={election.turnout} />
+			<RuleFact election={election} eligible={election.turnout.eligible} />
+			<TurnoutCard election={election} />
 			<EmptyState icon="eye-slash" title={t('results.hiddenTitle')} text={text} />
-		</>
-	);
-}
-
-function Shown({ election, status }: Props): ReactNode {
-	const { t } = useTranslation();
-	const query = useResult(election.id, status === 'closed');
-	const result = query.data;
-	if (result === undefined) return <PendingContent query={query} shape="bars" />;
-	if (result === null) {
-		return (
-			<EmptyState
-				icon="calculator"
-				title={t('results.countingTitle')}
-				text={t('results.counting')}
-			/>
-		);
-	}
-
-	const names = new Map(
-		result.type === 'open'
-			? result.tallies.scores.map(({ userId, displayName }) => [userId, displayName])
-			: election.options.map(({ id, label }) => [id, label]),
-	);
-	const nameOf = (id: string): string => names.get(id) ?? '';
-	return (
-		<>
-			<Verdict result={result} nameOf={nameOf} />
-			<TurnoutCard turnout={election.turnout} />
-			{result.type === 'ranked' && <RoundTallies result={result} nameOf={nameOf} />}
-			{result.type === 'open' && <TrustTable result={result} />}
-			{(result.type === 'single' || result.type === 'multiple') && (
-				<OptionTally options={election.options} result={result} />
-			)}
 		</>
 	);
 }
@@ -88,14 +66,41 @@ function Results({
 	readonly election: Election;
 	readonly closedOnBallot?: boolean;
 }): ReactNode {
+	const { t } = useTranslation();
 	const { status } = useStanding(election);
-	const Content = showsResults(status, election.resultVisibility) ? Shown : Hidden;
+	const { resultVisibility, withdrawal } = election;
+	const hasCount = withdrawal
+		? resultVisibility === 'live'
+		: showsResults(status, resultVisibility);
+	const query = useResult(election, hasCount);
+	const result = query.data ?? null;
+	const hasReport = election.status === 'closed' && (!hasCount || result?.final);
+
+	function content(): ReactNode {
+		if (!hasCount) return <NoCount election={election} status={status} />;
+		if (result) return <Count election={election} result={result} />;
+		if (query.data === undefined || query.error) {
+			return <PendingContent query={query} shape="bars" />;
+		}
+		return (
+			<EmptyState
+				icon="calculator"
+				title={t('results.countingTitle')}
+				text={t('results.counting')}
+			/>
+		);
+	}
+
 	return (
-		<ScreenBody>
-			{closedOnBallot && <ClosedOnBallotNotice election={election} />}
-			<Heading size="title">{election.title}</Heading>
-			<Content election={election} status={status} />
-		</ScreenBody>
+		<>
+			<ScreenBody>
+				{closedOnBallot && <ClosedOnBallotNotice election={election} />}
+				<Heading size="title">{election.title}</Heading>
+				{content()}
+				{hasReport && election.canManage && <ShareNamesButton election={election} />}
+			</ScreenBody>
+			{hasReport && <ShareReportBar election={election} result={result} />}
+		</>
 	);
 }
 

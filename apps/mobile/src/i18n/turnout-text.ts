@@ -1,0 +1,7 @@
+import type { Turnout } from '@quorate/core';
+import { t } from 'i18next';
+
+/** Such as "74 of 74 voted. 46 more are on the list." */
+export function turnoutText({ voted, admitted, notJoined }: Turnout): string {
+	return t('summary.turnout', { voted, admitted, count: notJoined });
+}
