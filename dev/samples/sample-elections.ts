@@ -3,24 +3,75 @@ import { DAY, HOUR, type ElectionInput } from '@quorate/core';
 export interface SampleElection extends Omit<ElectionInput, 'opensAt' | 'closesAt'> {
 	readonly opensIn: number;
 	readonly lasts: number;
-	readonly ending?: 'draft' | 'close' | 'cancel';
+	readonly ending?: 'draft' | 'close' | 'cancel' | 'withdraw';
+	/** For a withdrawal. */
+	readonly reason?: string;
+	readonly addedTime?: number;
 	/** Each ballot's picks, as places in the options or, in open voting, among the members. */
 	readonly ballots?: readonly (readonly number[])[];
 }
 
 const listed = (...labels: string[]): ElectionInput['options'] =>
 	labels.map((label) => ({ label, isAbstain: label === 'Abstain' }));
-const MOTION = { type: 'single', options: listed('Yes', 'No', 'Abstain') } as const;
+const MOTION = { type: 'single', isMotion: true, options: listed('Yes', 'No', 'Abstain') } as const;
 
-/** A rowing club's season, with an election in every state. */
+/** A rowing club's season, with an election in every state and the usual verdicts. */
 export const SAMPLE_ELECTIONS: readonly SampleElection[] = [
 	{
 		...MOTION,
 		title: 'Approve last year’s accounts',
+		rules: { quorum: { majority: true } },
 		opensIn: -2 * DAY,
 		lasts: DAY,
 		ending: 'close',
 		ballots: [[0], [0], [1], [0], [2], [0], [0], [1], [0], [0], [0]],
+	},
+	{
+		...MOTION,
+		title: 'Amend article 4: raise the joining fee',
+		rules: { needed: 'two_thirds', quorum: { majority: true } },
+		opensIn: -3 * DAY,
+		lasts: 3 * HOUR,
+		addedTime: HOUR,
+		ending: 'close',
+		ballots: [[0], [1], [0], [0], [2], [1], [0], [1], [0], [1], [0]],
+	},
+	{
+		type: 'multiple',
+		title: 'Elect three board members',
+		options: listed('Dara', 'Emil', 'Farah', 'Goran', 'Hana'),
+		maxSelections: 3,
+		rules: { seats: 3 },
+		opensIn: -4 * DAY,
+		lasts: DAY,
+		ending: 'close',
+		ballots: [
+			[0, 2, 1],
+			[0, 2, 4],
+			[0, 1],
+			[2, 4, 0],
+			[0, 2, 3],
+			[1, 4],
+			[0, 2],
+		],
+	},
+	{
+		...MOTION,
+		title: 'Repaint the boathouse doors',
+		rules: { quorum: { majority: true } },
+		opensIn: -12 * DAY,
+		lasts: DAY,
+		ending: 'close',
+		ballots: [[0], [0], [1], [0]],
+	},
+	{
+		...MOTION,
+		title: 'Sell the old four for 90',
+		opensIn: -14 * DAY,
+		lasts: DAY,
+		ending: 'withdraw',
+		reason: 'The price should read 900.',
+		ballots: [[1], [0], [1]],
 	},
 	{
 		type: 'ranked',
@@ -46,6 +97,7 @@ export const SAMPLE_ELECTIONS: readonly SampleElection[] = [
 		title: 'Adopt the budget for next season',
 		description:
 			'The board proposes to keep fees as they are and to set aside 4,000 for the boathouse roof.',
+		rules: { quorum: { percent: 75 } },
 		opensIn: -HOUR,
 		lasts: 3 * DAY,
 		ballots: [[0], [0], [1], [0], [2], [0], [0]],
