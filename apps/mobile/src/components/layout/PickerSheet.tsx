@@ -1,4 +1,3 @@
-import { searchKey } from '@quorate/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -7,15 +6,10 @@ import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ChoiceCard } from '../ui/ChoiceCard';
 import { TextField } from '../ui/TextField';
+import { searchIn, type PickerItem } from './picker-search';
 import { Sheet } from './Sheet';
 
-export interface PickerItem {
-	readonly id: string;
-	readonly label: string;
-	readonly detail: string;
-	/** Other words that find it. */
-	readonly aliases?: string;
-}
+export type { PickerItem };
 
 interface Props {
 	readonly title: string;
@@ -40,12 +34,7 @@ export function PickerSheet({
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const [search, setSearch] = useState('');
-	const keys = useMemo(
-		() =>
-			items.map(({ label, detail, aliases = '' }) => searchKey(`${label}|${detail}|${aliases}`)),
-		[items],
-	);
-	const wanted = searchKey(search);
+	const find = useMemo(() => searchIn(items), [items]);
 	return (
 		<Sheet tall title={title} onDismiss={onDismiss}>
 			<View style={tw`px-4 pb-3`}>
@@ -58,7 +47,7 @@ export function PickerSheet({
 				/>
 			</View>
 			<FlatList
-				data={items.filter((_, index) => keys[index]?.includes(wanted))}
+				data={find(search)}
 				keyboardShouldPersistTaps="handled"
 				style={tw`flex-1`}
 				contentContainerStyle={tw`gap-2 px-4`}

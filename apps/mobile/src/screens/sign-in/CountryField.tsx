@@ -1,4 +1,10 @@
-import { getCountries, getCountryCallingCode, searchKey, type CountryCode } from '@quorate/core';
+import {
+	getCountries,
+	getCountryCallingCode,
+	leadsCallingCode,
+	searchKey,
+	type CountryCode,
+} from '@quorate/core';
 import countryNames from 'i18n-iso-countries';
 import englishNames from 'i18n-iso-countries/langs/en.json';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -21,7 +27,8 @@ const OTHER_NAMES: Partial<Record<CountryCode, string>> = {
 function describe(id: CountryCode): PickerItem {
 	const [label = OTHER_NAMES[id] ?? id, ...aliases] =
 		countryNames.getName(id, 'en', { select: 'all' }) ?? [];
-	return { id, label, detail: `+${getCountryCallingCode(id)}`, aliases: aliases.join('|') };
+	const detail = `+${getCountryCallingCode(id)}`;
+	return { id, label, detail, aliases: leadsCallingCode(id) ? [...aliases, detail] : aliases };
 }
 
 function allCountries(): PickerItem[] {
