@@ -36,7 +36,7 @@ test('signing in is accessible', async ({ server, openPhone }) => {
 	await inspect(phone, 'selfie', 'Only you see it');
 	await phone.page.route('**/selfie', (route) => route.abort(), { times: 1 });
 	await phone.takeSelfie('Ana');
-	await inspect(phone, 'selfie-failed', 'Your selfie was not sent');
+	await inspect(phone, 'selfie-failed', 'Your selfie may not have arrived');
 	await phone.tap('Submit');
 	await inspect(phone, 'home-empty', 'Nothing to vote on');
 	await phone.tab('Alerts');

@@ -132,6 +132,16 @@ describe('quorate:// links', () => {
 		await sees('Nothing to vote on');
 	});
 
+	test('open when the system hands them over only after the app has started', async () => {
+		const { election } = await server.meeting();
+		let handOver;
+		Linking.getInitialURL.mockReturnValueOnce(new Promise((resolve) => (handOver = resolve)));
+		await launch(await server.member());
+		await sees('Nothing to vote on');
+		await act(async () => handOver(`quorate://i/${election.inviteCode}`));
+		await sees('Accept');
+	});
+
 	test('wait for a sign-in that is under way', async () => {
 		const { election } = await server.meeting();
 		const { phone } = await server.member();

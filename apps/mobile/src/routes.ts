@@ -19,7 +19,7 @@ export type ElectionFormName = 'new' | `${'edit' | 'duplicate'}:${string}`;
 
 export type StackRoutes = {
 	Phone: undefined;
-	Code: { phone: string; resendAt: number };
+	Code: undefined;
 	Selfie: undefined;
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	/** Input kept under the form's name comes first, then the `draft` to change, then a new election's `start`. */

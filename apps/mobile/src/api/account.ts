@@ -1,14 +1,16 @@
-import { MINUTE, SECOND, type User } from '@quorate/core';
+import { cleanText, MINUTE, SECOND, type User } from '@quorate/core';
 import {
 	skipToken,
 	useMutation,
 	useQuery,
+	type QueryClient,
 	type UseMutationResult,
 	type UseQueryResult,
 } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import type { Photo } from '../device/camera';
 import type { ApiClient } from '../session/api-client';
+import { failedWith } from '../session/failure';
 import { IN_MEMORY_ONLY } from '../session/query-cache';
 import { useServices, useSignedIn } from '../session/services';
 
@@ -31,15 +33,39 @@ export function useMe(): User {
 	}).data;
 }
 
-export interface ProfileChange {
-	readonly displayName: string;
-	readonly photo?: Photo;
+/** Asks again, for when an organizer or another phone may have changed the profile. */
+export function refreshMe(queryClient: QueryClient): void {
+	void queryClient.invalidateQueries({ queryKey: [PATH] }, { cancelRefetch: false });
 }
 
-async function changeProfile(api: ApiClient, { displayName, photo }: ProfileChange): Promise<User> {
-	// The name goes first, so that nobody who can join an election is still called "Member".
-	const named = await api.patch<User>(PATH, { displayName });
-	if (!photo) return named;
+function useProfileChange<Change>(
+	save: (api: ApiClient, change: Change) => Promise<User>,
+): UseMutationResult<User, Error, Change> {
+	const { api, queryClient, rememberUser } = useSignedIn();
+	return useMutation({
+		mutationFn: (change: Change) => save(api, change),
+		async onSuccess(user) {
+			await queryClient.cancelQueries({ queryKey: [PATH] });
+			queryClient.setQueryData([PATH], user);
+			await rememberUser(user);
+		},
+		// It may have been saved all the same.
+		onError: () => refreshMe(queryClient),
+	});
+}
+
+async function rename(api: ApiClient, displayName: string): Promise<User> {
+	try {
+		return await api.patch<User>(PATH, { displayName });
+	} catch (error) {
+		if (!failedWith(error, 'unreachable')) throw error;
+		const { data } = await api.send<User>({ url: PATH, timeout: 4 * SECOND });
+		if (data.displayName !== cleanText(displayName)) throw error;
+		return data;
+	}
+}
+
+async function uploadSelfie(api: ApiClient, photo: Photo): Promise<User> {
 	const data: { append(name: string, part: unknown): void } = new FormData();
 	data.append('selfie', photo.formPart);
 	const headers = { 'Content-Type': 'multipart/form-data' };
@@ -48,17 +74,10 @@ async function changeProfile(api: ApiClient, { displayName, photo }: ProfileChan
 	).data;
 }
 
-export function useChangeProfile(): UseMutationResult<User, Error, ProfileChange> {
-	const { api, queryClient, rememberUser } = useSignedIn();
-	return useMutation({
-		mutationFn: (change: ProfileChange) => changeProfile(api, change),
-		async onSuccess(user) {
-			await queryClient.cancelQueries({ queryKey: [PATH] });
-			queryClient.setQueryData([PATH], user);
-			await rememberUser(user);
-		},
-	});
-}
+export const useRename = (): UseMutationResult<User, Error, string> => useProfileChange(rename);
+
+export const useUploadSelfie = (): UseMutationResult<User, Error, Photo> =>
+	useProfileChange(uploadSelfie);
 
 /** A selfie as a data URI. Fetched here because it needs the token, and must stay out of image caches. */
 export function useSelfie(url: string | null): UseQueryResult<string> {
@@ -75,21 +94,25 @@ export function useSelfie(url: string | null): UseQueryResult<string> {
 	});
 }
 
-/** Leaves this phone signed out even when the server cannot be told. */
+/** Clears the phone first, so that neither a bad connection nor a killed app leaves anything on it. */
 export function useSignOut(): UseMutationResult<unknown, Error, void> {
 	const { api } = useSignedIn();
 	const { session } = useServices();
 	return useMutation({
-		mutationFn: () => api.send({ method: 'post', url: '/auth/sign-out', timeout: 4 * SECOND }),
-		onSettled: () => session.end(),
+		mutationFn: () => session.end().finally(() => api.post('/auth/sign-out')),
 	});
 }
 
 export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
-	const { api } = useSignedIn();
+	const { api, queryClient } = useSignedIn();
 	const { session } = useServices();
 	return useMutation({
 		mutationFn: () => api.send({ method: 'delete', url: PATH }),
-		onSuccess: () => session.end(),
+		onSuccess: () => session.end('deleted'),
+		onError(error) {
+			if (failedWith(error, 'signed_out')) session.explainExpiry('notDeleted');
+			// If only the reply was lost, any request learns that the account is gone.
+			if (failedWith(error, 'unreachable')) refreshMe(queryClient);
+		},
 	});
 }

@@ -30,18 +30,27 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const SCREEN_OPTIONS = { headerShown: false };
 
 function VisitorScreens(): ReactNode {
+	const { codeStep } = useServices().session;
 	const [queryClient] = useState(createQueryClient);
 	return (
 		<QueryClientProvider client={queryClient}>
-			<Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+			<Stack.Navigator
+				initialRouteName={codeStep.get() ? 'Code' : 'Phone'}
+				screenOptions={SCREEN_OPTIONS}
+			>
 				<Stack.Screen name="Phone" component={PhoneScreen} />
-				<Stack.Screen name="Code" component={CodeScreen} />
+				<Stack.Screen
+					name="Code"
+					component={CodeScreen}
+					listeners={{ beforeRemove: () => codeStep.set(null) }}
+				/>
 			</Stack.Navigator>
 		</QueryClientProvider>
 	);
 }
 
 function MemberScreens({ signedIn }: { readonly signedIn: SignedIn }): ReactNode {
+	const { heldInvite } = useServices().session;
 	const needsSelfie = signedIn.isNew && !hasSelfie(signedIn.user.identityStatus);
 	return (
 		<SignedInProvider signedIn={signedIn}>
@@ -57,7 +66,12 @@ function MemberScreens({ signedIn }: { readonly signedIn: SignedIn }): ReactNode
 				<Stack.Screen name="RoomCode" component={RoomCodeScreen} />
 				<Stack.Screen name="Participants" component={ParticipantsScreen} />
 				<Stack.Screen name="Invitations" component={InvitationsScreen} />
-				<Stack.Screen name="Join" component={JoinElectionScreen} />
+				<Stack.Screen
+					name="Join"
+					component={JoinElectionScreen}
+					// Accepting and going back both remove it. A restart or an expired sign-in does not.
+					listeners={{ beforeRemove: () => heldInvite.set(null) }}
+				/>
 				<Stack.Screen name="CastBallot" component={CastBallotScreen} />
 				<Stack.Screen name="Receipt" component={ReceiptScreen} />
 				<Stack.Screen name="Results" component={VoteResultsScreen} />

@@ -11,24 +11,33 @@ import { useServices, useSignedIn } from '../session/services';
 export function useArrival({ items, unreadCount, query }: Alerts): void {
 	const { t } = useTranslation();
 	const { session } = useServices();
-	const { isNew, user } = useSignedIn();
+	const { user } = useSignedIn();
 	const navigation = useStack();
 	const flash = useFlash();
 	const markRead = useMarkAlertRead();
 	const isForeground = useIsForeground();
-	const followsInvite = useRef(isNew && !hasSelfie(user.identityStatus));
+	// A newcomer's link is lost in the app store, so their invite alert stands in for it.
+	const followsInvite = useRef(!hasSelfie(user.identityStatus));
 	const openedAt = useRef<number | null>(null);
 	const announcedId = useRef<string | null>(null);
 
 	useEffect(() => {
-		// A navigator that mounts along with this screen drops actions until it has stored its state.
-		const timer = setTimeout(() => {
-			const code = session.takeInvite();
+		function openHeldInvite(): void {
+			const code = session.heldInvite.get();
 			if (!code) return;
 			followsInvite.current = false;
 			navigation.navigate('Join', { code });
+		}
+		let stopWatching: (() => void) | undefined;
+		// A navigator that mounts along with this screen drops actions until it has stored its state.
+		const timer = setTimeout(() => {
+			openHeldInvite();
+			stopWatching = session.heldInvite.subscribe(openHeldInvite);
 		});
-		return () => clearTimeout(timer);
+		return () => {
+			clearTimeout(timer);
+			stopWatching?.();
+		};
 	}, [session, navigation]);
 
 	useEffect(() => {
@@ -47,8 +56,8 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 		announcedId.current = newest.id;
 
 		if (invite?.inviteCode) {
+			session.heldInvite.set(invite.inviteCode);
 			markRead(invite.id);
-			navigation.navigate('Join', { code: invite.inviteCode });
 			return;
 		}
 		flash(

@@ -1,13 +1,23 @@
-import type { SignIn, Tokens, User } from '@quorate/core';
+import { parseInviteCode, TIMING, type SignIn, type Tokens, type User } from '@quorate/core';
 import type { QueryClient } from '@tanstack/react-query';
+import * as v from 'valibot';
 import type { Device, KeyValueStorage } from '../device/device';
 import { ApiClient } from './api-client';
 import type { Connection } from './connection';
 import { Observable } from './observable';
 import { createQueryClient } from './query-cache';
+import {
+	CodeStepSchema,
+	EndingSchema,
+	TokensSchema,
+	UserSchema,
+	type CodeStep,
+	type Ending,
+} from './schemas';
+import { readStored } from './stored';
+import { StoredValue } from './stored-value';
 
 const USER_KEY = 'user';
-const INVITE_KEY = 'pending-invite';
 
 /** All that belongs to one sign-in. The next person on this phone gets a new one. */
 export interface SignedIn {
@@ -17,67 +27,100 @@ export interface SignedIn {
 	readonly isNew: boolean;
 	readonly api: ApiClient;
 	readonly queryClient: QueryClient;
+	/** Kept when the sign-in expires, until someone else signs in. */
 	readonly storage: Omit<KeyValueStorage, 'clear'>;
 	readonly rememberUser: (user: User) => Promise<void>;
+}
+
+function readLiveCodeStep(stored: string): CodeStep | null {
+	const step = readStored(CodeStepSchema, stored);
+	return step && Math.abs(Date.now() - step.resendAt) < TIMING.signInCodeLifeMs ? step : null;
 }
 
 export class Session {
 	/** Undefined until `restore` has read the phone's storage. */
 	readonly current = new Observable<SignedIn | null | undefined>(undefined);
-	private pendingInvite: string | null = null;
+	/** The code of an invitation that has been neither accepted nor dismissed. */
+	readonly heldInvite: StoredValue<string>;
+	readonly codeStep: StoredValue<CodeStep>;
+	readonly ending: StoredValue<Ending>;
+	private expiredUser: User | null = null;
 
 	constructor(
 		private readonly device: Pick<Device, 'storage' | 'tokenVault'>,
 		private readonly connection: Connection,
-	) {}
+	) {
+		this.heldInvite = new StoredValue(device.storage, 'pending-invite', parseInviteCode);
+		this.codeStep = new StoredValue(device.storage, 'code-step', readLiveCodeStep);
+		this.ending = new StoredValue(device.storage, 'ending', (stored) =>
+			v.is(EndingSchema, stored) ? stored : null,
+		);
+	}
+
+	/** The number of the person whose sign-in expired here. */
+	get expiredPhone(): string | undefined {
+		return this.expiredUser?.phone;
+	}
 
 	async restore(): Promise<void> {
-		const { storage, tokenVault } = this.device;
-		const [tokens, user, invite] = await Promise.all(
-			// What cannot be read leads to the sign-in screen, not to a blank one.
-			[tokenVault.read(), storage.getItem(USER_KEY), storage.getItem(INVITE_KEY)].map((read) =>
-				read.catch(() => null),
-			),
-		);
-		this.pendingInvite = invite ?? null;
+		const [{ user, tokens }] = await Promise.all([
+			this.readSignIn(),
+			...[this.heldInvite, this.codeStep, this.ending].map((value) => value.restore()),
+		]);
+		this.expiredUser = tokens ? null : user;
 		// iOS keeps the Keychain when an app is removed, so tokens alone are no sign-in.
-		this.current.set(
-			tokens && user
-				? this.open(JSON.parse(tokens) as Tokens, JSON.parse(user) as User, false)
-				: null,
-		);
+		this.current.set(tokens && user && this.open(tokens, user, false));
 	}
 
 	async begin({ user, ...tokens }: SignIn): Promise<void> {
-		await this.device.tokenVault.write(JSON.stringify(tokens));
-		await this.device.storage.setItem(USER_KEY, JSON.stringify(user));
+		const { storage, tokenVault } = this.device;
+		if ((await this.readSignIn()).user?.id !== user.id) {
+			await storage.clear();
+			this.heldInvite.save();
+		}
+		await tokenVault.write(JSON.stringify(tokens));
+		await storage.setItem(USER_KEY, JSON.stringify(user));
+		this.codeStep.set(null);
+		this.ending.set(null);
 		this.current.set(this.open(tokens, user, true));
 	}
 
-	async end(): Promise<void> {
+	/** Signs out, and leaves nothing of the person on this phone. */
+	async end(ending: 'deleted' | null = null): Promise<void> {
+		this.expiredUser = null;
+		this.heldInvite.set(null);
+		this.ending.set(ending);
 		this.current.set(null);
-		this.pendingInvite = null;
 		await Promise.all([this.device.tokenVault.clear(), this.device.storage.clear()]);
 	}
 
-	/** Keeps an invite code through sign-in and the selfie, also across a restart. */
-	holdInvite(code: string): void {
-		this.pendingInvite = code;
-		void this.device.storage.setItem(INVITE_KEY, code);
+	/** Has the sign-in screen say what the expiry interrupted. */
+	explainExpiry(ending: Exclude<Ending, 'expired' | 'deleted'>): void {
+		if (this.ending.get() === 'expired') this.ending.set(ending);
 	}
 
-	takeInvite(): string | null {
-		const code = this.pendingInvite;
-		this.pendingInvite = null;
-		if (code) void this.device.storage.removeItem(INVITE_KEY);
-		return code;
+	private async expire(user: User): Promise<void> {
+		this.expiredUser = user;
+		this.ending.set('expired');
+		this.current.set(null);
+		await this.device.tokenVault.clear();
+	}
+
+	// What cannot be read leads to the sign-in screen, not to a blank one.
+	private async readSignIn(): Promise<{ user: User | null; tokens: Tokens | null }> {
+		const [user, tokens] = await Promise.all([
+			this.device.storage.getItem(USER_KEY).catch(() => null),
+			this.device.tokenVault.read().catch(() => null),
+		]);
+		return { user: readStored(UserSchema, user), tokens: readStored(TokensSchema, tokens) };
 	}
 
 	private open(tokens: Tokens, user: User, isNew: boolean): SignedIn {
 		const { storage, tokenVault } = this.device;
+		const isCurrent = (): boolean => this.current.get() === signedIn;
 		// A reply or a delayed save that lands after sign-out must write nothing.
 		const whileCurrent = async (write: () => Promise<void>): Promise<void> => {
-			if (this.current.get() === signedIn) await write();
+			if (isCurrent()) await write();
 		};
 		const own = (key: string): string => `${user.id}:${key}`;
 		const signedIn: SignedIn = {
@@ -85,8 +128,18 @@ export class Session {
 			isNew,
 			queryClient: createQueryClient(),
 			api: new ApiClient(this.connection, tokens, {
+				readTokens: async () => {
+					const stored = await this.readSignIn();
+					return isCurrent() && stored.user?.id === user.id ? stored.tokens : null;
+				},
 				onRefreshed: (fresh) => whileCurrent(() => tokenVault.write(JSON.stringify(fresh))),
-				onEnded: () => void whileCurrent(() => this.end()),
+				onEnded: async (why) => {
+					const stored = await this.readSignIn();
+					if (!isCurrent()) return;
+					// Another tab has signed out, and the storage may be someone else's by now.
+					if (stored.user?.id !== user.id) await this.restore();
+					else await (why === 'deleted' ? this.end(why) : this.expire(user));
+				},
 			}),
 			storage: {
 				getItem: (key) => storage.getItem(own(key)),

@@ -10,13 +10,41 @@ export const account = {
 		phoneEmpty: 'Enter your phone number',
 		sendCode: 'Send code',
 		codeTitle: 'Enter your code',
-		codeSent: 'We texted 6 digits to {{phone}}.',
+		text: {
+			sent: 'We texted 6 digits to {{phone}}.',
+			unconfirmed:
+				'We could not confirm the text to {{phone}}. Enter its 6 digits if it arrives, or ask for a new code.',
+			earlier:
+				'A code for {{phone}} was already requested. Enter its 6 digits if it arrives, or ask for a new one.',
+		},
 		code: '6-digit code',
 		verify: 'Continue',
 		resend: 'Send a new code',
 		resendIn: 'New code in {{seconds}} s',
 		resent: 'A new code is on its way',
 		changeNumber: 'Change number',
+		ending: {
+			expired: {
+				title: 'Your sign-in expired',
+				text: 'Sign in again to carry on. Any unsaved form is still on this phone.',
+			},
+			voteNotCast: {
+				title: 'Your vote was not cast',
+				text: 'Your sign-in expired. Sign in again, then cast your vote.',
+			},
+			voteUnconfirmed: {
+				title: 'Your vote is not confirmed',
+				text: 'Your sign-in expired. Sign in again to see whether an earlier try arrived.',
+			},
+			notDeleted: {
+				title: 'Your account was not deleted',
+				text: 'Your sign-in expired. Sign in again, then delete it from your profile.',
+			},
+			deleted: {
+				title: 'Your account was deleted',
+				text: 'Its name, number and selfie are erased, and nothing of it is left on this phone.',
+			},
+		},
 	},
 	selfie: {
 		title: 'Take a selfie',
@@ -34,7 +62,8 @@ export const account = {
 		previewTitle: 'Is this you?',
 		yours: 'Your selfie',
 		noFace: 'We could not find a face. Look at the camera in good light and retake the photo.',
-		uploadFailed: 'Your selfie was not sent',
+		uploadFailed: 'Your selfie was not saved',
+		uploadUnconfirmed: 'Your selfie may not have arrived',
 		retake: 'Retake',
 		submit: 'Submit',
 		saved: 'Selfie saved',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChangeProfile, useDeleteAccount, useMe, useSignOut } from '../../api/account';
+import { useDeleteAccount, useMe, useRename, useSignOut } from '../../api/account';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { AppText } from '../../components/ui/AppText';
 import { Fact } from '../../components/ui/Fact';
@@ -14,9 +14,9 @@ interface Props {
 export function RenameSheet({ onDismiss }: Props): ReactNode {
 	const { t } = useTranslation();
 	const flash = useFlash();
-	const request = useChangeProfile();
+	const request = useRename();
 	const form = useNameForm(useMe().displayName, (displayName) =>
-		request.mutate({ displayName }, { onSuccess }),
+		request.mutate(displayName, { onSuccess }),
 	);
 
 	function onSuccess(): void {

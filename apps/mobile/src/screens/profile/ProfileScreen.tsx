@@ -1,8 +1,9 @@
 import { formatPhone, hasSelfie } from '@quorate/core';
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMe } from '../../api/account';
+import { refreshMe, useMe } from '../../api/account';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { AppText, Heading } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
@@ -10,6 +11,7 @@ import { Card } from '../../components/ui/Card';
 import { Menu } from '../../components/ui/Menu';
 import { SelfieImage } from '../../components/ui/SelfieImage';
 import { useStack } from '../../routes';
+import { useSignedIn } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { DeleteAccountSheet, RenameSheet, SignOutSheet } from './AccountSheets';
 
@@ -20,6 +22,8 @@ export function ProfileScreen(): ReactNode {
 	const { tw } = useLook();
 	const navigation = useStack();
 	const { displayName, phone, selfieUrl, identityStatus } = useMe();
+	const { queryClient } = useSignedIn();
+	useFocusEffect(useCallback(() => refreshMe(queryClient), [queryClient]));
 	const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);
 	const OpenSheet = sheet && SHEETS[sheet];
 	const isReady = hasSelfie(identityStatus);

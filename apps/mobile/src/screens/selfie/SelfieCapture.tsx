@@ -106,7 +106,7 @@ export function SelfieCapture({ step, onPhoto, onSkip }: Props): ReactNode {
 			<ActionBar
 				above={capture.isError && <Callout tone="error" text={t('selfie.captureFailed')} />}
 			>
-				<Button grow label={t('selfie.notNow')} onPress={onSkip} />
+				<Button grow label={t(step ? 'selfie.notNow' : 'common.cancel')} onPress={onSkip} />
 				{action}
 			</ActionBar>
 		</Screen>

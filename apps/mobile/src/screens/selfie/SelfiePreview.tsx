@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import { useChangeProfile } from '../../api/account';
+import { useRename, useUploadSelfie } from '../../api/account';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { StepHeading } from '../../components/layout/StepHeading';
@@ -9,22 +9,42 @@ import { Button } from '../../components/ui/Button';
 import { Callout, FailureCallout } from '../../components/ui/Callout';
 import { NameField, useNameForm } from '../../components/ui/NameField';
 import type { Photo } from '../../device/camera';
+import { failedWith } from '../../session/failure';
 import { useLook } from '../../theme/useLook';
 
 interface Props {
 	readonly step?: 'selfie';
 	readonly photo: Photo;
+	readonly asksName: boolean;
 	readonly initialName: string;
 	readonly onRetake: (typedName: string) => void;
 	readonly onSaved: () => void;
+	readonly onCancel?: () => void;
 }
 
-export function SelfiePreview({ step, photo, initialName, onRetake, onSaved }: Props): ReactNode {
+export function SelfiePreview({
+	step,
+	photo,
+	asksName,
+	initialName,
+	onRetake,
+	onSaved,
+	onCancel,
+}: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const upload = useChangeProfile();
-	const form = useNameForm(initialName, (displayName) =>
-		upload.mutate({ displayName, photo }, { onSuccess: onSaved }),
+	const rename = useRename();
+	const upload = useUploadSelfie();
+	const isSaving = rename.isPending || upload.isPending;
+	const sendPhoto = (): void => upload.mutate(photo, { onSuccess: onSaved });
+	const form = useNameForm(initialName, (displayName) => {
+		if (isSaving) return;
+		upload.reset();
+		// The name goes first, so that nobody who can join an election is still called "Member".
+		rename.mutate(displayName, { onSuccess: sendPhoto });
+	});
+	const failureTitle = t(
+		failedWith(upload.error, 'unreachable') ? 'selfie.uploadUnconfirmed' : 'selfie.uploadFailed',
 	);
 	const hasFace = photo.faceCount > 0;
 
@@ -38,14 +58,20 @@ export function SelfiePreview({ step, photo, initialName, onRetake, onSaved }: P
 					source={{ uri: photo.previewUri }}
 					style={tw`mb-2 h-56 w-56 self-center rounded-2xl`}
 				/>
-				{hasFace ? <NameField form={form} /> : <Callout tone="error" text={t('selfie.noFace')} />}
+				{!hasFace && <Callout tone="error" text={t('selfie.noFace')} />}
+				{hasFace && asksName && <NameField form={form} />}
+				{onCancel && (
+					<Button kind="plain" label={t('common.cancel')} disabled={isSaving} onPress={onCancel} />
+				)}
 			</ScreenBody>
-			<ActionBar above={<FailureCallout title={t('selfie.uploadFailed')} error={upload.error} />}>
+			<ActionBar
+				above={<FailureCallout title={failureTitle} error={rename.error ?? upload.error} />}
+			>
 				<Button
 					grow
 					kind={hasFace ? 'outline' : 'filled'}
 					label={t('selfie.retake')}
-					disabled={upload.isPending}
+					disabled={isSaving}
 					onPress={() => onRetake(form.values.displayName)}
 				/>
 				{hasFace && (
@@ -53,8 +79,8 @@ export function SelfiePreview({ step, photo, initialName, onRetake, onSaved }: P
 						grow
 						kind="filled"
 						label={t('selfie.submit')}
-						busy={upload.isPending}
-						onPress={form.handleSubmit}
+						busy={isSaving}
+						onPress={asksName ? form.handleSubmit : sendPhoto}
 					/>
 				)}
 			</ActionBar>

@@ -1,4 +1,4 @@
-import { UNNAMED_MEMBER } from '@quorate/core';
+import { hasSelfie, UNNAMED_MEMBER } from '@quorate/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
@@ -12,7 +12,9 @@ import { SelfiePreview } from './SelfiePreview';
 export function SelfieScreen({ navigation }: ScreenProps<'Selfie'>): ReactNode {
 	const { t } = useTranslation();
 	const flash = useFlash();
-	const { displayName } = useMe();
+	const { displayName, identityStatus } = useMe();
+	// A retake leaves the name alone.
+	const [asksName] = useState(!hasSelfie(identityStatus));
 	const [name, setName] = useState(displayName === UNNAMED_MEMBER ? '' : displayName);
 	const [photo, setPhoto] = useState<Photo | null>(null);
 	useEffect(() => () => void photo?.discard(), [photo]);
@@ -36,9 +38,11 @@ export function SelfieScreen({ navigation }: ScreenProps<'Selfie'>): ReactNode {
 			<SelfiePreview
 				step={step}
 				photo={photo}
+				asksName={asksName}
 				initialName={name}
 				onRetake={retake}
 				onSaved={onSaved}
+				onCancel={isSigningIn ? undefined : leave}
 			/>
 		);
 	}

@@ -11,47 +11,52 @@ import { FailureCallout } from '../../components/ui/Callout';
 import { CodeField } from '../../components/ui/CodeField';
 import { useFlash } from '../../hooks/useFlash';
 import { useServerTime } from '../../hooks/useServerTime';
-import type { ScreenProps } from '../../routes';
+import { useStack } from '../../routes';
+import type { CodeStep } from '../../session/schemas';
+import { useServices } from '../../session/services';
 
-export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactNode {
+const secondsUntil = (time: number): number => Math.max(0, Math.ceil((time - Date.now()) / SECOND));
+
+function CodeForm({ firstStep }: { readonly firstStep: CodeStep }): ReactNode {
 	const { t } = useTranslation();
-	const { phone, resendAt } = route.params;
+	const navigation = useStack();
 	const flash = useFlash();
-	const verify = useVerifyCode(phone);
+	const [step, setStep] = useState(firstStep);
+	const verify = useVerifyCode(step);
 	const resend = useRequestCode();
 	const [typed, setTyped] = useState('');
-	const [error, setError] = useState<string>();
-	const seconds = useServerTime((now) => Math.max(0, Math.ceil((resendAt - now) / SECOND)));
+	const [isIncomplete, setIncomplete] = useState(false);
+	const seconds = useServerTime(() => secondsUntil(step.resendAt));
+	// An answer says nothing about digits that were changed after it was asked for.
+	const isSent = verify.variables === typed;
+	const refusal = isSent && verify.error ? failureText(verify.error) : undefined;
 
-	function submit(code: string | null): void {
-		if (!code) setError(t('problem.signInCodeShape'));
-		else if (!verify.isPending) {
-			verify.mutate(code, { onError: (failure) => setError(failureText(failure)) });
-		}
+	function submitTyped(): void {
+		if (!parseSignInCode(typed)) setIncomplete(true);
+		else if (!verify.isPending) verify.mutate(typed);
 	}
 
 	function type(text: string): void {
 		const code = parseSignInCode(text);
 		setTyped(code ?? text);
-		setError(undefined);
-		if (code && code !== typed) submit(code);
+		setIncomplete(false);
+		if (code && code !== typed) verify.mutate(code);
 	}
 
-	function onResent(nextResendAt: number): void {
-		navigation.setParams({ resendAt: nextResendAt });
-		type('');
-		flash(t('signIn.resent'));
+	function onResent(next: CodeStep): void {
+		setStep(next);
+		if (refusal) setTyped((current) => (current === typed ? '' : current));
+		if (next.text === 'sent') flash(t('signIn.resent'));
 	}
 
-	const submitTyped = (): void => submit(parseSignInCode(typed));
-	const unbrokenPhone = formatPhone(phone).replace(/ /g, '\u00a0');
+	const unbrokenPhone = formatPhone(step.phone).replace(/ /g, '\u00a0');
 	return (
 		<Screen top="none">
 			<ScreenBody>
 				<StepHeading
 					step="code"
 					title={t('signIn.codeTitle')}
-					text={t('signIn.codeSent', { phone: unbrokenPhone })}
+					text={t(`signIn.text.${step.text}`, { phone: unbrokenPhone })}
 				/>
 				<CodeField
 					autoFocus
@@ -59,7 +64,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactNod
 					value={typed}
 					onChangeText={type}
 					onSubmitEditing={submitTyped}
-					error={error}
+					error={isIncomplete ? t('problem.signInCodeShape') : refusal}
 					inputMode="numeric"
 					autoComplete="one-time-code"
 				/>
@@ -68,7 +73,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactNod
 						grow
 						kind="plain"
 						label={t('signIn.changeNumber')}
-						onPress={() => navigation.goBack()}
+						onPress={() => navigation.popTo('Phone')}
 					/>
 					<Button
 						grow
@@ -76,7 +81,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactNod
 						label={seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend')}
 						disabled={seconds > 0}
 						busy={resend.isPending}
-						onPress={() => resend.mutate(phone, { onSuccess: onResent })}
+						onPress={() => resend.mutate(step.phone, { onSuccess: onResent })}
 					/>
 				</ButtonRow>
 			</ScreenBody>
@@ -91,4 +96,10 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactNod
 			</ActionBar>
 		</Screen>
 	);
+}
+
+export function CodeScreen(): ReactNode {
+	// Read once, because the session forgets the step while this screen is still sliding away.
+	const [step] = useState(useServices().session.codeStep.get);
+	return step && <CodeForm firstStep={step} />;
 }

@@ -1,54 +1,97 @@
-import { isSupportedCountry, parsePhone, type CountryCode } from '@quorate/core';
+import {
+	countryOfPhone,
+	formatPhone,
+	getCountryCallingCode,
+	parsePhone,
+	type CountryCode,
+} from '@quorate/core';
 import { useFormik } from 'formik';
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../api/sign-in';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { StepHeading } from '../../components/layout/StepHeading';
 import { Button } from '../../components/ui/Button';
-import { FailureCallout } from '../../components/ui/Callout';
+import { Callout, FailureCallout } from '../../components/ui/Callout';
 import { TextField } from '../../components/ui/TextField';
 import type { ScreenProps } from '../../routes';
-import { useServices } from '../../session/services';
+import { failedWith } from '../../session/failure';
+import { useServices, type Services } from '../../session/services';
 import { CountryField } from './CountryField';
+import { guessCountry } from './guess-country';
+
+const TONES = {
+	expired: 'primary',
+	voteNotCast: 'error',
+	voteUnconfirmed: 'warning',
+	notDeleted: 'error',
+	deleted: 'success',
+} as const;
+
+interface Values {
+	readonly country: CountryCode;
+	readonly typed: string;
+}
+
+function initialValues({ session, device }: Services): Values {
+	const phone = session.expiredPhone ?? '';
+	const country = countryOfPhone(phone) ?? guessCountry(device.locale);
+	return { country, typed: formatPhone(phone).replace(`+${getCountryCallingCode(country)} `, '') };
+}
 
 export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 	const { t } = useTranslation();
 	const request = useRequestCode();
-	const region = useServices().device.locale.region();
-	const form = useFormik<{ country: CountryCode; typed: string }>({
-		initialValues: { country: isSupportedCountry(region) ? region : 'US', typed: '' },
+	const services = useServices();
+	const ending = useSyncExternalStore(
+		services.session.ending.subscribe,
+		services.session.ending.get,
+	);
+	const form = useFormik<Values>({
+		initialValues: initialValues(services),
 		validate: ({ typed, country }) =>
 			parsePhone(typed, country)
 				? {}
 				: { typed: t(typed.trim() ? 'problem.phoneInvalid' : 'signIn.phoneEmpty') },
 		onSubmit({ typed, country }) {
 			const phone = parsePhone(typed, country);
-			if (phone) {
-				request.mutate(phone, {
-					onSuccess: (resendAt) => navigation.navigate('Code', { phone, resendAt }),
-				});
+			if (phone && !request.isPending) {
+				request.mutate(phone, { onSuccess: () => navigation.navigate('Code') });
 			}
 		},
 	});
+	const { typed, country } = form.values;
+	const failure = request.variables === parsePhone(typed, country) ? request.error : null;
+	const refusal = failedWith(failure, 'invalid') ? failure.fields.phone : undefined;
 
 	return (
 		<Screen top="none">
 			<ScreenBody>
-				<StepHeading step="phone" title={t('signIn.welcome')} text={t('signIn.intro')} />
-				<CountryField country={form.values.country} onChange={form.handleChange('country')} />
+				<StepHeading
+					step="phone"
+					title={t('signIn.welcome')}
+					text={ending ? undefined : t('signIn.intro')}
+				/>
+				{ending && (
+					<Callout
+						tone={TONES[ending]}
+						title={t(`signIn.ending.${ending}.title`)}
+						text={t(`signIn.ending.${ending}.text`)}
+					/>
+				)}
+				<CountryField country={country} onChange={form.handleChange('country')} />
 				<TextField
 					label={t('signIn.phone')}
-					value={form.values.typed}
+					value={typed}
 					onChangeText={form.handleChange('typed')}
 					onSubmitEditing={() => form.handleSubmit()}
-					error={form.submitCount > 0 ? form.errors.typed : undefined}
+					error={form.submitCount > 0 ? (form.errors.typed ?? refusal) : undefined}
 					inputMode="tel"
 					autoComplete="tel"
 				/>
 			</ScreenBody>
-			<ActionBar above={<FailureCallout error={request.error} />}>
+			<ActionBar above={!refusal && <FailureCallout error={failure} />}>
 				<Button
 					grow
 					kind="filled"
