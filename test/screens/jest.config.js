@@ -13,7 +13,7 @@ export default {
 		'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
 	},
 	transformIgnorePatterns: [
-		'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|uuid|color))',
+		'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|uuid|color|p-limit|yocto-queue))',
 	],
 	testTimeout: 90_000,
 };
