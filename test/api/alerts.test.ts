@@ -23,7 +23,7 @@ test('each alert reaches the right people once, newest first', async () => {
 		election,
 	} = meeting;
 	for (const id of participantIds.slice(0, 2)) await chair.ok(`POST /participants/${id}/admit`);
-	expect(await kindsOf(chair, keen)).toEqual([[], []]);
+	expect(await kindsOf(chair, keen)).toEqual([[], ['admitted']]);
 
 	server.clock.advance(2 * MINUTE);
 	await times(2, () => server.scheduler.runDue());
@@ -34,8 +34,8 @@ test('each alert reaches the right people once, newest first', async () => {
 
 	expect(await kindsOf(chair, keen, slow, waiting)).toEqual([
 		['results', 'opened'],
-		['results', 'opened'],
-		['results', 'closing_soon', 'opened'],
+		['results', 'opened', 'admitted'],
+		['results', 'closing_soon', 'opened', 'admitted'],
 		[],
 	]);
 });
@@ -46,7 +46,7 @@ test('someone admitted while voting is open is told so, and a late joiner that i
 	const short = await server.meeting(1, { closesAt: fromNow(15 * MINUTE) });
 	await server.scheduler.runDue();
 	expect(await kindsOf(reviewed.voters[0], short.voters[0])).toEqual([
-		['opened'],
+		expect.arrayContaining(['opened', 'admitted']),
 		['closing_soon'],
 	]);
 });
@@ -66,6 +66,8 @@ test('an invite alerts the account of that phone, also one made later', async ()
 					electionTitle: election.title,
 					inviteCode: election.inviteCode,
 					hasJoined: false,
+					groupId: null,
+					groupName: null,
 					read: false,
 					createdAt: expect.any(String),
 				},

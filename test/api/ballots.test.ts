@@ -17,6 +17,7 @@ test('a ballot gives a receipt, which a retry and a second phone get again', asy
 	const { status, body: receipt } = await voter.vote(election, ['Yes'], ballotId);
 	expect(status).toBe(201);
 	expect(receipt).toEqual({
+		clientBallotId: expect.any(String),
 		receiptCode: expect.stringMatching(/^[^01OIL]{10}$/),
 		castAt: expect.any(String),
 	});

@@ -48,6 +48,8 @@ describe('drafts', () => {
 			isMotion: false,
 			rules: { needed: 'most', of: 'votes', seats: 1, quorum: null },
 			canManage: true,
+			group: null,
+			listedOnly: false,
 			awaitingReview: 0,
 			me: null,
 		});

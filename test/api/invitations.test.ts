@@ -27,6 +27,10 @@ test('a phone gets one text with the code, the name, a short title and the link'
 			phone,
 			channel: 'sms',
 			state: 'sent',
+			groupId: null,
+			name: null,
+			sending: false,
+			unconfirmed: false,
 			sentAt: expect.any(String),
 		},
 	]);

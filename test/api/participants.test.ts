@@ -15,6 +15,7 @@ describe('joining', () => {
 			inviteLink: null,
 			awaitingReview: null,
 			canManage: false,
+			kind: 'election',
 		});
 		expect(await statusOf(guest.call(`GET ${path}`))).toBe(404);
 	});
@@ -104,7 +105,17 @@ describe('joining', () => {
 		} = await server.meeting(['Ana']);
 		await voter.vote(election, ['Yes']);
 		expect((await chair.ok(`GET ${path}/participants`)).items).toEqual([
-			{ id, displayName: 'Ana', maskedPhone: null, selfieUrl: null, state: 'admitted' },
+			{
+				id,
+				displayName: 'Ana',
+				maskedPhone: null,
+				selfieUrl: null,
+				isListed: false,
+				listedName: null,
+				isOrganizer: false,
+				userId: null,
+				state: 'admitted',
+			},
 		]);
 		expect(await statusOf(chair.call(`GET ${(await voter.ok('GET /me')).selfieUrl}`))).toBe(404);
 	});

@@ -7,7 +7,7 @@ import { serverForFile } from './suite';
 const server = await serverForFile();
 const { store } = server;
 
-test('an election has one job of each kind', async () => {
+test('an election has one job of each kind at a time', async () => {
 	const { election } = await server.meeting();
 	const job = { electionId: election.id, kind: 'count', dueAt: new Date(0) };
 	await store.jobs.add([job, job]);
@@ -20,12 +20,16 @@ test('an election has one invitation for each phone, and one link', async () => 
 	const { election, chair, path } = await server.meeting();
 	const invitation = (channel, phone) => ({
 		id: randomUUID(),
-		electionId: election.id,
+		rollId: election.id,
 		channel,
 		phone,
 		state: 'sent',
 		sentAt: new Date(),
-		sendingUntil: null,
+		listedAt: new Date(),
+		sending: false,
+		unconfirmed: false,
+		isAwaited: false,
+		isDismissed: false,
 	});
 	const phone = newPhone();
 	const first = [invitation('sms', phone), invitation('link', null)];

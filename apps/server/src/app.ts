@@ -2,18 +2,21 @@ import { LIMITS, SERVER_TIME_HEADER } from '@quorate/core';
 import express, { type Express } from 'express';
 import type { Context } from './context';
 import type { Scheduler } from './domain/lifecycle/scheduler';
+import { Outbox } from './domain/outbox/outbox';
 import { Refusal } from './domain/refusal';
 import { accountRoutes } from './features/accounts/routes';
 import { alertRoutes } from './features/alerts/routes';
 import { ballotRoutes } from './features/ballots/routes';
 import { electionRoutes } from './features/elections/routes';
+import { groupRoutes } from './features/groups/routes';
+import { invitePageRoutes } from './features/invitations/page-routes';
 import { invitationRoutes } from './features/invitations/routes';
 import { participantRoutes } from './features/participants/routes';
 import { resultRoutes } from './features/results/routes';
 import { answerErrors } from './http/answer-errors';
 import { boundInput } from './http/bound-input';
 
-export function createApp(context: Context, scheduler: Scheduler): Express {
+export function createApp(context: Context, scheduler: Scheduler, outbox: Outbox): Express {
 	const app = express();
 	app.set('trust proxy', context.settings.TRUST_PROXY);
 	app.disable('x-powered-by');
@@ -34,8 +37,10 @@ export function createApp(context: Context, scheduler: Scheduler): Express {
 	app.use(electionRoutes(context, scheduler));
 	app.use(alertRoutes(context));
 	app.use(participantRoutes(context));
+	app.use(groupRoutes(context));
 	app.use(accountRoutes(context));
-	app.use(invitationRoutes(context));
+	app.use(invitationRoutes(context, outbox));
+	app.use(invitePageRoutes(context));
 	app.get('/health', async (_req, res) => {
 		await context.store.ping().catch(() => {
 			throw new Refusal('unavailable');

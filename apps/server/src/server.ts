@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import type { Context } from './context';
 import { Scheduler } from './domain/lifecycle/scheduler';
+import { Outbox } from './domain/outbox/outbox';
 
 const DRAIN_MS = 20 * SECOND;
 // Longer than proxies keep an idle connection, so that they never reuse one that is closing.
@@ -35,15 +36,20 @@ export async function startServer(
 	port: number,
 ): Promise<RunningServer> {
 	const scheduler = new Scheduler(context);
-	const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, scheduler));
+	const outbox = new Outbox(context);
+	const server = createServer(
+		{ keepAliveTimeout: KEEP_ALIVE_MS },
+		createApp(context, scheduler, outbox),
+	);
 	await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
 	scheduler.start();
+	outbox.start();
 	return {
 		port: (server.address() as AddressInfo).port,
 		scheduler,
 		async stop() {
 			await drain(server);
-			await scheduler.stop();
+			await Promise.all([scheduler.stop(), outbox.stop()]);
 		},
 	};
 }

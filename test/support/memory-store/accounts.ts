@@ -31,6 +31,7 @@ export function accountTables({ users, selfies, signInCodes, sessions, refreshTo
 			markUsed: (hash) => refreshTokens.update({ hash }, { used: true }),
 		},
 		counters: {
+			findAll: (key) => counters.where({ key }),
 			add(key, amount, now, windowMs) {
 				const running = counters.find(
 					(row) => row.key === key && row.expiresAt > now && row.count > 0,

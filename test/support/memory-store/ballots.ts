@@ -12,12 +12,12 @@ export function ballotTables({
 	return {
 		ballots: {
 			cast({ electionId, sessionId, userId, sealed, ...stub }) {
-				const voter = { electionId, userId, state: 'admitted', hasVoted: false };
+				const voter = { rollId: electionId, userId, state: 'admitted', hasVoted: false };
 				const isOpen = statusAt(elections.find({ id: electionId }), stub.castAt) === 'open';
 				if (!isOpen || !sessions.find({ id: sessionId }) || !participants.find(voter)) return false;
 				participants.update(voter, { hasVoted: true, ...stub });
 				sealedBallots.insert({ electionId, sealed });
-				headcounts.insert({ electionId, voted: 1 });
+				headcounts.insert({ rollId: electionId, voted: 1 });
 				return true;
 			},
 			forEachSealed: (electionId, visit) =>

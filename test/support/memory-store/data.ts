@@ -24,9 +24,12 @@ export class Table {
 		this.rows = this.rows.map((row) => (matches(row) ? { ...row, ...changes } : row));
 	}
 
+	/** Answers how many went. */
 	remove(match) {
 		const matches = matcher(match);
+		const before = this.rows.length;
 		this.rows = this.rows.filter((row) => !matches(row));
+		return before - this.rows.length;
 	}
 
 	replace(match, row) {
@@ -50,6 +53,9 @@ const TABLES = [
 	'refreshTokens',
 	'counters',
 	'elections',
+	'groups',
+	'organizers',
+	'texts',
 	'jobs',
 	'participants',
 	'headcounts',
@@ -74,4 +80,23 @@ export function sliceOf(rows, keyOf, { after, limit }, direction = 1) {
 		.filter((row) => !after || order(cursorOf(row), after) > 0)
 		.sort((a, b) => order(cursorOf(a), cursorOf(b)))
 		.slice(0, limit);
+}
+
+export const holdsEach = (text, words) => words.every((word) => text?.includes(word));
+
+export function headcountOf({ headcounts }, votersId, entrantsId = votersId) {
+	const total = (rollId, field) =>
+		headcounts.where({ rollId }).reduce((sum, change) => sum + (change[field] ?? 0), 0);
+	return {
+		admitted: total(votersId, 'admitted'),
+		voted: total(votersId, 'voted'),
+		waiting: total(entrantsId, 'waiting'),
+		notJoined: total(entrantsId, 'notJoined'),
+	};
+}
+
+export function insertRoll({ elections, groups }, table, row) {
+	const isFree = !elections.find({ id: row.id }) && !groups.find({ id: row.id });
+	if (isFree) table.insert(row);
+	return isFree;
 }

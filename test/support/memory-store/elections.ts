@@ -1,40 +1,46 @@
 import { hasEnded, statusAt } from '@quorate/core';
-import { sliceOf } from './data';
+import { headcountOf, insertRoll, sliceOf } from './data';
 
 const FAR = 1e15;
 
 const sameJob = (job) => (row) =>
 	row.electionId === job.electionId && row.kind === job.kind && +row.dueAt === +job.dueAt;
 
-export function electionTables({ invitations, elections, users, participants, headcounts, jobs }) {
+export function electionTables(data) {
+	const { elections, groups, organizers, users, participants, invitations, jobs } = data;
+
 	function viewOf(election, userId) {
-		const changes = headcounts.where({ electionId: election.id });
-		const total = (field) => changes.reduce((sum, change) => sum + (change[field] ?? 0), 0);
+		const { id, groupId, organizerId } = election;
 		return {
 			...election,
-			organizerName: users.find({ id: election.organizerId }).displayName,
-			headcount: {
-				admitted: total('admitted'),
-				waiting: total('waiting'),
-				voted: total('voted'),
-				notJoined: invitations.where({ electionId: election.id }).filter(
-					({ phone }) =>
-						phone &&
-						!participants.find({
-							electionId: election.id,
-							userId: users.find({ phone })?.id,
-							state: ['admitted', 'rejected'],
-						}),
-				).length,
-			},
-			me: participants.find({ electionId: election.id, userId }),
+			organizerName: users.find({ id: organizerId }).displayName,
+			group: groups.find({ id: groupId }),
+			headcount: headcountOf(data, id, groupId ?? id),
+			canManage: organizerId === userId || organizers.find({ groupId, userId }) !== null,
+			stateInGroup: participants.find({ rollId: groupId, userId })?.state ?? null,
+			me: participants.find({ rollId: id, userId }),
 		};
 	}
 
+	function page(rows, userId, keyOf, slice) {
+		const views = rows
+			.map((row) => viewOf(row, userId))
+			.map((view) => ({ ...view, sortKey: keyOf(view) }))
+			.filter((view) => view.sortKey !== null);
+		return sliceOf(views, (view) => view.sortKey, slice);
+	}
+
+	function placeInGroup(view, now) {
+		if (view.status === 'draft') return FAR / 4 + +view.createdAt;
+		return hasEnded(statusAt(view, now))
+			? FAR - (view.closedAt ?? view.closesAt)
+			: +(view.openedAt ?? view.opensAt);
+	}
+
 	/** Null when the election is not on the tab. */
-	function sortKey(view, userId, tab, now) {
+	function sortKey(view, tab, now) {
 		const ended = hasEnded(statusAt(view, now));
-		const organizes = view.organizerId === userId;
+		const organizes = view.canManage;
 		const rejected = view.me?.state === 'rejected';
 		if (tab === 'organizing') return organizes && !ended ? FAR - view.createdAt : null;
 		if (tab === 'to_vote') {
@@ -50,24 +56,21 @@ export function electionTables({ invitations, elections, users, participants, he
 			find: (where) => elections.find(where),
 			findAll: (id) => elections.where({ id }),
 			view: (id, userId) => elections.where({ id }).map((row) => viewOf(row, userId))[0] ?? null,
-			listTab(userId, tab, now, slice) {
-				const rows = elections.rows
-					.map((row) => viewOf(row, userId))
-					.map((view) => ({ ...view, sortKey: sortKey(view, userId, tab, now) }))
-					.filter((view) => view.sortKey !== null);
-				return sliceOf(rows, (row) => row.sortKey, slice);
+			listTab: (userId, tab, now, slice) =>
+				page(elections.rows, userId, (view) => sortKey(view, tab, now), slice),
+			listGroup(userId, { groupId, withDrafts }, now, slice) {
+				const rows = elections.where({ groupId }).filter((row) => row.wasPublished || withDrafts);
+				return page(rows, userId, (view) => placeInGroup(view, now), slice);
 			},
-			unfinishedOf: (organizerId) =>
-				elections.where({ organizerId, status: ['draft', 'scheduled', 'open'] }),
-			insert(election) {
-				const isFree = !elections.find(
-					(row) => row.id === election.id || row.inviteCode === election.inviteCode,
-				);
-				if (isFree) elections.insert(election);
-				return isFree;
-			},
+			unfinished: (where) => elections.where({ ...where, status: ['draft', 'scheduled', 'open'] }),
+			insert: (election) => insertRoll(data, elections, election),
 			update: (id, changes) => elections.update({ id }, changes),
-			remove: (id) => elections.remove({ id }),
+			handOver: (groupId, from, to) =>
+				elections.update({ groupId, organizerId: from }, { organizerId: to }),
+			remove(id) {
+				elections.remove({ id });
+				invitations.remove({ rollId: id });
+			},
 		},
 		jobs: {
 			add: (added) =>

@@ -1,42 +1,70 @@
-import { hasEnded } from '@quorate/core';
-import { sliceOf } from './data';
+import { randomUUID } from 'node:crypto';
+import { holdsEach, sliceOf } from './data';
 
-export function participantTables({ participants, elections, headcounts }) {
-	const list = (electionId, state, slice) =>
-		sliceOf(
-			participants.where({ electionId, ...(state && { state }) }),
+const NO_STUB = {
+	hasVoted: false,
+	clientBallotId: null,
+	receiptCode: null,
+	castAt: null,
+	keepsPlace: false,
+};
+
+export function participantTables({ participants, users, headcounts }) {
+	function list({ rollId, state, words }, slice) {
+		const rows = participants.where({ rollId, ...(state && { state }) });
+		return sliceOf(
+			rows.filter((row) => holdsEach(row.searchName, words)),
 			(row) => +row.joinedAt,
 			slice,
 		);
+	}
 
 	return {
 		participants: {
 			findAll: (id) => participants.where({ id }),
-			findByUsers: (electionId, userId) => participants.where({ electionId, userId }),
-			findByReturnHash: (returnHash) => participants.find({ returnHash }),
+			findByUsers: (rollId, userId) => participants.where({ rollId, userId }),
+			findByReturnHashes: (rollId, returnHash) => participants.where({ rollId, returnHash }),
 			allOfUser: (userId) => participants.where({ userId }),
 			list,
-			admittedIds: (electionId) => list(electionId, 'admitted', {}).map(({ id }) => id),
-			search(electionId, exceptUserId, text, slice) {
+			admittedIds: (rollId) =>
+				list({ rollId, state: 'admitted', words: [] }, {}).map(({ id }) => id),
+			candidates(rollId, exceptUserId, words, slice) {
 				const found = participants
-					.where({ electionId, state: 'admitted' })
-					.filter((row) => row.userId !== exceptUserId && row.searchName?.includes(text));
+					.where({ rollId, state: 'admitted', oftenSearched: true })
+					.filter(
+						(row) =>
+							row.userId !== exceptUserId &&
+							row.searchName !== null &&
+							holdsEach(row.searchName, words),
+					);
 				return sliceOf(found, (row) => row.searchName, slice);
 			},
-			nameNumbers(electionId, nameKey, wanted) {
-				const numbers = participants.where({ electionId, nameKey }).map((row) => row.nameNumber);
-				return { highest: Math.max(0, ...numbers), taken: numbers.includes(wanted) };
+			phonesYetToVote: (rollId) =>
+				participants
+					.where({ rollId, state: 'admitted', hasVoted: false })
+					.flatMap(({ userId }) => users.find({ id: userId }).phone ?? []),
+			countRejected: (rollId) => participants.where({ rollId, state: 'rejected' }).length,
+			nameNumbers: (rollId, claims) =>
+				claims.map(({ key, number }) => {
+					const numbers = participants.where({ rollId, nameKey: key }).map((row) => row.nameNumber);
+					return { highest: Math.max(0, ...numbers), taken: numbers.includes(number) };
+				}),
+			insert: (added) => participants.insert(...added),
+			copy(rollId, state, to) {
+				const living = participants
+					.where({ rollId, state })
+					.filter((row) => row.displayName !== null);
+				participants.insert(
+					...living.map((row) => ({ ...row, ...NO_STUB, ...to, id: randomUUID() })),
+				);
+				return living.length;
 			},
-			insert: (participant) => participants.insert(participant),
 			update: (id, changes) => participants.update({ id }, changes),
-			clearReturnHashes: () =>
-				participants.update(
-					(row) => row.returnHash && hasEnded(elections.find({ id: row.electionId }).status),
-					{ returnHash: null },
-				),
+			remove: (id) => participants.remove({ id }),
+			clearReturnHashes: (rollId) => participants.update({ rollId }, { returnHash: null }),
 		},
 		headcounts: {
-			add: (electionId, change) => headcounts.insert({ electionId, ...change }),
+			add: (rollId, change) => headcounts.insert({ rollId, ...change }),
 		},
 	};
 }

@@ -34,6 +34,7 @@ export function useInvite(
 export function useRetryInvitation({
 	id,
 	electionId,
+	groupId,
 }: Invitation): UseMutationResult<Invitation, Error, void> {
-	return useListChange(electionId, (api) => api.post(`/invitations/${id}/retry`));
+	return useListChange(electionId ?? groupId ?? '', (api) => api.post(`/invitations/${id}/retry`));
 }

@@ -9,6 +9,7 @@ import { accountTables } from './accounts/queries';
 import { alertTables } from './alerts/queries';
 import { ballotTables } from './ballots/queries';
 import { electionTables } from './elections/queries';
+import { groupTables } from './groups/queries';
 import { invitationTables } from './invitations/queries';
 import { participantTables } from './participants/queries';
 
@@ -31,6 +32,7 @@ function tablesOf(db: EntityManager): Tables {
 	return {
 		...accountTables(db),
 		...electionTables(db),
+		...groupTables(db),
 		...participantTables(db),
 		...ballotTables(db),
 		...invitationTables(db),
@@ -42,9 +44,15 @@ function transactionOf(db: EntityManager): Transaction {
 	return {
 		...tablesOf(db),
 		// `cast_ballots` names an election's lock in the same way.
-		async lock(scope, id, mode = 'exclusive') {
+		async lock(scope, ids, mode = 'exclusive') {
 			const take = mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock';
-			await db.query(`SELECT ${take}(hashtextextended($1, 0))`, [`${scope}:${id}`]);
+			const names = [ids]
+				.flat()
+				.sort()
+				.map((id) => `${scope}:${id}`);
+			await db.query(`SELECT ${take}(hashtextextended(name, 0)) FROM unnest($1::text[]) name`, [
+				names,
+			]);
 		},
 	};
 }

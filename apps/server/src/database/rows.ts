@@ -1,10 +1,4 @@
-import type {
-	EntityManager,
-	EntitySchema,
-	ObjectLiteral,
-	QueryDeepPartialEntity,
-	SelectQueryBuilder,
-} from 'typeorm';
+import type { EntityManager, EntitySchema, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import type { Slice } from '../store/slice';
 
 export async function firstRow<Row>(
@@ -24,17 +18,35 @@ export async function onlyRow<Row>(
 	return (await manager.query<[Row]>(sql, parameters))[0];
 }
 
-/** Skips rows that a unique index refuses, and answers how many went in. */
-export async function insertNew<Row extends ObjectLiteral>(
+/**
+ * Inserts any number of like rows in one statement, and answers how many went in. By default it
+ * skips those that a unique index refuses.
+ */
+export async function insertNew<Row>(
 	manager: EntityManager,
 	entity: EntitySchema<Row>,
-	rows: QueryDeepPartialEntity<Row>[],
+	rows: readonly Partial<Row>[],
+	onConflict: string = 'ON CONFLICT DO NOTHING',
 ): Promise<number> {
-	if (rows.length === 0) return 0;
-	const insert = manager.createQueryBuilder().insert().into(entity).values(rows);
-	const result = await insert.orIgnore().updateEntity(false).returning('1').execute();
-	return (result.raw as unknown[]).length;
+	const [first] = rows;
+	if (!first) return 0;
+	const { tableName, columns } = manager.dataSource.getMetadata(entity);
+	const given = columns.filter(({ propertyName }) => propertyName in first);
+	const names = given.map(({ databaseName }) => databaseName).join();
+	const shape = given.map(({ propertyName, type }) => `"${propertyName}" ${String(type)}`).join();
+	const { count } = await onlyRow<{ count: number }>(
+		manager,
+		`WITH added AS (
+			INSERT INTO ${tableName} (${names}) SELECT * FROM json_to_recordset($1) AS (${shape})
+			${onConflict} RETURNING 1
+		) SELECT count(*)::integer FROM added`,
+		[JSON.stringify(rows)],
+	);
+	return count;
 }
+
+/** The LIKE pattern for text that holds a word. */
+export const containing = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** A page of a query whose alias is `r`, latest `timeProperty` first. */
 export function newestFirst<Row extends ObjectLiteral>(

@@ -1,20 +1,9 @@
-import {
-	statusAt,
-	toIso,
-	wholePercent,
-	type Election,
-	type Receipt,
-	type Turnout,
-} from '@quorate/core';
+import { statusAt, toIso, type Election, type Receipt } from '@quorate/core';
 import type { Context } from '../context';
-import type { Account } from '../store/accounts';
 import type { ElectionView } from '../store/elections';
 import type { BallotStub } from '../store/participants';
-import { isInsider, organizes } from './access';
-
-export function inviteLink({ settings }: Context, code: string): string {
-	return `${settings.PUBLIC_URL}/i/${code}`;
-}
+import { inviteLink } from './roll/codes';
+import { turnoutOf } from './roll/headcount';
 
 export function receiptOf({ clientBallotId, receiptCode, castAt }: BallotStub): Receipt | null {
 	return clientBallotId && receiptCode && castAt
@@ -22,33 +11,21 @@ export function receiptOf({ clientBallotId, receiptCode, castAt }: BallotStub): 
 		: null;
 }
 
-export function turnoutOf({ headcount }: ElectionView): Turnout {
-	const { admitted, voted, notJoined } = headcount;
-	return {
-		admitted,
-		voted,
-		percent: wholePercent(voted, admitted),
-		notJoined,
-		eligible: admitted + notJoined,
-	};
-}
-
-export function presentElection(
-	context: Context,
-	account: Account,
-	election: ElectionView,
-): Election {
-	const { me, headcount, withdrawalReason } = election;
+export function presentElection(context: Context, election: ElectionView): Election {
+	const { me, group, canManage, headcount, withdrawalReason } = election;
 	const status = statusAt(election, context.clock.now());
 	const closedAt = election.closedAt ?? (status === 'closed' ? election.closesAt : null);
 	const openedAt =
 		election.openedAt ?? (status === 'open' || status === 'closed' ? election.opensAt : null);
-	const inviteCode = isInsider(account, election) ? election.inviteCode : null;
+	const roll = group ?? election;
+	const stateOnRoll = group ? election.stateInGroup : me?.state;
+	const inviteCode = canManage || stateOnRoll === 'admitted' ? roll.inviteCode : null;
 	return {
 		id: election.id,
 		revision: election.revision,
 		organizerId: election.organizerId,
 		organizerName: election.organizerName,
+		group: group && { id: group.id, name: group.name },
 		title: election.title,
 		description: election.description,
 		type: election.type,
@@ -65,14 +42,15 @@ export function presentElection(
 		maxSelections: election.maxSelections,
 		votesPerVoter: election.votesPerVoter,
 		resultVisibility: election.resultVisibility,
-		requireReview: election.requireReview,
+		listedOnly: roll.listedOnly,
+		requireReview: roll.requireReview,
 		inviteCode,
 		inviteLink: inviteCode && inviteLink(context, inviteCode),
 		createdAt: toIso(election.createdAt),
 		options: election.options,
 		turnout: turnoutOf(election),
-		awaitingReview: organizes(account, election) ? headcount.waiting : null,
-		canManage: organizes(account, election),
+		awaitingReview: canManage ? headcount.waiting : null,
+		canManage,
 		me: me && {
 			participantId: me.id,
 			state: me.state,

@@ -54,6 +54,11 @@ export const QUOTAS = {
 		texts(smsLimit / 4, 'invitations for one organizer', 'invitation', organizerPhone),
 		texts(smsLimit, 'invitations', 'invitation'),
 	],
+	numbersListed: (phone: string): Quota[] => [daily(10_000, 'listed', phone)],
+	reminders: (rollId: string): Quota[] => [
+		{ of: ['reminder', rollId], max: 1, windowMs: 12 * HOUR },
+	],
+	groupsCreated: (phone: string): Quota[] => [daily(200, 'group', phone)],
 	electionsCreated: (phone: string): Quota[] => [daily(200, 'election', phone)],
 } as const;
 
@@ -100,4 +105,43 @@ export async function limitGuess<T>(
 	const found = await guess();
 	if (found) await spend(context, tx, quotas, -1);
 	return found;
+}
+
+/** Spends as much of `wanted` as the quotas allow, and answers how much that was. */
+export async function spendUpTo(
+	context: Context,
+	tx: Transaction,
+	quotas: readonly Quota[],
+	wanted: number,
+): Promise<number> {
+	const { clock, keys } = context;
+	let allowed = wanted;
+	for (const { of, max, windowMs, reported } of quotas) {
+		// Adding nothing locks the counter, so it stays as read.
+		const { count, expiresAt } = await tx.counters.add(
+			keys.hash('counter', ...of),
+			0,
+			clock.now(),
+			windowMs,
+		);
+		if (reported && count + wanted > max) reportLimit(context, reported, max, expiresAt);
+		allowed = Math.min(allowed, Math.max(0, max - count));
+	}
+	await spend(context, tx, quotas, allowed);
+	return allowed;
+}
+
+/** For each quota, in one read: the refusal that spending from it would give, or null. */
+export async function refusalsOf(
+	{ clock, keys }: Context,
+	tx: Transaction,
+	quotas: readonly Quota[],
+): Promise<(Refusal | null)[]> {
+	const keyed = quotas.map(({ of, max }) => ({ key: keys.hash('counter', ...of), max }));
+	const counters = await tx.counters.findAll(keyed.map(({ key }) => key));
+	return keyed.map(({ key, max }) => {
+		const spent = counters.find((counter) => counter.key === key && counter.count >= max);
+		const retryAfterMs = (spent?.expiresAt.getTime() ?? 0) - clock.now().getTime();
+		return retryAfterMs > 0 ? new Refusal('too_often', { retryAfterMs }) : null;
+	});
 }

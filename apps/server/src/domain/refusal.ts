@@ -19,8 +19,9 @@ export class Refusal extends Error {
 	constructor(
 		readonly code: ErrorCode,
 		readonly details: Details = {},
+		message: string = ERRORS[code].message,
 	) {
-		super(ERRORS[code].message);
+		super(message);
 	}
 
 	get body(): ErrorBody {

@@ -12,3 +12,6 @@ export function pathId(param: unknown): string {
 	if (!id.ok) throw new Refusal('not_found');
 	return id.value;
 }
+
+/** Routes about a roll stand under both. */
+export const ROLL_PATHS = ['/elections/:id', '/groups/:id'] as const;

@@ -78,6 +78,7 @@ export interface AccountTables {
 		markUsed(hash: string): Promise<void>;
 	};
 	readonly counters: {
+		findAll(keys: readonly string[]): Promise<(Counter & { key: string })[]>;
 		/** Adds to a count, which starts anew, for `windowMs`, once it has expired. */
 		add(key: string, amount: number, now: Date, windowMs: number): Promise<Counter>;
 	};

@@ -4,7 +4,8 @@ import type { Slice } from './slice';
 export interface AlertRecord {
 	readonly id: string;
 	readonly userId: string;
-	readonly electionId: string;
+	/** The election or group that it is about. */
+	readonly rollId: string;
 	readonly kind: AlertKind;
 	readonly read: boolean;
 	readonly createdAt: Date;
@@ -12,20 +13,25 @@ export interface AlertRecord {
 
 export type NewAlert = Omit<AlertRecord, 'id' | 'read'>;
 
-/** Which participants hear of something. */
-export type Audience = 'admitted' | 'not_voted' | 'not_rejected';
+/** Who on a roll hears of something. `listed` are the accounts on its list that have not joined. */
+export type Audience = 'admitted' | 'not_voted' | 'awaiting_review' | 'listed';
 
 export interface AlertTables {
 	readonly alerts: {
-		/** Both ways of adding keep one alert per user, election and kind. */
+		/** A user has one alert per roll and kind. Adding it again makes it new. */
 		add(alerts: readonly NewAlert[]): Promise<void>;
-		/** One that a user has from before `renewBefore` becomes new again. */
+		/** Leaves one that a user already has, unless it is from before `renewBefore`. */
 		addForAll(alert: Omit<NewAlert, 'userId'>, who: Audience, renewBefore?: Date): Promise<void>;
 		/** Newest first. */
 		list(userId: string, slice: Slice): Promise<AlertRecord[]>;
 		countUnread(userId: string): Promise<number>;
-		/** False if the user has no such alert. */
-		markRead(id: string, userId: string): Promise<boolean>;
-		removeOf(userId: string): Promise<void>;
+		/** Answers how many of these the user has. */
+		markRead(userId: string, ids: readonly string[]): Promise<number>;
+		/** All of these users' alerts, or those about one roll. */
+		markAllRead(userIds: readonly string[], rollId?: string): Promise<void>;
+		remove(
+			where:
+				{ userId: string; rollId?: string } | { userId?: string; rollId: string; kind: AlertKind },
+		): Promise<void>;
 	};
 }

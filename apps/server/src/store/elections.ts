@@ -3,23 +3,35 @@ import type {
 	ElectionType,
 	HomeTab,
 	Option,
+	ParticipantState,
 	ResultVisibility,
 	Rules,
 	ScheduleChange,
 	Timing,
 } from '@quorate/core';
+import type { GroupRecord } from './groups';
 import type { BallotStub, Headcount, ParticipantRecord } from './participants';
 import type { Slice } from './slice';
+
+export interface Electorate {
+	/** The least that `eligible` can be. */
+	readonly eligible: number;
+	/** The list was empty at the opening, so people listed later count too. */
+	readonly followsList: boolean;
+}
 
 export interface ElectionRecord {
 	readonly id: string;
 	readonly revision: string;
 	readonly organizerId: string;
+	readonly groupId: string | null;
 	readonly title: string;
 	readonly description: string;
 	readonly type: ElectionType;
 	/** As last recorded. Read it through core's `statusAt`. */
 	readonly status: ElectionStatus;
+	/** False for a draft, and for one cancelled as a draft. */
+	readonly wasPublished: boolean;
 	readonly opensAt: Date;
 	readonly closesAt: Date;
 	readonly timing: Timing;
@@ -33,17 +45,29 @@ export interface ElectionRecord {
 	readonly maxSelections: number | null;
 	readonly votesPerVoter: number | null;
 	readonly resultVisibility: ResultVisibility;
+	/** In a group, its own settings and code take the place of these three. */
+	readonly listedOnly: boolean;
 	readonly requireReview: boolean;
 	readonly inviteCode: string;
+	/** Fixed when voting opens. */
+	readonly electorate: Electorate | null;
+	readonly notJoinedAtEnd: number | null;
 	readonly createdAt: Date;
 }
 
 /** An election with all that one user's view of it needs. */
 export interface ElectionView extends ElectionRecord {
 	readonly organizerName: string;
+	readonly group: Omit<GroupRecord, 'closedAt'> | null;
+	/** In a group, those waiting and not joined are the group's. */
 	readonly headcount: Headcount;
+	readonly canManage: boolean;
+	readonly stateInGroup: ParticipantState | null;
 	readonly me: (Pick<ParticipantRecord, 'id' | 'state'> & BallotStub) | null;
 }
+
+/** Lists are in ascending order of `sortKey`. */
+export type SortedView = ElectionView & { readonly sortKey: number };
 
 export type JobKind =
 	| 'open'
@@ -68,18 +92,21 @@ export interface ElectionTables {
 		find(where: { id: string } | { inviteCode: string }): Promise<ElectionRecord | null>;
 		findAll(ids: readonly string[]): Promise<ElectionRecord[]>;
 		view(id: string, userId: string | null): Promise<ElectionView | null>;
-		/** In ascending order of `sortKey`. */
-		listTab(
+		listTab(userId: string, tab: HomeTab, now: Date, slice: Slice): Promise<SortedView[]>;
+		listGroup(
 			userId: string,
-			tab: HomeTab,
+			of: { groupId: string; withDrafts: boolean },
 			now: Date,
 			slice: Slice,
-		): Promise<(ElectionView & { sortKey: number })[]>;
+		): Promise<SortedView[]>;
 		/** Those not recorded as closed or cancelled. */
-		unfinishedOf(organizerId: string): Promise<ElectionRecord[]>;
-		/** False if its id or invite code is taken. */
+		unfinished(where: { organizerId: string } | { groupId: string }): Promise<ElectionRecord[]>;
+		/** False if its id is any roll's. */
 		insert(election: ElectionRecord): Promise<boolean>;
 		update(id: string, changes: Partial<ElectionRecord>): Promise<void>;
+		/** Gives one organizer's elections in a group to another. */
+		handOver(groupId: string, from: string, to: string): Promise<void>;
+		/** Removes its list too. */
 		remove(id: string): Promise<void>;
 	};
 	readonly jobs: {

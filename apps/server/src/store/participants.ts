@@ -1,4 +1,4 @@
-import type { ParticipantState } from '@quorate/core';
+import type { NameClaim, ParticipantState } from '@quorate/core';
 import type { Slice } from './slice';
 
 /** The name fields are null once the person has deleted their account. */
@@ -17,14 +17,33 @@ export interface BallotStub {
 	readonly castAt: Date | null;
 }
 
+/** Someone on a roll. A group's member has one in the group, and one in each vote that they are in. */
 export interface ParticipantRecord extends ParticipantName, BallotStub {
 	readonly id: string;
-	readonly electionId: string;
+	/** An election's id or a group's. */
+	readonly rollId: string;
 	readonly userId: string;
 	readonly state: ParticipantState;
 	readonly joinedAt: Date;
-	/** Left by a deleted account until the election ends, so that its phone gets this row back. */
+	/** Puts the row in the search indexes, which slow down writing it. */
+	readonly oftenSearched: boolean;
+	/** These three are as they were on joining. */
+	readonly isListed: boolean;
+	readonly listedName: string | null;
+	readonly selfieId: string | null;
+	/** Left by a deleted account until the roll ends, so that its phone is known when it returns. */
 	readonly returnHash: string | null;
+	/** Counts as admitted whatever its state, because the deleted account before it did. */
+	readonly keepsPlace: boolean;
+}
+
+export interface ParticipantFilter {
+	readonly rollId: string;
+	readonly state?: ParticipantState;
+	/** Each must be in `searchName`. */
+	readonly words: readonly string[];
+	/** As the roll's rows have it. */
+	readonly oftenSearched: boolean;
 }
 
 export interface Headcount {
@@ -37,36 +56,42 @@ export interface Headcount {
 export interface ParticipantTables {
 	readonly participants: {
 		findAll(ids: readonly string[]): Promise<ParticipantRecord[]>;
-		findByUsers(electionId: string, userIds: readonly string[]): Promise<ParticipantRecord[]>;
-		findByReturnHash(returnHash: string): Promise<ParticipantRecord | null>;
+		findByUsers(
+			rollIds: readonly string[],
+			userIds: readonly string[],
+		): Promise<ParticipantRecord[]>;
+		findByReturnHashes(rollId: string, hashes: readonly string[]): Promise<ParticipantRecord[]>;
 		allOfUser(userId: string): Promise<ParticipantRecord[]>;
 		/** In order of `joinedAt`. */
-		list(
-			electionId: string,
-			state: ParticipantState | undefined,
-			slice: Slice,
-		): Promise<ParticipantRecord[]>;
-		/** In order of `joinedAt`. */
-		admittedIds(electionId: string): Promise<string[]>;
-		/** Other admitted people whose `searchName` contains the text, in order of it. */
-		search(
-			electionId: string,
+		list(filter: ParticipantFilter, slice: Slice): Promise<ParticipantRecord[]>;
+		/** Those admitted and `oftenSearched`, in order of `searchName`. */
+		candidates(
+			rollId: string,
 			exceptUserId: string,
-			text: string,
+			words: readonly string[],
 			slice: Slice<string>,
 		): Promise<ParticipantRecord[]>;
-		/** The highest number that this name has in the election, and whether `wanted` is in use. */
+		/** In order of `joinedAt`. */
+		admittedIds(rollId: string): Promise<string[]>;
+		phonesYetToVote(electionId: string): Promise<string[]>;
+		countRejected(rollId: string): Promise<number>;
+		/** For each claim, the highest number that its name has on the roll, and whether its own is in use. */
 		nameNumbers(
-			electionId: string,
-			nameKey: string,
-			wanted: number,
-		): Promise<{ highest: number; taken: boolean }>;
-		insert(participant: ParticipantRecord): Promise<void>;
+			rollId: string,
+			claims: readonly NameClaim[],
+		): Promise<{ highest: number; taken: boolean }[]>;
+		insert(participants: readonly ParticipantRecord[]): Promise<void>;
+		/** Copies the living accounts in a state to another roll, without their stubs. Answers how many. */
+		copy(
+			from: string,
+			state: ParticipantState,
+			to: Pick<ParticipantRecord, 'rollId' | 'oftenSearched'>,
+		): Promise<number>;
 		update(id: string, changes: Partial<ParticipantRecord>): Promise<void>;
-		/** In every election recorded as closed or cancelled. */
-		clearReturnHashes(): Promise<void>;
+		remove(id: string): Promise<void>;
+		clearReturnHashes(rollId: string): Promise<void>;
 	};
 	readonly headcounts: {
-		add(electionId: string, change: Pick<Headcount, 'admitted' | 'waiting'>): Promise<void>;
+		add(rollId: string, change: Partial<Omit<Headcount, 'voted'>>): Promise<void>;
 	};
 }

@@ -5,3 +5,5 @@ export interface Slice<Key = number> {
 	readonly after: Cursor<Key> | null;
 	readonly limit: number;
 }
+
+export const WHOLE_LIST: Slice = { after: null, limit: Number.MAX_SAFE_INTEGER };

@@ -35,6 +35,8 @@ const ElectionFieldsSchema = v.object({
 	...ScheduleSchema.entries,
 	timing: v.nullish(TimingSchema, {}),
 	resultVisibility: v.optional(v.picklist(RESULT_VISIBILITIES), 'after_close'),
+	groupId: v.nullish(IdSchema),
+	listedOnly: v.optional(v.boolean()),
 	requireReview: v.optional(v.boolean(), false),
 });
 

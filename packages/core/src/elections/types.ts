@@ -53,6 +53,7 @@ export interface Election {
 	readonly revision: string;
 	readonly organizerId: string;
 	readonly organizerName: string;
+	readonly group: { readonly id: string; readonly name: string } | null;
 	readonly title: string;
 	readonly description: string;
 	readonly type: ElectionType;
@@ -72,6 +73,8 @@ export interface Election {
 	readonly maxSelections: number | null;
 	readonly votesPerVoter: number | null;
 	readonly resultVisibility: ResultVisibility;
+	/** In a group, these two and the code are the group's. */
+	readonly listedOnly: boolean;
 	readonly requireReview: boolean;
 	/** The code and its link are null for all but the organizer and admitted voters. */
 	readonly inviteCode: string | null;

@@ -1,22 +1,24 @@
-import { isUnderway, statusAt, type Lifecycle } from '../elections/lifecycle';
-import type { Instant } from '../time';
+import * as v from 'valibot';
+import { IdSchema } from '../api/conventions';
 import type { ParticipantState } from './types';
 
 export type ReviewDecision = 'admit' | 'reject';
 
-/** The state after a decision, or null where it is refused: an admitted voter stays admitted. */
+export const AdmitSchema = v.object({
+	/** The entry under which this person is listed with another phone. */
+	invitationId: v.nullish(IdSchema),
+	/** The selfie that the organizer looked at. */
+	selfieUrl: v.nullish(v.string()),
+});
+
+export type AdmitRequest = v.InferOutput<typeof AdmitSchema>;
+
+/** The state after a decision, or null where it is refused: only a group can remove someone admitted. */
 export function stateAfterReview(
 	state: ParticipantState,
 	decision: ReviewDecision,
+	inGroup: boolean = false,
 ): ParticipantState | null {
 	if (decision === 'admit') return 'admitted';
-	return state === 'admitted' ? null : 'rejected';
-}
-
-/** The time in which an organizer may see participants' selfies. */
-export function isUnderReview(
-	election: Lifecycle & { readonly requireReview: boolean },
-	now: Instant,
-): boolean {
-	return election.requireReview && isUnderway(statusAt(election, now));
+	return state === 'admitted' && !inGroup ? null : 'rejected';
 }

@@ -6,6 +6,8 @@ export const alerts = {
 			closing_soon: 'Last hour of voting',
 			results: 'Results are ready',
 			cancelled: 'This vote was called off',
+			admitted: 'You were admitted',
+			rejected: 'You were not admitted',
 		},
 		unread: 'Unread',
 		emptyTitle: 'No alerts',

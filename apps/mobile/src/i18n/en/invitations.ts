@@ -26,7 +26,7 @@ export const invitations = {
 		none: 'Invitations that you send or share will be listed here.',
 		link: 'Shared link',
 		formerMember: 'Former member',
-		state: { sent: 'Sent', failed: 'Failed', accepted: 'Accepted' },
+		state: { listed: 'Not texted', sent: 'Sent', failed: 'Failed', accepted: 'Accepted' },
 		retryTo: 'Retry {{phone}}',
 	},
 } as const;

@@ -19,6 +19,8 @@ const ICONS: Record<AlertKind, IconName> = {
 	closing_soon: 'hourglass-end',
 	results: 'chart-simple',
 	cancelled: 'ban',
+	admitted: 'user-check',
+	rejected: 'user-xmark',
 };
 
 function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
@@ -32,7 +34,7 @@ function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
 	function open(): void {
 		if (!read) markRead(id);
 		if (inviteCode && !alert.hasJoined) navigation.navigate('Join', { code: inviteCode });
-		else navigation.navigate('Overview', { electionId });
+		else if (electionId) navigation.navigate('Overview', { electionId });
 	}
 
 	return (

@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerSheet, type PickerItem } from '../../components/layout/PickerSheet';
+import { PickerSheet } from '../../components/layout/PickerSheet';
+import { type PickerItem } from '../../components/layout/picker-search';
 import { Button } from '../../components/ui/Button';
 import { Callout, FailureCallout } from '../../components/ui/Callout';
 import { useServices } from '../../session/services';

@@ -11,6 +11,7 @@ import { Pill, type PillLook } from '../../components/ui/Pill';
 import { useLook } from '../../theme/useLook';
 
 const STATE_LOOKS: Record<Invitation['state'], PillLook> = {
+	listed: { tone: 'muted', icon: 'list' },
 	sent: { tone: 'primary', icon: 'paper-plane' },
 	failed: { tone: 'error', icon: 'circle-exclamation' },
 	accepted: { tone: 'success', icon: 'check' },

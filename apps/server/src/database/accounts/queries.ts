@@ -1,12 +1,16 @@
 import { Any, LessThanOrEqual, type EntityManager } from 'typeorm';
 import type { Account, AccountTables } from '../../store/accounts';
-import { firstRow, onlyRow } from '../rows';
+import { batchedByKey } from '../../store/batched';
+import { onlyRow } from '../rows';
 import { selectList } from '../table';
 import { Counters, RefreshTokens, Selfies, Sessions, SignInCodes, Users } from './entities';
 
-const ACCOUNT_OF_SESSION = `
-	SELECT ${selectList(Users, 'u')} FROM users u
-	WHERE u.id = (SELECT user_id FROM sessions WHERE id = $1)`;
+const ACCOUNTS_OF_SESSIONS = `
+	SELECT ${selectList(Users, 'u')} FROM unnest($1::uuid[]) WITH ORDINALITY AS asked (id, turn)
+	LEFT JOIN LATERAL (
+		SELECT * FROM users WHERE id = (SELECT user_id FROM sessions WHERE id = asked.id) LIMIT 1
+	) u ON true
+	ORDER BY turn`;
 
 const ADD_TO_COUNTER = `
 	INSERT INTO counters AS c VALUES ($1, greatest($2, 0), $4)
@@ -22,6 +26,12 @@ const REMOVE_EXPIRED_TOKENS = `
 		AND NOT EXISTS (SELECT FROM refresh_tokens WHERE session_id = s.id AND expires_at > $1)`;
 
 export function accountTables(db: EntityManager): AccountTables {
+	// Nearly every request asks, so those that arrive together share a statement.
+	const accountOfSession = batchedByKey<string, Account | null>(async (_, sessionIds) =>
+		(await db.query<Account[]>(ACCOUNTS_OF_SESSIONS, [sessionIds])).map((row) =>
+			row.id ? row : null,
+		),
+	);
 	return {
 		users: {
 			findAll: (ids) => db.findBy(Users, { id: Any(ids) }),
@@ -42,7 +52,7 @@ export function accountTables(db: EntityManager): AccountTables {
 			remove: async (where) => void (await db.delete(SignInCodes, where)),
 		},
 		sessions: {
-			findAccount: (sessionId) => firstRow(db, ACCOUNT_OF_SESSION, [sessionId]),
+			findAccount: (sessionId) => accountOfSession('', sessionId),
 			insert: async (session) => void (await db.insert(Sessions, session)),
 			remove: async (where) => void (await db.delete(Sessions, where)),
 		},
@@ -52,6 +62,7 @@ export function accountTables(db: EntityManager): AccountTables {
 			markUsed: async (hash) => void (await db.update(RefreshTokens, { hash }, { used: true })),
 		},
 		counters: {
+			findAll: (keys) => db.findBy(Counters, { key: Any(keys) }),
 			add: (key, amount, now, windowMs) =>
 				onlyRow(db, ADD_TO_COUNTER, [key, amount, now, new Date(now.getTime() + windowMs)]),
 		},

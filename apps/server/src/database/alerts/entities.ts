@@ -6,13 +6,17 @@ export const Alerts = table<AlertRecord>(
 	{
 		id: primary(randomUuid),
 		userId: idIn('users'),
-		electionId: idIn('elections'),
+		rollId: idIn('rolls'),
 		kind: text,
 		read: { ...boolean, default: false },
 		createdAt: time,
 	},
 	{
-		uniques: [{ columns: ['userId', 'electionId', 'kind'] }],
-		indices: [{ columns: ['userId', 'createdAt', 'id'] }],
+		uniques: [{ columns: ['userId', 'rollId', 'kind'] }],
+		indices: [
+			{ columns: ['userId', 'createdAt', 'id'] },
+			{ columns: ['userId'], where: 'NOT read' },
+			{ columns: ['rollId'], where: `kind = 'invite'` },
+		],
 	},
 );

@@ -1,9 +1,7 @@
-import DataLoader from 'dataloader';
 import type { EntityManager } from 'typeorm';
 import type { Cast } from '../../store/ballots';
+import { batchedByKey } from '../../store/batched';
 import { onlyRow } from '../rows';
-
-const MAX_BATCH = 256;
 
 async function castTogether(
 	db: EntityManager,
@@ -29,19 +27,8 @@ async function castTogether(
  * Each is answered only after that statement has committed.
  */
 export function castQueue(db: EntityManager): (cast: Cast) => Promise<boolean> {
-	const queues = new Map<string, DataLoader<Cast, boolean>>();
-	const startQueue = (electionId: string): DataLoader<Cast, boolean> =>
-		new DataLoader(
-			(casts) => {
-				queues.delete(electionId);
-				return castTogether(db, electionId, casts);
-			},
-			{ cache: false, maxBatchSize: MAX_BATCH, batchScheduleFn: (send) => setImmediate(send) },
-		);
-
-	return (cast) => {
-		const queue = queues.get(cast.electionId) ?? startQueue(cast.electionId);
-		queues.set(cast.electionId, queue);
-		return queue.load(cast);
-	};
+	const enqueue = batchedByKey<Cast, boolean>((electionId, casts) =>
+		castTogether(db, electionId, casts),
+	);
+	return (cast) => enqueue(cast.electionId, cast);
 }

@@ -16,13 +16,15 @@ import {
 export const Elections = table<ElectionRecord>(
 	'elections',
 	{
-		id: primary(uuid),
+		id: primary(idIn('rolls', 'CASCADE')),
 		revision: uuid,
 		organizerId: idIn('users'),
+		groupId: nullable(idIn('groups')),
 		title: text,
 		description: text,
 		type: text,
 		status: text,
+		wasPublished: boolean,
 		opensAt: time,
 		closesAt: time,
 		timing: json,
@@ -36,11 +38,14 @@ export const Elections = table<ElectionRecord>(
 		maxSelections: nullable(integer),
 		votesPerVoter: nullable(integer),
 		resultVisibility: text,
+		listedOnly: boolean,
 		requireReview: boolean,
 		inviteCode: unique(text),
+		electorate: nullable(json),
+		notJoinedAtEnd: nullable(integer),
 		createdAt: time,
 	},
-	{ indices: [{ columns: ['organizerId'] }] },
+	{ indices: [{ columns: ['organizerId'] }, { columns: ['groupId', 'status'] }] },
 );
 
 export const Jobs = table<JobRecord>(

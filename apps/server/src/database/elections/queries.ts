@@ -1,5 +1,7 @@
 import { Any, In, LessThanOrEqual, type EntityManager } from 'typeorm';
 import type { ElectionTables } from '../../store/elections';
+import { Rolls } from '../rolls/entities';
+import { insertRoll } from '../rolls/queries';
 import { insertNew } from '../rows';
 import { Elections, Jobs } from './entities';
 import { electionViews } from './views';
@@ -10,14 +12,16 @@ export function electionTables(db: EntityManager): ElectionTables {
 			...electionViews(db),
 			find: (where) => db.findOneBy(Elections, where),
 			findAll: (ids) => db.findBy(Elections, { id: Any(ids) }),
-			unfinishedOf: (organizerId) =>
-				db.findBy(Elections, { organizerId, status: In(['draft', 'scheduled', 'open']) }),
-			insert: async (election) => (await insertNew(db, Elections, [election])) > 0,
+			unfinished: (where) =>
+				db.findBy(Elections, { ...where, status: In(['draft', 'scheduled', 'open']) }),
+			insert: (election) => insertRoll(db, Elections, election),
 			update: async (id, changes) => void (await db.update(Elections, { id }, changes)),
-			remove: async (id) => void (await db.delete(Elections, { id })),
+			handOver: async (groupId, from, to) =>
+				void (await db.update(Elections, { groupId, organizerId: from }, { organizerId: to })),
+			remove: async (id) => void (await db.delete(Rolls, { id })),
 		},
 		jobs: {
-			add: async (jobs) => void (await insertNew(db, Jobs, [...jobs])),
+			add: async (jobs) => void (await insertNew(db, Jobs, jobs)),
 			async takeDue(now) {
 				const job = await db.findOne(Jobs, {
 					where: { dueAt: LessThanOrEqual(now) },

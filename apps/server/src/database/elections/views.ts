@@ -1,34 +1,40 @@
 import type { HomeTab } from '@quorate/core';
 import type { EntityManager } from 'typeorm';
-import type { ElectionTables, ElectionView } from '../../store/elections';
-import { firstRow, LOWEST_ID } from '../rows';
+import { batchedByKey } from '../../store/batched';
+import type { ElectionTables, ElectionView, SortedView } from '../../store/elections';
+import type { Slice } from '../../store/slice';
+import { headcountOf } from '../rolls/queries';
+import { LOWEST_ID } from '../rows';
 import { selectList } from '../table';
 import { Elections } from './entities';
-
-// One statement, because every phone in the hall polls it. $1 is the viewer.
-const VIEW_COLUMNS = `
+// One statement, because every phone in the hall polls it.
+const viewColumns = (viewer: string): string => `
 	${selectList(Elections, 'e')},
 	(SELECT display_name FROM users WHERE id = e.organizer_id) AS "organizerName",
 	(SELECT json_build_object(
-		'admitted', coalesce(sum(admitted), 0),
-		'waiting', coalesce(sum(waiting), 0),
-		'voted', coalesce(sum(voted), 0),
-		'notJoined', (
-			SELECT count(phone) FROM invitations i WHERE election_id = e.id AND NOT EXISTS (
-				SELECT FROM users u JOIN participants p ON p.user_id = u.id
-				WHERE u.phone = i.phone AND p.election_id = e.id AND p.state <> 'awaiting_review'))
-	) FROM headcounts WHERE election_id = e.id) AS headcount,
+		'id', id, 'name', name, 'inviteCode', invite_code,
+		'listedOnly', listed_only, 'requireReview', require_review
+	) FROM groups WHERE id = e.group_id) AS group,
+	${headcountOf('e.id', 'coalesce(e.group_id, e.id)')} AS headcount,
+	((e.organizer_id = ${viewer}
+		OR (SELECT true FROM organizers WHERE group_id = e.group_id AND user_id = ${viewer})
+	) IS TRUE) AS "canManage",
+	(SELECT state FROM participants WHERE user_id = ${viewer} AND roll_id = e.group_id) AS "stateInGroup",
 	(SELECT json_build_object(
 		'id', id, 'state', state, 'hasVoted', has_voted,
 		'clientBallotId', client_ballot_id, 'receiptCode', receipt_code, 'castAt', cast_at
-	) FROM participants WHERE user_id = $1 AND election_id = e.id) AS me`;
+	) FROM participants WHERE user_id = ${viewer} AND roll_id = e.id) AS me`;
 
-const ONE_VIEW = `SELECT ${VIEW_COLUMNS} FROM elections e WHERE e.id = $2`;
+const VIEWS_OF_ONE = `
+	SELECT ${viewColumns('viewer.id')}
+	FROM elections e, unnest($2::uuid[]) WITH ORDINALITY AS viewer (id, turn)
+	WHERE e.id = $1 ORDER BY viewer.turn`;
 
+// In a list, $1 is the viewer and $2 the time.
 const millis = (time: string): string => `round(extract(epoch FROM ${time}) * 1000)::float8`;
-const JOINED = 'participants p JOIN elections e ON e.id = p.election_id WHERE p.user_id = $1';
-const ORGANIZED = 'elections e WHERE e.organizer_id = $1';
-// $2 is the time.
+const JOINED = 'participants p JOIN elections e ON e.id = p.roll_id WHERE p.user_id = $1';
+const ORGANIZED = `elections e WHERE (
+	e.organizer_id = $1 OR e.group_id = ANY(ARRAY(SELECT group_id FROM organizers WHERE user_id = $1)))`;
 const UNFINISHED = `(e.status = 'draft' OR e.status IN ('scheduled', 'open') AND e.closes_at > $2)`;
 // Larger than any time in milliseconds: adding it sorts last, and subtracting from it reverses.
 const FAR = '1e15';
@@ -45,10 +51,18 @@ const TAB_ROWS: Record<HomeTab, string> = {
 		UNION SELECT e.id, ${LATEST_END_FIRST} FROM ${ORGANIZED} AND NOT ${UNFINISHED}`,
 };
 
-const tabPage = (tab: HomeTab): string => `
-	SELECT page.key AS "sortKey", ${VIEW_COLUMNS}
+// Those under way by their opening, then the drafts as they were written, then the ended.
+const GROUP_ROWS = `
+	SELECT e.id, CASE
+		WHEN e.status = 'draft' THEN ${FAR} / 4 + ${millis('e.created_at')}
+		WHEN ${UNFINISHED} THEN ${millis('coalesce(e.opened_at, e.opens_at)')}
+		ELSE ${LATEST_END_FIRST} END
+	FROM elections e WHERE e.group_id = $6 AND (e.was_published OR $7)`;
+
+const pageOf = (rows: string): string => `
+	SELECT page.key AS "sortKey", ${viewColumns('$1::uuid')}
 	FROM (
-		SELECT * FROM (${TAB_ROWS[tab]}) tab (id, key)
+		SELECT * FROM (${rows}) list (id, key)
 		WHERE (key, id) > ($3, $4) ORDER BY key, id LIMIT $5
 	) page JOIN elections e ON e.id = page.id
 	ORDER BY page.key, page.id`;
@@ -61,19 +75,24 @@ function revived<View extends ElectionView>(view: View): View {
 
 export function electionViews(
 	db: EntityManager,
-): Pick<ElectionTables['elections'], 'view' | 'listTab'> {
+): Pick<ElectionTables['elections'], 'view' | 'listTab' | 'listGroup'> {
+	async function page(
+		rows: string,
+		userId: string,
+		now: Date,
+		{ after, limit }: Slice,
+		...more: unknown[]
+	): Promise<SortedView[]> {
+		const parameters = [userId, now, ...(after ?? [-Infinity, LOWEST_ID]), limit, ...more];
+		return (await db.query<SortedView[]>(pageOf(rows), parameters)).map(revived);
+	}
 	return {
-		async view(id, userId) {
-			const view = await firstRow<ElectionView>(db, ONE_VIEW, [userId, id]);
-			return view && revived(view);
-		},
-		async listTab(userId, tab, now, { after, limit }) {
-			const parameters = [userId, now, ...(after ?? [-Infinity, LOWEST_ID]), limit];
-			const views = await db.query<(ElectionView & { sortKey: number })[]>(
-				tabPage(tab),
-				parameters,
-			);
-			return views.map(revived);
-		},
+		view: batchedByKey<string | null, ElectionView | null>(async (id, userIds) => {
+			const views = (await db.query<ElectionView[]>(VIEWS_OF_ONE, [id, userIds])).map(revived);
+			return userIds.map((_, turn) => views[turn] ?? null);
+		}),
+		listTab: (userId, tab, now, slice) => page(TAB_ROWS[tab], userId, now, slice),
+		listGroup: (userId, { groupId, withDrafts }, now, slice) =>
+			page(GROUP_ROWS, userId, now, slice, groupId, withDrafts),
 	};
 }

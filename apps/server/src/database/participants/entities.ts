@@ -1,4 +1,4 @@
-import type { Headcount, ParticipantRecord } from '../../store/participants';
+import type { ParticipantRecord } from '../../store/participants';
 import {
 	boolean,
 	idIn,
@@ -16,7 +16,7 @@ export const Participants = table<ParticipantRecord>(
 	'participants',
 	{
 		id: primary(uuid),
-		electionId: idIn('elections'),
+		rollId: idIn('rolls'),
 		userId: idIn('users'),
 		state: text,
 		joinedAt: time,
@@ -24,36 +24,28 @@ export const Participants = table<ParticipantRecord>(
 		searchName: nullable(sortKey),
 		nameKey: nullable(sortKey),
 		nameNumber: nullable(integer),
+		oftenSearched: boolean,
+		isListed: boolean,
+		listedName: nullable(text),
+		selfieId: nullable(uuid),
 		returnHash: nullable(text),
+		keepsPlace: boolean,
 		hasVoted: boolean,
 		clientBallotId: nullable(uuid),
 		receiptCode: nullable(text),
 		castAt: nullable(time),
 	},
 	{
-		uniques: [
-			{ columns: ['userId', 'electionId'] },
-			{ columns: ['nameKey', 'electionId', 'nameNumber'] },
-		],
+		uniques: [{ columns: ['userId', 'rollId'] }, { columns: ['nameKey', 'rollId', 'nameNumber'] }],
 		indices: [
-			{ columns: ['state', 'electionId', 'joinedAt', 'id'] },
+			{ columns: ['state', 'rollId', 'joinedAt', 'id'] },
 			{
-				columns: ['electionId', 'searchName', 'id'],
-				where: `state = 'admitted' AND search_name IS NOT NULL`,
+				columns: ['rollId', 'searchName', 'id'],
+				where: `state = 'admitted' AND often_searched`,
 			},
 			// TypeORM cannot describe a trigram index, so only migrations change it.
 			{ name: 'participants_search_name_idx', columns: ['searchName'], synchronize: false },
-			{ columns: ['returnHash'], unique: true, where: 'return_hash IS NOT NULL' },
+			{ columns: ['rollId', 'returnHash'], unique: true, where: 'return_hash IS NOT NULL' },
 		],
 	},
 );
-
-export const Headcounts = table<
-	Omit<Headcount, 'notJoined'> & { electionId: string; shard: number }
->('headcounts', {
-	electionId: primary(idIn('elections')),
-	shard: primary(integer),
-	admitted: integer,
-	waiting: integer,
-	voted: integer,
-});

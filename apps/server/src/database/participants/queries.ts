@@ -1,72 +1,115 @@
 import { PARTICIPANT_STATES } from '@quorate/core';
-import { Any, type EntityManager } from 'typeorm';
-import type { ParticipantTables } from '../../store/participants';
-import { LOWEST_ID, onlyRow } from '../rows';
+import { Any, IsNull, Not, type EntityManager } from 'typeorm';
+import type { ParticipantFilter, ParticipantTables } from '../../store/participants';
+import { containing, insertNew, LOWEST_ID, onlyRow } from '../rows';
 import { selectList } from '../table';
 import { Participants } from './entities';
 
+/** One condition for each word, because only those can use the trigram index. */
+const holdingEach = (words: readonly string[], firstParameter: number): string =>
+	words.map((_, index) => `AND search_name LIKE $${firstParameter + index}`).join(' ');
+
 // A page of each state, merged, so that one index serves the list with and without a state.
-const PAGE_BY_JOINING = `
+const pageByJoining = ({ words, oftenSearched }: ParticipantFilter): string => `
 	SELECT ${selectList(Participants, 'p')}
 	FROM unnest($2::text[]) wanted, LATERAL (
 		SELECT * FROM participants
-		WHERE election_id = $1 AND state = wanted AND (joined_at, id) > ($3, $4)
+		WHERE roll_id = $1 AND state = wanted AND (joined_at, id) > ($3, $4)
+			${oftenSearched && words.length > 0 ? 'AND often_searched' : ''} ${holdingEach(words, 6)}
 		ORDER BY joined_at, id LIMIT $5
 	) p
 	ORDER BY p.joined_at, p.id LIMIT $5`;
 
-const PAGE_BY_NAME = `
+const pageByName = (words: readonly string[]): string => `
 	SELECT ${selectList(Participants, 'p')} FROM participants p
-	WHERE election_id = $1 AND state = 'admitted' AND search_name IS NOT NULL AND user_id <> $2
-		AND ($3 = '%%' OR search_name LIKE $3) AND (search_name, id) > ($4, $5)
-	ORDER BY search_name, id LIMIT $6`;
+	WHERE roll_id = $1 AND state = 'admitted' AND often_searched AND user_id <> $2
+		AND (search_name, id) > ($3, $4) ${holdingEach(words, 6)}
+	ORDER BY search_name, id LIMIT $5`;
 
 const ADMITTED_IDS = `
-	SELECT id FROM participants WHERE election_id = $1 AND state = 'admitted' ORDER BY joined_at, id`;
+	SELECT id FROM participants WHERE roll_id = $1 AND state = 'admitted' ORDER BY joined_at, id`;
+
+const YET_TO_VOTE = `
+	SELECT phone FROM participants p JOIN users u ON u.id = p.user_id
+	WHERE roll_id = $1 AND state = 'admitted' AND NOT has_voted AND phone IS NOT NULL`;
 
 const NAME_NUMBERS = `
-	SELECT coalesce(max(name_number), 0) AS highest,
-		EXISTS (SELECT FROM participants WHERE election_id = $1 AND name_key = $2 AND name_number = $3) AS taken
-	FROM participants WHERE election_id = $1 AND name_key = $2`;
+	SELECT
+		(SELECT coalesce(max(name_number), 0) FROM participants WHERE roll_id = $1 AND name_key = key) AS highest,
+		(SELECT true FROM participants WHERE roll_id = $1 AND name_key = key AND name_number = number) IS TRUE AS taken
+	FROM unnest($2::text[], $3::integer[]) WITH ORDINALITY AS claim (key, number, turn) ORDER BY turn`;
 
-const CLEAR_RETURN_HASHES = `
-	UPDATE participants p SET return_hash = NULL
-	WHERE return_hash IS NOT NULL
-		AND (SELECT status FROM elections WHERE id = p.election_id) IN ('closed', 'cancelled')`;
+const COPIED = `user_id, state, joined_at, display_name, search_name, name_key, name_number,
+	is_listed, listed_name, selfie_id`;
+const COPY = `
+	WITH copied AS (
+		INSERT INTO participants (id, roll_id, often_searched, has_voted, keeps_place, ${COPIED})
+		SELECT gen_random_uuid(), $3, $4, false, false, ${COPIED} FROM participants
+		WHERE roll_id = $1 AND state = $2 AND display_name IS NOT NULL
+		RETURNING 1
+	) SELECT count(*)::integer FROM copied`;
 
 export function participantTables(db: EntityManager): ParticipantTables {
 	return {
 		participants: {
 			findAll: (ids) => db.findBy(Participants, { id: Any(ids) }),
-			findByUsers: (electionId, userIds) =>
-				db.findBy(Participants, { electionId, userId: Any(userIds) }),
-			findByReturnHash: (returnHash) => db.findOneBy(Participants, { returnHash }),
+			findByUsers: (rollIds, userIds) =>
+				db.findBy(Participants, { rollId: Any(rollIds), userId: Any(userIds) }),
+			findByReturnHashes: (rollId, hashes) =>
+				db.findBy(Participants, { rollId, returnHash: Any(hashes) }),
 			allOfUser: (userId) => db.findBy(Participants, { userId }),
-			list(electionId, state, { after, limit }) {
+			list(filter, { after, limit }) {
+				const { rollId, state, words } = filter;
 				const states = state ? [state] : PARTICIPANT_STATES;
 				const start = after ? [new Date(after[0]), after[1]] : ['-infinity', LOWEST_ID];
-				return db.query(PAGE_BY_JOINING, [electionId, states, ...start, limit]);
+				return db.query(pageByJoining(filter), [
+					rollId,
+					states,
+					...start,
+					limit,
+					...words.map(containing),
+				]);
 			},
-			async admittedIds(electionId) {
-				return (await db.query<{ id: string }[]>(ADMITTED_IDS, [electionId])).map(({ id }) => id);
-			},
-			search: (electionId, exceptUserId, text, { after, limit }) =>
-				db.query(PAGE_BY_NAME, [
-					electionId,
+			candidates: (rollId, exceptUserId, words, { after, limit }) =>
+				db.query(pageByName(words), [
+					rollId,
 					exceptUserId,
-					`%${text.replace(/[\\%_]/g, '\\$&')}%`,
 					...(after ?? ['', LOWEST_ID]),
 					limit,
+					...words.map(containing),
 				]),
-			nameNumbers: (electionId, nameKey, wanted) =>
-				onlyRow(db, NAME_NUMBERS, [electionId, nameKey, wanted]),
-			insert: async (participant) => void (await db.insert(Participants, participant)),
+			admittedIds: async (rollId) =>
+				(await db.query<{ id: string }[]>(ADMITTED_IDS, [rollId])).map(({ id }) => id),
+			phonesYetToVote: async (electionId) =>
+				(await db.query<{ phone: string }[]>(YET_TO_VOTE, [electionId])).map(({ phone }) => phone),
+			countRejected: (rollId) => db.countBy(Participants, { rollId, state: 'rejected' }),
+			nameNumbers: (rollId, claims) =>
+				db.query(NAME_NUMBERS, [
+					rollId,
+					claims.map(({ key }) => key),
+					claims.map(({ number }) => number),
+				]),
+			insert: async (participants) => void (await insertNew(db, Participants, participants, '')),
+			copy: async (from, state, { rollId, oftenSearched }) =>
+				(await onlyRow<{ count: number }>(db, COPY, [from, state, rollId, oftenSearched])).count,
 			update: async (id, changes) => void (await db.update(Participants, { id }, changes)),
-			clearReturnHashes: async () => void (await db.query(CLEAR_RETURN_HASHES)),
+			remove: async (id) => void (await db.delete(Participants, { id })),
+			clearReturnHashes: async (rollId) =>
+				void (await db.update(
+					Participants,
+					{ rollId, returnHash: Not(IsNull()) },
+					{ returnHash: null },
+				)),
 		},
 		headcounts: {
-			async add(electionId, { admitted, waiting }) {
-				await db.query('SELECT add_to_headcount($1, $2, $3, 0)', [electionId, admitted, waiting]);
+			async add(rollId, { admitted = 0, waiting = 0, notJoined = 0 }) {
+				if (admitted === 0 && waiting === 0 && notJoined === 0) return;
+				await db.query('SELECT add_to_headcount($1, $2, $3, 0, $4)', [
+					rollId,
+					admitted,
+					waiting,
+					notJoined,
+				]);
 			},
 		},
 	};

@@ -4,7 +4,7 @@ import { tellOperator } from '../../messaging/tell-operator';
 import type { ResultRecord } from '../../store/ballots';
 import type { ElectionRecord, ElectionView } from '../../store/elections';
 import type { Transaction } from '../../store/store';
-import { turnoutOf } from '../present-election';
+import { turnoutOf } from '../roll/headcount';
 import { openBox, type OpenedBox } from './open-box';
 import { tally } from './tally';
 

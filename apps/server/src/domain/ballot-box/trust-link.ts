@@ -8,7 +8,7 @@ export async function trustLink(
 	voterId: string,
 	pickedIds: readonly string[],
 ): Promise<Checked<string[]>> {
-	const rows = await store.participants.findByUsers(electionId, [voterId, ...pickedIds]);
+	const rows = await store.participants.findByUsers([electionId], [voterId, ...pickedIds]);
 	const pickable = rows.filter((row) => row.state === 'admitted' && row.displayName !== null);
 	const participantIds = new Map(pickable.map((row) => [row.userId, row.id]));
 

@@ -3,8 +3,9 @@ import type { Context } from '../../context';
 import type { JobRecord } from '../../store/elections';
 import type { Transaction } from '../../store/store';
 import { countFinal } from '../ballot-box/count';
+import { knownView } from '../known-view';
 import { lastHourAt } from './schedule';
-import { catchUp, lockElection } from './status';
+import { catchUp } from './status';
 
 /** A job may find its election ended or moved since, and then does nothing. */
 export async function runJob(
@@ -13,15 +14,15 @@ export async function runJob(
 	{ electionId, kind }: JobRecord,
 	now: Date,
 ): Promise<void> {
-	if (kind === 'open' || kind === 'close') {
-		return catchUp(tx, await lockElection(tx, electionId), now);
-	}
-	const election = await tx.elections.view(electionId, null);
-	if (!election) throw new Error(`Election ${electionId} is missing.`);
+	if (kind === 'open' || kind === 'close') await tx.lock('election', electionId);
+	const election = await knownView(tx, electionId);
 	const isOpen = statusAt(election, now) === 'open';
-	const alert = { electionId, createdAt: now };
+	const alert = { rollId: electionId, createdAt: now };
 
 	switch (kind) {
+		case 'open':
+		case 'close':
+			return catchUp(tx, election, now);
 		case 'announce_opening':
 			if (isOpen) await tx.alerts.addForAll({ ...alert, kind: 'opened' }, 'admitted');
 			return;
@@ -44,6 +45,7 @@ export async function runJob(
 			return tx.alerts.addForAll({ ...alert, kind: 'results' }, 'admitted');
 		}
 		case 'announce_cancellation':
-			return tx.alerts.addForAll({ ...alert, kind: 'cancelled' }, 'not_rejected');
+			await tx.alerts.addForAll({ ...alert, kind: 'cancelled' }, 'admitted');
+			return tx.alerts.addForAll({ ...alert, kind: 'cancelled' }, 'awaiting_review');
 	}
 }

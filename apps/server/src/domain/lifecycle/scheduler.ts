@@ -1,49 +1,29 @@
 import { MINUTE, SECOND } from '@quorate/core';
 import type { Context } from '../../context';
 import type { JobRecord } from '../../store/elections';
+import { Workers } from '../workers';
 import { runJob } from './jobs';
 
-const POLL_MS = SECOND;
 const FIRST_RETRY_MS = 3 * SECOND;
 const LONGEST_RETRY_MS = 10 * MINUTE;
 const TIDY_MS = 10 * MINUTE;
 // More than one, so that a large count holds up no other election.
 const MAX_WORKERS = 3;
 
-/** Opens, closes, counts and announces elections. Any number of processes may run one. */
-export class Scheduler {
-	private readonly workers = new Set<Promise<void>>();
-	private timer: NodeJS.Timeout | undefined;
+/** Opens, closes, counts and announces elections. */
+export class Scheduler extends Workers {
 	private tidiedAt = 0;
 
-	constructor(private readonly context: Context) {}
-
-	start(): void {
-		this.timer ??= setInterval(() => this.wake(), POLL_MS);
-		this.wake();
+	constructor(context: Context) {
+		super(context, MAX_WORKERS);
 	}
 
-	async stop(): Promise<void> {
-		clearInterval(this.timer);
-		this.timer = undefined;
-		await Promise.all(this.workers);
-	}
-
-	/** Looks for work without waiting for the next poll. */
-	wake(): void {
-		if (!this.timer || this.workers.size >= MAX_WORKERS) return;
-		const worker: Promise<void> = this.runDue()
-			.catch((err: unknown) => this.context.log.error({ err }, 'Jobs cannot be read'))
-			.finally(() => this.workers.delete(worker));
-		this.workers.add(worker);
-	}
-
+	/** Does every job that is due, also while stopped. */
 	async runDue(): Promise<void> {
-		while (await this.runNextJob());
-		await this.tidy();
+		while (await this.runNext());
 	}
 
-	private async runNextJob(): Promise<boolean> {
+	protected async runNext(): Promise<boolean> {
 		const { store, clock } = this.context;
 		let job: JobRecord | null = null;
 		try {
@@ -56,6 +36,7 @@ export class Scheduler {
 			if (!job) throw error;
 			await this.backOff(job, error);
 		}
+		if (!job) await this.tidy();
 		return job !== null;
 	}
 
@@ -73,7 +54,5 @@ export class Scheduler {
 		if (Math.abs(now.getTime() - this.tidiedAt) < TIDY_MS) return;
 		this.tidiedAt = now.getTime();
 		await store.expired.remove(now);
-		// Catches a hash that a deletion left just as its election ended.
-		await store.participants.clearReturnHashes();
 	}
 }

@@ -1,46 +1,89 @@
 import { FORMER_MEMBER, statusAt } from '@quorate/core';
 import type { Context } from '../../context';
+import { organizedIds } from '../../domain/access';
 import { asAccount } from '../../domain/account';
-import { lockElection, recordStatus } from '../../domain/lifecycle/status';
+import { recordStatus } from '../../domain/lifecycle/status';
+import { closeGroup, dropMember, endRole } from '../../domain/roll/leave';
+import { stopAwaiting } from '../../domain/roll/list';
+import { lockRoll, type LockedRoll } from '../../domain/roll/lock';
+import { NO_NAME } from '../../domain/roll/names';
+import { findRolls } from '../../domain/roll/roll';
+import { returnHash } from '../../domain/roll/rows';
 import type { Account } from '../../store/accounts';
+import { byId } from '../../store/by-id';
 import type { Transaction } from '../../store/store';
 
-async function windUpElections(
-	{ clock }: Context,
-	tx: Transaction,
-	organizerId: string,
-): Promise<void> {
-	for (const { id } of await tx.elections.unfinishedOf(organizerId)) {
-		const election = await lockElection(tx, id);
-		const now = clock.now();
-		const status = statusAt(election, now);
-		if (status === 'draft') await tx.elections.remove(id);
-		if (status === 'scheduled') await recordStatus(tx, election, 'cancelled', now);
-		if (status === 'open') await recordStatus(tx, election, 'closed', now);
+/** Ends a roll whose only organizer is going, with its votes. */
+async function windUp(tx: Transaction, roll: LockedRoll, organizerId: string): Promise<void> {
+	const { id, kind, phase, votes, now } = roll;
+	for (const vote of votes) {
+		await recordStatus(tx, vote, statusAt(vote, now) === 'open' ? 'closed' : 'cancelled', now);
 	}
+	if (phase === 'draft') await tx.elections.remove(id);
+	if (kind === 'election') return;
+	if (phase === 'underway') await closeGroup(tx, roll);
+	await tx.organizers.remove(id, organizerId);
 }
 
-/** The rows stay, without a name, so that no count or turnout changes. */
-async function leaveElections({ keys }: Context, tx: Transaction, account: Account): Promise<void> {
-	for (const { id, electionId } of await tx.participants.allOfUser(account.id)) {
+async function leaveRoll(tx: Transaction, roll: LockedRoll, account: Account): Promise<void> {
+	const isOnlyOrganizer = roll.organizerIds.join() === account.id;
+	if (roll.kind === 'election') {
+		await stopAwaiting(tx, roll, await tx.invitations.findByPhones([account.phone], roll.id));
+	} else {
+		if (!isOnlyOrganizer) await endRole(tx, roll, account.id);
+		await dropMember(tx, roll, account);
+	}
+	if (isOnlyOrganizer) await windUp(tx, roll, account.id);
+}
+
+/** The groups and unfinished elections that an account organizes, has joined or is listed on. */
+async function lockRollsOf(
+	context: Context,
+	tx: Transaction,
+	{ id, phone }: Account,
+): Promise<LockedRoll[]> {
+	const ties = [
+		...(await tx.participants.allOfUser(id)),
+		...(await tx.invitations.findByPhones([phone])),
+	];
+	const ids = [...ties.map(({ rollId }) => rollId), ...(await organizedIds(tx, id))];
+	const rollIds = (await findRolls(tx, ids, context.clock.now()))
+		.filter(({ kind, phase }) => kind === 'group' || phase === 'draft' || phase === 'underway')
+		.map((roll) => roll.id);
+	const rolls: LockedRoll[] = [];
+	for (const rollId of rollIds.sort()) rolls.push(await lockRoll(context, tx, rollId, 'exclusive'));
+	return rolls;
+}
+
+/** What stays does so without a name, so that no count or turnout changes. */
+async function leaveRolls(context: Context, tx: Transaction, account: Account): Promise<void> {
+	const rolls = await lockRollsOf(context, tx, account);
+	const underway = byId(
+		rolls.flatMap((roll) => (roll.phase === 'underway' ? [roll, ...roll.votes] : [])),
+	);
+	for (const { id, rollId } of await tx.participants.allOfUser(account.id)) {
 		await tx.participants.update(id, {
-			displayName: null,
-			searchName: null,
-			nameKey: null,
-			nameNumber: null,
-			returnHash: keys.hash('return', electionId, account.phone),
+			...NO_NAME,
+			listedName: null,
+			selfieId: null,
+			returnHash: underway.has(rollId) ? returnHash(context, rollId, account.phone) : null,
 		});
 	}
-	await tx.participants.clearReturnHashes();
+	for (const roll of rolls) await leaveRoll(tx, roll, account);
+
+	const entries = await tx.invitations.findByPhones([account.phone]);
+	await tx.texts.remove({ phone: account.phone });
+	await tx.invitations.update(
+		entries.map(({ id }) => id),
+		{ phone: null, name: null, searchText: null, sending: false },
+	);
 }
 
 export function deleteAccount(context: Context, account: Account): Promise<void> {
 	const { id, phone } = account;
 	return asAccount(context, account, async (tx) => {
-		await windUpElections(context, tx, id);
-		await leaveElections(context, tx, account);
-		await tx.invitations.update({ phone }, { phone: null });
-		await tx.alerts.removeOf(id);
+		await leaveRolls(context, tx, account);
+		await tx.alerts.remove({ userId: id });
 		await tx.selfies.removeOf(id);
 		await tx.sessions.remove({ userId: id });
 		await tx.signInCodes.remove({ phoneHash: context.keys.hash('phone', phone) });

@@ -1,9 +1,11 @@
-import { isUnderReview, type User } from '@quorate/core';
+import type { User } from '@quorate/core';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
-import { joinedElectionIds } from '../../domain/access';
+import { organizedIds } from '../../domain/access';
 import { asAccount } from '../../domain/account';
 import { Refusal } from '../../domain/refusal';
+import { findRolls } from '../../domain/roll/roll';
+import { showsSelfie } from '../../domain/selfie-url';
 import type { Account } from '../../store/accounts';
 import { presentUser } from './profile';
 
@@ -21,11 +23,15 @@ async function reviews(
 	reviewer: Account,
 	userId: string,
 ): Promise<boolean> {
-	const joined = await joinedElectionIds(store, userId);
-	const organized = await store.elections.unfinishedOf(reviewer.id);
-	return organized.some(
-		(election) => joined.has(election.id) && isUnderReview(election, clock.now()),
+	const rows = await store.participants.findByUsers(await organizedIds(store, reviewer.id), [
+		userId,
+	]);
+	const rolls = await findRolls(
+		store,
+		rows.map(({ rollId }) => rollId),
+		clock.now(),
 	);
+	return rolls.some((roll) => rows.some((row) => showsSelfie(roll, row)));
 }
 
 export async function viewSelfie(context: Context, viewer: Account, id: string): Promise<Buffer> {

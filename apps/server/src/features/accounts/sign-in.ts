@@ -1,7 +1,8 @@
-import { isUnderway, statusAt, UNNAMED_MEMBER, type SignIn } from '@quorate/core';
+import { UNNAMED_MEMBER, type SignIn } from '@quorate/core';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
 import { Refusal } from '../../domain/refusal';
+import { openInvitations } from '../../domain/roll/list';
 import type { Account } from '../../store/accounts';
 import type { Transaction } from '../../store/store';
 import { presentUser } from './profile';
@@ -19,12 +20,14 @@ async function createAccount(tx: Transaction, phone: string, now: Date): Promise
 	};
 	await tx.users.insert(account);
 
-	const invitations = await tx.invitations.findByPhones([phone]);
-	const invitedTo = await tx.elections.findAll(invitations.map(({ electionId }) => electionId));
+	const invited = await openInvitations(tx, phone, now);
 	await tx.alerts.add(
-		invitedTo
-			.filter((election) => isUnderway(statusAt(election, now)))
-			.map(({ id }) => ({ userId: account.id, electionId: id, kind: 'invite', createdAt: now })),
+		invited.map(({ roll }) => ({
+			userId: account.id,
+			rollId: roll.id,
+			kind: 'invite',
+			createdAt: now,
+		})),
 	);
 	return account;
 }

@@ -1,29 +1,14 @@
-import { toIso, type Alert, type AlertPage } from '@quorate/core';
+import { IdSchema } from '@quorate/core';
 import { Router } from 'express';
+import * as v from 'valibot';
 import type { Context } from '../../context';
-import { joinedElectionIds } from '../../domain/access';
 import { Refusal } from '../../domain/refusal';
 import { signedIn } from '../../http/authentication';
-import { pathId } from '../../http/input';
-import { NumberKey, readSlice, toPage } from '../../http/paging';
-import type { AlertRecord } from '../../store/alerts';
-import { byId } from '../../store/by-id';
-import type { ElectionRecord } from '../../store/elections';
+import { parse, pathId } from '../../http/input';
+import { NumberKey, readSlice } from '../../http/paging';
+import { listAlerts } from './list-alerts';
 
-function presentAlert(
-	alert: AlertRecord,
-	election: ElectionRecord | undefined,
-	hasJoined: boolean,
-): Alert {
-	if (!election) throw new Error(`Election ${alert.electionId} is missing.`);
-	return {
-		...alert,
-		hasJoined,
-		createdAt: toIso(alert.createdAt),
-		electionTitle: election.title,
-		inviteCode: alert.kind === 'invite' ? election.inviteCode : null,
-	};
-}
+const AboutBody = v.object({ electionId: v.nullish(IdSchema), groupId: v.nullish(IdSchema) });
 
 export function alertRoutes(context: Context): Router {
 	const router = Router();
@@ -31,23 +16,19 @@ export function alertRoutes(context: Context): Router {
 
 	router.get('/alerts', async (req, res) => {
 		const account = await signedIn(context, req);
-		const rows = await store.alerts.list(account.id, readSlice(req.query.cursor, NumberKey));
-		const elections = byId(await store.elections.findAll(rows.map((row) => row.electionId)));
-		const joined = await joinedElectionIds(store, account.id);
-		const page = toPage(
-			rows,
-			(row) => [row.createdAt.getTime(), row.id],
-			(row) => presentAlert(row, elections.get(row.electionId), joined.has(row.electionId)),
-		);
-		res.json({
-			...page,
-			unreadCount: await store.alerts.countUnread(account.id),
-		} satisfies AlertPage);
+		res.json(await listAlerts(context, account, readSlice(req.query.cursor, NumberKey)));
+	});
+
+	router.post('/alerts/read', async (req, res) => {
+		const account = await signedIn(context, req);
+		const { electionId, groupId } = parse(AboutBody, req.body);
+		await store.alerts.markAllRead([account.id], electionId ?? groupId ?? undefined);
+		res.sendStatus(204);
 	});
 
 	router.post('/alerts/:id/read', async (req, res) => {
 		const account = await signedIn(context, req);
-		if (!(await store.alerts.markRead(pathId(req.params.id), account.id))) {
+		if (!(await store.alerts.markRead(account.id, [pathId(req.params.id)]))) {
 			throw new Refusal('not_found');
 		}
 		res.sendStatus(204);

@@ -1,4 +1,4 @@
-import { FORMER_MEMBER, searchKey, type Candidate, type Page } from '@quorate/core';
+import { FORMER_MEMBER, type Candidate, type Page } from '@quorate/core';
 import type { Context } from '../../context';
 import { isInsider, visibleElection } from '../../domain/access';
 import { Refusal } from '../../domain/refusal';
@@ -10,15 +10,15 @@ export async function listCandidates(
 	{ store }: Context,
 	account: Account,
 	electionId: string,
-	search: string,
+	words: readonly string[],
 	slice: Slice<string>,
 ): Promise<Page<Candidate>> {
 	const election = await visibleElection(store, account, electionId);
-	if (!isInsider(account, election)) throw new Refusal('not_admitted');
+	if (!isInsider(election)) throw new Refusal('not_admitted');
 	// In the other types, who joined is for the organizer alone.
 	if (election.type !== 'open') throw new Refusal('not_found');
 	return toPage(
-		await store.participants.search(electionId, account.id, searchKey(search), slice),
+		await store.participants.candidates(electionId, account.id, words, slice),
 		(row) => [row.searchName, row.id],
 		(row) => ({ userId: row.userId, displayName: row.displayName ?? FORMER_MEMBER }),
 	);

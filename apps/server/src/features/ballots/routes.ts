@@ -1,13 +1,10 @@
 import { Router } from 'express';
-import * as v from 'valibot';
 import type { Context } from '../../context';
 import { BallotBox } from '../../domain/ballot-box/ballot-box';
 import { readClaims, signedIn } from '../../http/authentication';
-import { parse, pathId } from '../../http/input';
-import { readSlice, TextKey } from '../../http/paging';
+import { pathId } from '../../http/input';
+import { readFilter, readSlice, TextKey } from '../../http/paging';
 import { listCandidates } from './candidates';
-
-const SearchQuery = v.object({ q: v.optional(TextKey, '') });
 
 export function ballotRoutes(context: Context): Router {
 	const router = Router();
@@ -26,9 +23,9 @@ export function ballotRoutes(context: Context): Router {
 
 	router.get('/elections/:id/candidates', async (req, res) => {
 		const account = await signedIn(context, req);
-		const { q } = parse(SearchQuery, req.query);
+		const { words } = readFilter(req.query);
 		const slice = readSlice(req.query.cursor, TextKey);
-		res.json(await listCandidates(context, account, pathId(req.params.id), q, slice));
+		res.json(await listCandidates(context, account, pathId(req.params.id), words, slice));
 	});
 
 	return router;

@@ -1,6 +1,5 @@
 import {
 	checkElection,
-	INVITE_CODE_LENGTH,
 	PreconditionSchema,
 	toIso,
 	type ElectionFields,
@@ -9,25 +8,42 @@ import {
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import type { Context } from '../../context';
-import { randomCode } from '../../crypto/random-code';
-import { asOrganizer, organizes } from '../../domain/access';
+import { asOrganizer, ownElection, requireOwn, visibleGroup } from '../../domain/access';
 import { asAccount, requireSelfie } from '../../domain/account';
 import { QUOTAS, spend } from '../../domain/quotas';
 import { accepted, Refusal } from '../../domain/refusal';
+import { freshInviteCode } from '../../domain/roll/codes';
+import { emptyList } from '../../domain/roll/list';
+import { lockRoll } from '../../domain/roll/lock';
+import { requireUnfinished } from '../../domain/roll/roll';
 import { parse } from '../../http/input';
 import type { Account } from '../../store/accounts';
 import type { ElectionRecord, ElectionView } from '../../store/elections';
+import type { Transaction } from '../../store/store';
 
 type DraftContent = Pick<ElectionRecord, Exclude<keyof ElectionFields, 'id'>>;
 
 function toContent({ id: _id, revision = randomUUID(), ...fields }: ElectionFields): DraftContent {
 	return {
 		...fields,
+		groupId: fields.groupId ?? null,
+		listedOnly: fields.listedOnly ?? false,
 		revision,
 		opensAt: new Date(fields.opensAt),
 		closesAt: new Date(fields.closesAt),
 		options: fields.options.map((option, position) => ({ id: randomUUID(), position, ...option })),
 	};
+}
+
+async function requireOwnGroup(
+	context: Context,
+	tx: Transaction,
+	account: Account,
+	groupId: string | null,
+): Promise<void> {
+	if (!groupId) return;
+	await visibleGroup(tx, account, groupId);
+	requireUnfinished(requireOwn(account, groupId, await lockRoll(context, tx, groupId)));
 }
 
 export function createDraft(
@@ -40,25 +56,28 @@ export function createDraft(
 	const id = fields.id ?? randomUUID();
 
 	return asAccount(context, account, async (tx) => {
-		// Goes round again only if the random invite code was taken.
-		for (;;) {
-			const isNew = await tx.elections.insert({
-				...toContent(fields),
-				id,
-				organizerId: account.id,
-				status: 'draft',
-				scheduleChanges: [],
-				openedAt: null,
-				closedAt: null,
-				withdrawalReason: null,
-				inviteCode: randomCode(INVITE_CODE_LENGTH),
-				createdAt: context.clock.now(),
-			});
-			if (isNew) await spend(context, tx, QUOTAS.electionsCreated(account.phone));
-			const election = await tx.elections.view(id, account.id);
-			if (election && !organizes(account, election)) throw new Refusal('wrong_state');
-			if (election) return { election, isNew };
-		}
+		const content = toContent(fields);
+		const earlier = await tx.elections.view(id, account.id);
+		if (earlier?.canManage) return { election: earlier, isNew: false };
+		await requireOwnGroup(context, tx, account, content.groupId);
+		const isNew = await tx.elections.insert({
+			...content,
+			id,
+			organizerId: account.id,
+			status: 'draft',
+			wasPublished: false,
+			scheduleChanges: [],
+			openedAt: null,
+			closedAt: null,
+			withdrawalReason: null,
+			electorate: null,
+			notJoinedAtEnd: null,
+			inviteCode: await freshInviteCode(tx),
+			createdAt: context.clock.now(),
+		});
+		if (!isNew) throw new Refusal('wrong_state');
+		await spend(context, tx, QUOTAS.electionsCreated(account.phone));
+		return { election: await ownElection(tx, account, id), isNew };
 	});
 }
 
@@ -89,19 +108,24 @@ function keptUnder(changes: Record<string, unknown>, draft: ElectionRecord): Ele
 }
 
 export function editDraft(
-	{ store }: Context,
+	context: Context,
 	account: Account,
 	id: string,
 	body: unknown,
 ): Promise<ElectionView> {
-	return asOrganizer(store, account, id, async (tx, draft) => {
+	return asOrganizer(context.store, account, id, async (tx, draft) => {
 		if (draft.status !== 'draft') throw new Refusal('not_a_draft');
 		requireRevision(draft, body);
 
 		const changes = parse(v.looseObject({}), body);
 		const merged = toContent(accepted(checkElection({ ...keptUnder(changes, draft), ...changes })));
 		const content = 'options' in changes ? merged : { ...merged, options: draft.options };
-		await tx.elections.update(id, content);
-		return { ...draft, ...content };
+		const moves = content.groupId !== draft.groupId;
+		if (moves) {
+			await requireOwnGroup(context, tx, account, content.groupId);
+			await emptyList(tx, id);
+		}
+		await tx.elections.update(id, moves ? { ...content, organizerId: account.id } : content);
+		return ownElection(tx, account, id);
 	});
 }

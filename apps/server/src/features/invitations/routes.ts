@@ -1,59 +1,152 @@
-import { InviteSchema, parseInviteCode, toIso, type Invitation } from '@quorate/core';
+import {
+	INVITATION_STATES,
+	InviteSchema,
+	LIMITS,
+	ListSchema,
+	TextAllSchema,
+	type InvitationPage,
+	type Page,
+	type PendingInvitation,
+} from '@quorate/core';
 import { Router } from 'express';
-import helmet from 'helmet';
+import * as v from 'valibot';
 import type { Context } from '../../context';
-import { ownElection } from '../../domain/access';
+import { asRollOrganizer, ownRoll } from '../../domain/access';
+import { Outbox } from '../../domain/outbox/outbox';
+import { textAll } from '../../domain/outbox/queue';
+import { Refusal } from '../../domain/refusal';
+import { openInvitations } from '../../domain/roll/list';
+import { idsOfRoll } from '../../domain/roll/roll';
 import { signedIn } from '../../http/authentication';
-import { parse, pathId } from '../../http/input';
-import { NumberKey, readSlice, toPage } from '../../http/paging';
-import type { InvitationRecord } from '../../store/invitations';
-import { invite, retryInvitation } from './invite';
-import { BROKEN_LINK_PAGE, invitePage } from './invite-page';
+import { parse, pathId, ROLL_PATHS } from '../../http/input';
+import { NumberKey, readFilter, readSlice, toPage } from '../../http/paging';
+import {
+	inviteByLink,
+	inviteByText,
+	presentInvitation,
+	removeInvitation,
+	requirePublished,
+	retryInvitation,
+} from './invite';
+import { listPeople, requireTextable } from './list-people';
+import { remind } from './remind';
 
-function presentInvitation({
-	id,
-	electionId,
-	phone,
-	channel,
-	state,
-	sentAt,
-}: InvitationRecord): Invitation {
-	return { id, electionId, phone, channel, state, sentAt: toIso(sentAt) };
-}
+const RetryBody = v.object({ evenIfUnconfirmed: v.optional(v.boolean(), false) });
 
-export function invitationRoutes(context: Context): Router {
+export function invitationRoutes(context: Context, outbox: Outbox): Router {
 	const router = Router();
-	const { store } = context;
+	const { store, clock } = context;
 
-	router.post('/elections/:id/invitations', async (req, res) => {
-		const organizer = await signedIn(context, req);
-		const election = await ownElection(store, organizer, pathId(req.params.id));
-		const invitations = await invite(
-			context,
-			{ organizer, election },
-			parse(InviteSchema, req.body),
-		);
-		res.status(201).json({ items: invitations.map(presentInvitation) });
+	router.get('/invitations', async (req, res) => {
+		const { phone } = await signedIn(context, req);
+		const items = (await openInvitations(store, phone, clock.now()))
+			.filter(({ entry }) => !entry.isDismissed)
+			.sort((a, b) => b.entry.listedAt.getTime() - a.entry.listedAt.getTime())
+			.slice(0, LIMITS.pageSize)
+			.map(({ entry, roll }) => ({
+				id: entry.id,
+				...idsOfRoll(roll),
+				title: roll.title,
+				inviteCode: roll.inviteCode,
+			}));
+		res.json({ items, nextCursor: null } satisfies Page<PendingInvitation>);
 	});
 
-	router.get('/elections/:id/invitations', async (req, res) => {
-		const { id } = await ownElection(store, await signedIn(context, req), pathId(req.params.id));
-		const rows = await store.invitations.list(id, readSlice(req.query.cursor, NumberKey));
-		res.json(toPage(rows, (row) => [row.sentAt.getTime(), row.id], presentInvitation));
+	router.post('/invitations/:id/dismiss', async (req, res) => {
+		const account = await signedIn(context, req);
+		const entry = await store.invitations.find({ id: pathId(req.params.id) });
+		if (entry?.phone !== account.phone) throw new Refusal('not_found');
+		await store.invitations.update([entry.id], { isDismissed: true });
+		await store.alerts.markAllRead([account.id], entry.rollId);
+		res.sendStatus(204);
 	});
+
+	for (const path of ROLL_PATHS) {
+		router.get(`${path}/invitations`, async (req, res) => {
+			const organizer = await signedIn(context, req);
+			const rollId = pathId(req.params.id);
+			const { roll } = await ownRoll(context, organizer, rollId);
+			const { state, words } = readFilter(req.query, INVITATION_STATES);
+			// A number is listed with its country code, and searched for with a leading zero.
+			const filter = {
+				rollId,
+				state,
+				words: words.map((word) => word.replace(/^\(?0+(?=\d)|[()]/g, '')),
+			};
+			const rows = await store.invitations.list(filter, readSlice(req.query.cursor, NumberKey));
+			res.json({
+				...toPage(
+					rows,
+					(row) => [row.listedAt.getTime(), row.id],
+					(row) => presentInvitation(roll, row),
+				),
+				totals: await store.invitations.totals(rollId),
+			} satisfies InvitationPage);
+		});
+
+		router.post(`${path}/invitations`, async (req, res) => {
+			const organizer = await signedIn(context, req);
+			const rollId = pathId(req.params.id);
+			const request = parse(InviteSchema, req.body);
+			const answer =
+				request.channel === 'link'
+					? { items: [await inviteByLink(context, organizer, rollId)] }
+					: await inviteByText(context, outbox, organizer, rollId, request.phones);
+			res.status(201).json(answer);
+		});
+
+		router.post(`${path}/list`, async (req, res) => {
+			const organizer = await signedIn(context, req);
+			const { people, text } = parse(ListSchema, req.body);
+			await requireTextable(context, people, (index) => `people.${index}.phone`);
+			const report = await asRollOrganizer(
+				context,
+				organizer,
+				pathId(req.params.id),
+				(tx, roll) => {
+					// A draft's list shows nobody anything.
+					const texting = text && roll.phase !== 'draft' ? 'as_far_as_allowed' : 'none';
+					return listPeople(context, tx, roll, organizer, people, texting);
+				},
+			);
+			outbox.wake();
+			res.status(201).json(report);
+		});
+
+		router.post(`${path}/invitations/send`, async (req, res) => {
+			const organizer = await signedIn(context, req);
+			const { state } = parse(TextAllSchema, req.body);
+			const report = await asRollOrganizer(
+				context,
+				organizer,
+				pathId(req.params.id),
+				(tx, roll) => {
+					requirePublished(roll);
+					return textAll(context, tx, organizer, roll.id, state);
+				},
+			);
+			outbox.wake();
+			res.status(202).json(report);
+		});
+	}
 
 	router.post('/invitations/:id/retry', async (req, res) => {
 		const organizer = await signedIn(context, req);
-		res.json(presentInvitation(await retryInvitation(context, organizer, pathId(req.params.id))));
+		const { evenIfUnconfirmed } = parse(RetryBody, req.body);
+		res.json(
+			await retryInvitation(context, outbox, organizer, pathId(req.params.id), evenIfUnconfirmed),
+		);
 	});
 
-	// The only answer that a browser renders, so the only one that needs all of helmet's headers.
-	router.use('/i', helmet());
-	router.get('/i/:code', (req, res) => {
-		// Messaging apps often take the sentence's punctuation into the link.
-		const code = parseInviteCode(req.params.code.replace(/\p{P}+$/u, ''));
-		if (code) res.send(invitePage(context, code));
-		else res.status(404).send(BROKEN_LINK_PAGE);
+	router.delete('/invitations/:id', async (req, res) => {
+		await removeInvitation(context, await signedIn(context, req), pathId(req.params.id));
+		res.sendStatus(204);
+	});
+
+	router.post('/elections/:id/reminders', async (req, res) => {
+		await remind(context, await signedIn(context, req), pathId(req.params.id));
+		outbox.wake();
+		res.status(202).json({});
 	});
 
 	return router;

@@ -1,58 +1,22 @@
 import {
-	FORMER_MEMBER,
-	hasEnded,
-	isUnderReview,
-	maskPhone,
 	stateAfterReview,
-	statusAt,
-	type Page,
+	type AdmitRequest,
 	type Participant,
-	type ParticipantState,
 	type ReviewDecision,
 } from '@quorate/core';
 import type { Context } from '../../context';
-import { ownElection } from '../../domain/access';
-import { lockElection } from '../../domain/lifecycle/status';
+import { ownRoll, requireOwn } from '../../domain/access';
 import { Refusal } from '../../domain/refusal';
-import { followStateChange } from '../../domain/roll/state-change';
+import { endRole } from '../../domain/roll/leave';
+import { eraseEntry, stopAwaiting } from '../../domain/roll/list';
+import { lockRoll, type LockedRoll } from '../../domain/roll/lock';
+import { setState } from '../../domain/roll/rows';
+import { enterVotes, exitVotes } from '../../domain/roll/votes';
 import { selfieUrl } from '../../domain/selfie-url';
-import { toPage } from '../../http/paging';
-import type { Account, UserRecord } from '../../store/accounts';
-import { byId } from '../../store/by-id';
-import type { ElectionRecord } from '../../store/elections';
+import type { Account } from '../../store/accounts';
 import type { ParticipantRecord } from '../../store/participants';
-import type { Slice } from '../../store/slice';
-import type { Tables } from '../../store/store';
-
-function presentParticipant(
-	{ clock }: Context,
-	election: ElectionRecord,
-	row: ParticipantRecord,
-	user: UserRecord | undefined,
-): Participant {
-	return {
-		id: row.id,
-		displayName: row.displayName ?? FORMER_MEMBER,
-		maskedPhone: election.requireReview && user?.phone ? maskPhone(user.phone) : null,
-		selfieUrl: user && isUnderReview(election, clock.now()) ? selfieUrl(user) : null,
-		state: row.state,
-	};
-}
-
-export async function listParticipants(
-	context: Context,
-	election: ElectionRecord,
-	state: ParticipantState | undefined,
-	slice: Slice,
-): Promise<Page<Participant>> {
-	const rows = await context.store.participants.list(election.id, state, slice);
-	const users = byId(await context.store.users.findAll(rows.map(({ userId }) => userId)));
-	return toPage(
-		rows,
-		(row) => [row.joinedAt.getTime(), row.id],
-		(row) => presentParticipant(context, election, row, users.get(row.userId)),
-	);
-}
+import type { Tables, Transaction } from '../../store/store';
+import { presentParticipant } from './present-participant';
 
 async function knownParticipant(tables: Tables, id: string): Promise<ParticipantRecord> {
 	const [participant] = await tables.participants.findAll([id]);
@@ -60,41 +24,104 @@ async function knownParticipant(tables: Tables, id: string): Promise<Participant
 	return participant;
 }
 
+/** Erases the entry under which someone is listed with another phone, so that they have one vote. */
+async function matchToEntry(
+	tx: Transaction,
+	roll: LockedRoll,
+	row: ParticipantRecord,
+	id: string,
+): Promise<void> {
+	const entry = await tx.invitations.find({ id });
+	if (entry?.rollId !== roll.id || !entry.phone) throw new Refusal('not_found');
+	if (entry.state === 'accepted') throw new Refusal('already_joined');
+	await eraseEntry(tx, roll, entry);
+	await tx.participants.update(row.id, { isListed: true, listedName: entry.name });
+}
+
+/** Only the selfie that the organizer saw is verified: the one they name, or else the one from joining. */
+async function verifySelfie(
+	tx: Transaction,
+	account: Account,
+	row: ParticipantRecord,
+	seenUrl?: string | null,
+): Promise<void> {
+	if (seenUrl && seenUrl !== selfieUrl(account)) throw new Refusal('selfie_changed');
+	if (seenUrl || row.selfieId === account.selfieId) {
+		await tx.users.update(account.id, { identityStatus: 'verified' });
+	}
+}
+
+async function admit(
+	context: Context,
+	tx: Transaction,
+	roll: LockedRoll,
+	row: ParticipantRecord,
+	account: Account,
+	request: AdmitRequest,
+): Promise<void> {
+	if (roll.requireReview) await verifySelfie(tx, account, row, request.selfieUrl);
+	if (request.invitationId) await matchToEntry(tx, roll, row, request.invitationId);
+	await setState(tx, row, 'admitted');
+	await enterVotes(context, tx, roll, [account], { hadWaited: true });
+}
+
+async function reject(tx: Transaction, roll: LockedRoll, row: ParticipantRecord): Promise<void> {
+	if (roll.kind === 'group') {
+		await endRole(tx, roll, row.userId);
+		await exitVotes(tx, roll, row.userId);
+	}
+	await setState(tx, row, 'rejected');
+}
+
+async function tell(
+	tx: Transaction,
+	roll: LockedRoll,
+	account: Account,
+	decision: ReviewDecision,
+): Promise<void> {
+	const [kind, opposite] =
+		decision === 'admit'
+			? (['admitted', 'rejected'] as const)
+			: (['rejected', 'admitted'] as const);
+	const about = { userId: account.id, rollId: roll.id };
+	await tx.alerts.remove({ ...about, kind: opposite });
+	await tx.alerts.add([{ ...about, kind, createdAt: roll.now }]);
+}
+
 export async function reviewParticipant(
 	context: Context,
 	organizer: Account,
 	id: string,
 	decision: ReviewDecision,
+	request: AdmitRequest,
 ): Promise<Participant> {
-	const { store, clock } = context;
-	const { electionId, userId } = await knownParticipant(store, id);
-	await ownElection(store, organizer, electionId);
-	const [user] = await store.users.findAll([userId]);
+	const { store } = context;
+	const { rollId, userId } = await knownParticipant(store, id);
+	const inGroup = (await ownRoll(context, organizer, rollId)).roll.kind === 'group';
+	const phones = (await store.users.findAll([userId])).flatMap(({ phone }) => phone ?? []);
 
 	return store.transaction(async (tx) => {
-		// Keeps out a second decision, and the person's own retake or deletion.
-		await tx.lock('phone', user?.phone ?? userId);
-		const election = await lockElection(tx, electionId, 'shared');
-		const participant = await knownParticipant(tx, id);
-		const now = clock.now();
-		const state = stateAfterReview(participant.state, decision);
-		if (state === participant.state) {
-			return presentParticipant(context, election, participant, user);
-		}
+		// Keeps out the person's own retake or deletion.
+		await tx.lock('phone', phones);
+		const mode = inGroup && decision === 'reject' ? 'exclusive' : 'shared';
+		const roll = requireOwn(organizer, rollId, await lockRoll(context, tx, rollId, mode));
+		const row = await knownParticipant(tx, id);
+		const account = (await tx.users.findByPhones(phones)).find((user) => user.id === userId);
+		const state = stateAfterReview(row.state, decision, inGroup);
+		if (state === row.state) return presentParticipant(roll, row, account);
+		if (!state || roll.phase !== 'underway') throw new Refusal('wrong_state');
 
-		// A former member has no selfie left to be admitted on.
-		const admitsNobody = state === 'admitted' && participant.displayName === null;
-		if (
-			!state ||
-			admitsNobody ||
-			participant.userId !== userId ||
-			hasEnded(statusAt(election, now))
-		) {
-			throw new Refusal('wrong_state');
+		if (account) {
+			await stopAwaiting(tx, roll, await tx.invitations.findByPhones(phones, rollId));
+			await tell(tx, roll, account, decision);
 		}
-		await tx.participants.update(id, { state });
-		if (state === 'admitted') await tx.users.update(userId, { identityStatus: 'verified' });
-		await followStateChange(tx, election, { userId, from: participant.state, to: state }, now);
-		return presentParticipant(context, election, { ...participant, state }, user);
+		if (decision === 'reject') await reject(tx, roll, row);
+		else if (account) await admit(context, tx, roll, row, account, request);
+		else throw new Refusal('wrong_state');
+		return presentParticipant(
+			{ ...roll, organizerIds: decision === 'reject' ? [] : roll.organizerIds },
+			await knownParticipant(tx, id),
+			account,
+		);
 	});
 }

@@ -1,49 +1,64 @@
-import { PARTICIPANT_STATES } from '@quorate/core';
+import { AdmitSchema, parseInviteCode, PARTICIPANT_STATES, type Joinable } from '@quorate/core';
 import { Router } from 'express';
 import * as v from 'valibot';
 import type { Context } from '../../context';
-import { ownElection } from '../../domain/access';
+import { requireSelfie } from '../../domain/account';
+import { knownView } from '../../domain/known-view';
 import { presentElection } from '../../domain/present-election';
-import { joinElection, previewElection } from '../../domain/roll/join';
+import { readGroup } from '../../domain/present-group';
+import { Refusal } from '../../domain/refusal';
 import { signedIn } from '../../http/authentication';
-import { parse, pathId } from '../../http/input';
-import { NumberKey, readSlice } from '../../http/paging';
-import { listParticipants, reviewParticipant } from './review';
+import { parse, pathId, ROLL_PATHS } from '../../http/input';
+import { NumberKey, readFilter, readSlice } from '../../http/paging';
+import type { Account } from '../../store/accounts';
+import { openDoor } from './door';
+import { listParticipants } from './present-participant';
+import { reviewParticipant } from './review';
 
 const JoinBody = v.object({ code: v.string() });
-const StateQuery = v.object({ state: v.optional(v.picklist(PARTICIPANT_STATES)) });
 
 export function participantRoutes(context: Context): Router {
 	const router = Router();
+	const arrive = openDoor(context);
+
+	async function follow(account: Account, typed: string, joins: boolean): Promise<Joinable> {
+		const inviteCode = parseInviteCode(typed);
+		if (!inviteCode) throw new Refusal('invite_unknown');
+		const { id, kind } = await arrive(inviteCode, { account, joins });
+		return kind === 'group'
+			? { kind, ...(await readGroup(context, account, id)) }
+			: { kind, ...presentElection(context, await knownView(context.store, id, account.id)) };
+	}
 
 	router.get('/join/:code', async (req, res) => {
-		const account = await signedIn(context, req);
-		const election = await previewElection(context, account, req.params.code);
-		res.json(presentElection(context, account, election));
+		res.json(await follow(await signedIn(context, req), req.params.code, false));
 	});
 
 	router.post('/join', async (req, res) => {
 		const account = await signedIn(context, req);
-		const election = await joinElection(context, account, parse(JoinBody, req.body).code);
-		res.json(presentElection(context, account, election));
+		const { code } = parse(JoinBody, req.body);
+		requireSelfie(account);
+		res.json(await follow(account, code, true));
 	});
 
-	router.get('/elections/:id/participants', async (req, res) => {
-		const election = await ownElection(
-			context.store,
-			await signedIn(context, req),
-			pathId(req.params.id),
-		);
-		const { state } = parse(StateQuery, { state: req.query.state || undefined });
-		res.json(
-			await listParticipants(context, election, state, readSlice(req.query.cursor, NumberKey)),
-		);
-	});
+	for (const path of ROLL_PATHS) {
+		router.get(`${path}/participants`, async (req, res) => {
+			const organizer = await signedIn(context, req);
+			const filter = {
+				rollId: pathId(req.params.id),
+				...readFilter(req.query, PARTICIPANT_STATES),
+			};
+			res.json(
+				await listParticipants(context, organizer, filter, readSlice(req.query.cursor, NumberKey)),
+			);
+		});
+	}
 
 	for (const decision of ['admit', 'reject'] as const) {
 		router.post(`/participants/:id/${decision}`, async (req, res) => {
 			const account = await signedIn(context, req);
-			res.json(await reviewParticipant(context, account, pathId(req.params.id), decision));
+			const request = parse(AdmitSchema, req.body);
+			res.json(await reviewParticipant(context, account, pathId(req.params.id), decision, request));
 		});
 	}
 

@@ -17,7 +17,7 @@ export function resultRoutes(context: Context): Router {
 	router.get('/elections/:id/results', async (req, res) => {
 		const account = await signedIn(context, req);
 		const election = await visibleElection(store, account, pathId(req.params.id));
-		if (!isInsider(account, election)) throw new Refusal('not_admitted');
+		if (!isInsider(election)) throw new Refusal('not_admitted');
 		const status = statusAt(election, clock.now());
 		if (!showsResults(status, election.resultVisibility) || staysHidden(election)) {
 			throw new Refusal('results_hidden');
