@@ -53,6 +53,10 @@ test('the chair moves a vote, opens it early and adds time, each exactly once', 
 	await inspect(phone, 'open-now', /Voting opens now and closes .*21:00/);
 	await phone.tapFast(phone.button('Open voting'), () => phone.sees('Close early'));
 	await phone.tap('Add time');
+	await phone.choose('Pick a closing time');
+	await pickHour('Closing', '20');
+	await phone.tap('Add time');
+	await phone.sees(/Pick a time after .*21:00/);
 	await phone.choose('5 minutes');
 	await tapAndLoseLine(phone, 'Add time');
 	await inspect(phone, 'add-time', /until .*21:05, instead of .*21:00/);

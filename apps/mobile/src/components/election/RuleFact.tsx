@@ -11,5 +11,6 @@ interface Props {
 /** Labelled, so that "Carried by two-thirds" is never taken for the outcome. */
 export function RuleFact({ election, eligible }: Props): ReactNode {
 	const { t } = useTranslation();
-	return <Fact icon="book" text={t('rule.labelled', { rule: ruleSentence(election, eligible) })} />;
+	const rule = ruleSentence(election, eligible).replace('. ', '.\n');
+	return <Fact icon="book" text={t('rule.labelled', { rule })} />;
 }

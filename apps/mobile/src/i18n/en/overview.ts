@@ -79,6 +79,7 @@ export const overview = {
 			title: 'Give the vote more time?',
 			amount: 'Time to add',
 			text: 'Voting will stay open until {{wanted}}, instead of {{current}}.',
+			notLater: 'Pick a time after {{time}}',
 			done: 'Voting stays open until {{time}}',
 		},
 		close: {

@@ -21,7 +21,8 @@ export function OptionTally({ election, result }: Props): ReactNode {
 	const { contenders, abstentions, base } = optionTotals(election, result);
 	const { isMotion, rules } = election;
 	const isMultiple = result.type === 'multiple';
-	const needed = result.verdict?.needed;
+	// Without a quorum, no number of votes would have been enough.
+	const needed = result.verdict?.outcome !== 'no_quorum' && result.verdict?.needed;
 
 	function markOn(row: number): BarMark | undefined {
 		if (!needed || base === 0 || (isMotion && row > 0)) return undefined;

@@ -24,8 +24,12 @@ export function AddTimeSheet(props: ChairSheetProps): ReactNode {
 	const [seen] = useState(current);
 	const [{ wanted, isPicked }, choose] = useState({ wanted: seen + EXTRAS[0], isPicked: false });
 
-	const problem = wanted <= seen ? 'closingEarlier' : lengthProblem({ opensAt, closesAt: wanted });
 	const timeOf = (instant: number): string => (isToday(instant) ? clock : dayAndClock)(instant);
+	const problem = lengthProblem({ opensAt, closesAt: wanted });
+	const error =
+		wanted <= seen
+			? t('chair.addTime.notLater', { time: timeOf(current) })
+			: problem && t(`problem.${problem}`);
 	return (
 		<ChairSheet
 			{...props}
@@ -33,7 +37,7 @@ export function AddTimeSheet(props: ChairSheetProps): ReactNode {
 			title={t('chair.addTime.title')}
 			confirmLabel={t('chair.addTime.action')}
 			request={request}
-			onConfirm={() => !problem && request.mutate({ closesAt: toIso(wanted) })}
+			onConfirm={() => !error && request.mutate({ closesAt: toIso(wanted) })}
 			isDone={current > seen && current >= wanted}
 			onDone={() => flash(t('chair.addTime.done', { time: timeOf(current) }))}
 		>
@@ -59,8 +63,8 @@ export function AddTimeSheet(props: ChairSheetProps): ReactNode {
 					onChange={(value) => choose({ wanted: value, isPicked })}
 				/>
 			)}
-			{problem ? (
-				<FieldError message={t(`problem.${problem}`)} />
+			{error ? (
+				<FieldError message={error} />
 			) : (
 				<Fact
 					large
