@@ -20,6 +20,7 @@ const LAYERS = {
 		['navigation'],
 		foldersIn(APP, 'screens'),
 		['components/election'],
+		['components/roll'],
 		['components/layout'],
 		['components/ui'],
 		['hooks'],

@@ -18,7 +18,7 @@ test('an SMS invitee with no account gets from the text to their receipt', async
 	const chairs = await inviteScreen(openPhone, chair, { switches: ['Contacts denied'] });
 	await chairs.tap('Choose from contacts');
 	await chairs.sees('You can type or paste numbers instead');
-	await chairs.type('Phone numbers', number.replace('+44', '0'));
+	await chairs.type('Names and numbers', number.replace('+44', '0'));
 	await chairs.tap('Send invitations');
 	await chairs.sees('Invitations sent');
 
@@ -62,12 +62,12 @@ test('a pasted list goes out in batches; a bad number stays, and a failed text i
 	const numbers = await times(27, newPhone);
 	server.sms.failsFor = (to) => to === numbers.at(-1);
 	const phone = await inviteScreen(openPhone, chair);
-	await phone.type('Phone numbers', `0740 12, ${numbers.join('\n')}`);
+	await phone.type('Names and numbers', `07400 12, ${numbers.join('\n')}`);
 	await phone.tap('Back', 'Invite people');
-	await expect(phone.field('Phone numbers')).toHaveValue(/^0740 12/);
+	await expect(phone.field('Names and numbers')).toHaveValue(/^07400 12/);
 	await phone.tap('Send invitations');
-	await phone.sees('not a valid phone number: 0740 12', '1 text failed');
-	await expect(phone.field('Phone numbers')).toHaveValue('0740 12');
+	await phone.sees('not a valid phone number', '1 text failed');
+	await expect(phone.field('Names and numbers')).toHaveValue('07400 12');
 
 	server.sms.failsFor = () => false;
 	await phone.tap(/^Retry/);

@@ -8,7 +8,7 @@ import {
 import metadata from 'libphonenumber-js/max/metadata';
 import * as v from 'valibot';
 import { problem, type Problem } from '../api/problems';
-import { isBlank, plainCharacters } from '../text/text';
+import { plainCharacters } from '../text/text';
 
 export { getCountries, getCountryCallingCode, isSupportedCountry, type CountryCode };
 
@@ -30,25 +30,6 @@ export function parsePhone(typed: string, country?: CountryCode): string | null 
 		return parsePhone(`+549${phone.nationalNumber}`) ?? phone.number;
 	}
 	return phone.number;
-}
-
-export interface PhoneList {
-	readonly phones: readonly string[];
-	/** The entries that are no phone number, as typed. */
-	readonly rejected: readonly string[];
-}
-
-/** Reads numbers that are separated by lines, tabs, commas or semicolons, and drops repeats. */
-export function parsePhoneList(typed: string, country?: CountryCode): PhoneList {
-	const phones = new Set<string>();
-	const rejected: string[] = [];
-	// A plus after digits starts the next number.
-	for (const entry of typed.replace(/(\d) *\+/g, '$1\n+').split(/[\r\n\t,;،、，；]/)) {
-		const phone = parsePhone(entry, country);
-		if (phone) phones.add(phone);
-		else if (!isBlank(entry)) rejected.push(entry.trim());
-	}
-	return { phones: [...phones], rejected };
 }
 
 /** Why a valid number is no ordinary mobile, or null if it may be one. */

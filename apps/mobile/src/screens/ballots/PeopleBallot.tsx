@@ -1,5 +1,5 @@
 import type { Election } from '@quorate/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCandidates } from '../../api/ballots';
@@ -8,11 +8,10 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Caption } from '../../components/ui/AppText';
 import { ChoiceCard } from '../../components/ui/ChoiceCard';
 import { TextField } from '../../components/ui/TextField';
+import { useSettled } from '../../hooks/useSettled';
 import { useLook } from '../../theme/useLook';
 import { BallotHeading } from './BallotHeading';
 import type { Marks } from './useMarks';
-
-const TYPING_PAUSE_MS = 250;
 
 export function PeopleBallot({
 	election,
@@ -24,13 +23,8 @@ export function PeopleBallot({
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const [typed, setTyped] = useState('');
-	const [search, setSearch] = useState('');
+	const search = useSettled(typed.trim());
 	const candidates = useCandidates(election.id, search);
-
-	useEffect(() => {
-		const timer = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE_MS);
-		return () => clearTimeout(timer);
-	}, [typed]);
 
 	// A pick must stay within reach to be undone, also when the search hides it or the person has left.
 	const unlisted = marks.picked.filter(

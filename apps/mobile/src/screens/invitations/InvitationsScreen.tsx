@@ -7,13 +7,12 @@ import { ElectionScreen } from '../../components/election/ElectionScreen';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { PagedList } from '../../components/layout/PagedList';
 import { ScreenBody } from '../../components/layout/Screen';
+import { PeopleField } from '../../components/roll/PeopleField';
 import { Caption, Heading } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { TextField } from '../../components/ui/TextField';
 import type { ScreenProps } from '../../routes';
 import { useSignedIn } from '../../session/services';
 import { useLook } from '../../theme/useLook';
-import { ContactsButton, ContactsSheet, useContactNumbers } from './ContactPicker';
 import { InvitationRow } from './InvitationRow';
 import { ShareCard } from './ShareCard';
 import { useTextInvitations } from './useTextInvitations';
@@ -22,9 +21,8 @@ function OrganizerInvites({ election }: { readonly election: Election }): ReactN
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const invitations = useInvitations(election.id);
-	const contactNumbers = useContactNumbers();
 	const recordLink = useInvite(election.id);
-	const { typed, error, progress, type, send } = useTextInvitations(election.id);
+	const { typed, reading, error, progress, type, send } = useTextInvitations(election.id);
 	return (
 		<>
 			<PagedList
@@ -40,19 +38,13 @@ function OrganizerInvites({ election }: { readonly election: Election }): ReactN
 							onShared={() => recordLink.mutate({ channel: 'link' })}
 						/>
 						<Heading style={tw`mt-3`}>{t('invitations.bySms')}</Heading>
-						<TextField
-							multiline
-							label={t('invitations.phones')}
-							hint={t('invitations.phonesHint')}
-							value={typed}
-							onChangeText={type}
+						<PeopleField
+							text={typed}
+							onChange={type}
+							reading={reading}
 							error={error}
 							readOnly={progress !== null}
-							keyboardType="numbers-and-punctuation"
-							autoCorrect={false}
-							style={tw`max-h-48 min-h-20`}
 						/>
-						{!progress && <ContactsButton numbers={contactNumbers} />}
 						<Heading style={tw`mt-3`}>{t('invitations.list')}</Heading>
 					</View>
 				}
@@ -63,13 +55,10 @@ function OrganizerInvites({ election }: { readonly election: Election }): ReactN
 					kind="filled"
 					label={progress ? t('invitations.sending', progress) : t('invitations.send')}
 					busy={progress !== null}
+					disabled={!progress && !reading.isCurrent}
 					onPress={() => void send()}
 				/>
 			</ActionBar>
-			<ContactsSheet
-				numbers={contactNumbers}
-				onPick={(picked) => type([typed, ...picked].join('\n').trim())}
-			/>
 		</>
 	);
 }

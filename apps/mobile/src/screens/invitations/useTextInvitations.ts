@@ -1,4 +1,4 @@
-import { countryOfPhone, formatPhone, LIMITS, parsePhoneList } from '@quorate/core';
+import { formatPhone, LIMITS } from '@quorate/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -6,13 +6,14 @@ import * as v from 'valibot';
 import { failureText } from '../../api/failure-text';
 import { useInvite } from '../../api/invitations';
 import { useFlash } from '../../hooks/useFlash';
+import { usePeopleList, type ListReading } from '../../hooks/usePeopleList';
 import { useStoredInput } from '../../hooks/useStoredInput';
-import { useSignedIn } from '../../session/services';
 
 const TypedSchema = v.string();
 
 export interface TextInvitations {
 	readonly typed: string;
+	readonly reading: ListReading;
 	readonly error: string | undefined;
 	/** Null unless a send is under way. */
 	readonly progress: { readonly sent: number; readonly total: number } | null;
@@ -23,12 +24,12 @@ export interface TextInvitations {
 /** Sends the good numbers in batches. Whatever has not gone out stays in the field. */
 export function useTextInvitations(electionId: string): TextInvitations {
 	const { t } = useTranslation();
-	const { user } = useSignedIn();
 	const flash = useFlash();
 	const invite = useInvite(electionId);
 	const stored = useStoredInput(`invite:${electionId}`, TypedSchema);
 	const [edited, setEdited] = useState<string>();
 	const typed = edited ?? stored?.restored ?? '';
+	const reading = usePeopleList(typed);
 	const [error, setError] = useState<string>();
 	const [progress, setProgress] = useState<TextInvitations['progress']>(null);
 
@@ -54,13 +55,9 @@ export function useTextInvitations(electionId: string): TextInvitations {
 
 	async function send(): Promise<void> {
 		Keyboard.dismiss();
-		// Numbers without a country code are read as being in the organizer's own country.
-		const { phones, rejected } = parsePhoneList(typed, countryOfPhone(user.phone));
-		if (rejected.length > 0) {
-			setError(
-				t('invitations.badNumbers', { count: rejected.length, numbers: rejected.join(', ') }),
-			);
-		} else setError(phones.length === 0 ? t('problem.phonesFew') : undefined);
+		const phones = reading.people.map(({ phone }) => phone);
+		const rejected = reading.problems.map(({ text }) => text);
+		setError(phones.length === 0 ? t('problem.phonesFew') : undefined);
 		if (phones.length === 0) return;
 		await sendAll(phones, rejected).catch((failure: unknown) => setError(failureText(failure)));
 		setProgress(null);
@@ -71,5 +68,5 @@ export function useTextInvitations(electionId: string): TextInvitations {
 		setError(undefined);
 	}
 
-	return { typed, error, progress, type, send };
+	return { typed, reading, error, progress, type, send };
 }
