@@ -32,7 +32,7 @@ test('a second tap presses nothing that came under the finger, and quick deliber
 		await phone.tapFast(phone.button('Remove Option 1'), () =>
 			expect(phone.field('Option 1')).toHaveValue('Beech'),
 		);
-		await phone.tapFast(phone.button(/: more$/), phone.button(/: more$/));
+		await phone.tapFast(phone.button(/pick: more$/), phone.button(/pick: more$/));
 		await phone.sees('4 of 4');
 	});
 });

@@ -51,8 +51,13 @@ test('the form is accessible', async ({ server, openPhone }) => {
 	await phone.tap('Yes / No / Abstain');
 	await phone.text('Question').first().click();
 	await inspect(phone, 'editor-motion', 'never wins');
+	await phone.tap(/^Carried by/);
+	await phone.choose('Two-thirds');
+	await phone.choose('A number');
+	await phone.type('Ballots needed', '30');
+	await inspect(phone, 'editor-rules', 'Quorum: 30');
 	await phone.choose(/^Multiple choice/);
-	await phone.tap('Reorder', /: more/);
+	await phone.tap('Reorder', /pick: more/);
 	await inspect(phone, 'editor-options', '3 of 3');
 	await phone.choose(/^Open voting/);
 	await phone.choose('Later');

@@ -25,7 +25,7 @@ export type StackRoutes = {
 	/** Input kept under the form's name comes first, then the `draft` to change, then a new election's `start`. */
 	Editor: { form: ElectionFormName; draft?: Election; start?: Partial<Election> } | undefined;
 	BallotPreview: { content: BallotContent };
-	Overview: OfElection & { editRefused?: boolean };
+	Overview: OfElection;
 	RoomCode: OfElection;
 	Participants: OfElection;
 	Invitations: OfElection;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checkElection, DAY, MINUTE, splitLines, toIso } from '../src';
+import { checkElection, DAY, MINUTE, toIso } from '../src';
 import { forAll } from './seeded';
 
 const OPENS = Date.UTC(2027, 0, 1);
@@ -75,8 +75,4 @@ test('a label disguised by case, spacing or invisible characters is a duplicate'
 			});
 		},
 	);
-});
-
-test('pasted lines lose their blanks and tabs', () => {
-	expect(splitLines('Ana\tLima\r\n\r\n \u200b\nBen\u2028Cy\n')).toEqual(['Ana Lima', 'Ben', 'Cy']);
 });

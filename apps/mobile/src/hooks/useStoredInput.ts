@@ -54,12 +54,16 @@ export function useStoredInput<Input>(
 	}, [storage, key, restored, discards]);
 }
 
-/** The election forms that this phone keeps, read anew whenever the screen comes to the front. */
-export function useStoredElectionForms<Input>(schema: v.GenericSchema<unknown, Input>): {
+export interface StoredForm<Input> {
 	readonly name: ElectionFormName;
 	readonly input: Input;
 	readonly forget: () => void;
-}[] {
+}
+
+/** The election forms that this phone keeps, read anew whenever the screen comes to the front. */
+export function useStoredElectionForms<Input>(
+	schema: v.GenericSchema<unknown, Input>,
+): StoredForm<Input>[] {
 	const { storage } = useSignedIn();
 	const [entries, setEntries] = useState<readonly (readonly [string, string | null])[]>([]);
 

@@ -74,14 +74,6 @@ export function isBlank(text: string): boolean {
 	return lookKey(text) === '';
 }
 
-/** The filled lines of pasted text, with a spreadsheet's tabs as spaces. */
-export function splitLines(text: string): string[] {
-	return text
-		.split(LINE_BREAK)
-		.map((line) => cleanText(line.replace(/\t+/g, ' ')))
-		.filter((line) => !isBlank(line));
-}
-
 // Unicode keeps each script's digits in a run from 0 to 9.
 function digitValue(digit: string): string {
 	const point = digit.codePointAt(0) ?? 0;

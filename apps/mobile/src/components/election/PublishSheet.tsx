@@ -1,8 +1,17 @@
-import type { ElectionFields, Schedule } from '@quorate/core';
+import {
+	scheduleOnPublishing,
+	toMillis,
+	type Election,
+	type ElectionFields,
+	type Problem,
+} from '@quorate/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServerTime } from '../../hooks/useServerTime';
+import { ruleSentence } from '../../i18n/rule-text';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { AppText } from '../ui/AppText';
+import { Callout } from '../ui/Callout';
 import { Fact } from '../ui/Fact';
 import { TYPE_ICONS } from './ElectionLabels';
 import { ScheduleSentence } from './ScheduleSentence';
@@ -12,16 +21,19 @@ const MAX_LISTED_LENGTH = 80;
 
 interface Props extends Pick<
 	ComponentProps<typeof ConfirmSheet>,
-	'request' | 'onConfirm' | 'onDismiss' | 'children'
+	'request' | 'failure' | 'onConfirm' | 'onDismiss' | 'children'
 > {
-	readonly election: Pick<ElectionFields, 'title' | 'type' | 'requireReview'> & {
-		readonly options: readonly { readonly label: string }[];
-	};
-	readonly scheduleAt: (now: number) => Schedule;
+	readonly election: Election | ElectionFields;
+	/** Why its times cannot be published. */
+	readonly problem?: Problem;
+	readonly confirmLabel?: string;
 }
 
-export function PublishSheet({ election, scheduleAt, children, ...sheet }: Props): ReactNode {
+export function PublishSheet({ election, problem, children, ...sheet }: Props): ReactNode {
 	const { t } = useTranslation();
+	const opensLate = useServerTime(
+		(now) => election.timing.opens === 'picked' && toMillis(election.opensAt) < now,
+	);
 	const labels = election.options.map(({ label }) => label.trim()).join(' · ');
 	const options =
 		labels.length > MAX_LISTED_LENGTH
@@ -35,10 +47,16 @@ export function PublishSheet({ election, scheduleAt, children, ...sheet }: Props
 			dismissLabel={t('publish.notYet')}
 			{...sheet}
 		>
+			{children}
 			<AppText bold>{election.title}</AppText>
 			<Fact large icon={TYPE_ICONS[election.type]} text={ballot} />
-			{children}
-			<ScheduleSentence large scheduleAt={scheduleAt} />
+			<Fact large icon="scale-balanced" text={ruleSentence(election)} />
+			{problem ? (
+				<Callout tone="error" text={t(`problem.${problem}`)} />
+			) : (
+				<ScheduleSentence large scheduleAt={(now) => scheduleOnPublishing(election, now)} />
+			)}
+			{opensLate && !problem && <Callout text={t('publish.opensLate')} />}
 			<Fact large icon="lock" text={t('publish.locks')} />
 			<Fact
 				large

@@ -7,11 +7,12 @@ import { Tappable } from './Tappable';
 interface Props {
 	readonly label: string;
 	readonly chips: readonly { label: string; checked: boolean; onPress: () => void }[];
+	readonly hint?: string;
 	/** Many short chips, six to a row. */
 	readonly grid?: boolean;
 }
 
-export function ChipChoice({ label, chips, grid }: Props): ReactNode {
+export function ChipChoice({ label, chips, hint, grid }: Props): ReactNode {
 	const { tw } = useLook();
 	return (
 		<View style={tw`gap-1.5`}>
@@ -41,6 +42,7 @@ export function ChipChoice({ label, chips, grid }: Props): ReactNode {
 					</Tappable>
 				))}
 			</View>
+			{hint !== undefined && <Caption>{hint}</Caption>}
 		</View>
 	);
 }

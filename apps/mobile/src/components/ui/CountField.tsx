@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useLook } from '../../theme/useLook';
 import { AppText, Caption } from './AppText';
 import { IconButton } from './IconButton';
@@ -16,20 +16,25 @@ interface Props {
 export function CountField({ label, value, max, onChange }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
+	function step(to: number): void {
+		onChange(to);
+		AccessibilityInfo.announceForAccessibility(t('editor.outOf', { value: to, max }));
+	}
+
 	return (
-		<View style={tw`items-start gap-1.5`}>
-			<Caption bold color="ink">
+		<View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1.5`}>
+			<Caption bold color="ink" style={tw`grow basis-28`}>
 				{label}
 			</Caption>
-			<View style={tw`flex-row items-center gap-2 rounded-xl border border-line bg-card`}>
+			<View style={tw`flex-row items-center rounded-xl border border-line bg-card`}>
 				<IconButton
 					icon="minus"
 					color="primary"
 					label={t('editor.fewer', { name: label })}
 					disabled={value <= 1}
-					onPress={() => onChange(value - 1)}
+					onPress={() => step(value - 1)}
 				/>
-				<AppText bold aria-live="polite">
+				<AppText bold centered style={tw`min-w-12`}>
 					{t('editor.outOf', { value, max })}
 				</AppText>
 				<IconButton
@@ -37,7 +42,7 @@ export function CountField({ label, value, max, onChange }: Props): ReactNode {
 					color="primary"
 					label={t('editor.more', { name: label })}
 					disabled={value >= max}
-					onPress={() => onChange(value + 1)}
+					onPress={() => step(value + 1)}
 				/>
 			</View>
 		</View>

@@ -27,6 +27,7 @@ export function TextField({
 	error,
 	limit,
 	style,
+	onBlur,
 	...input
 }: Props): ReactNode {
 	const { t } = useTranslation();
@@ -48,7 +49,10 @@ export function TextField({
 				placeholderTextColor={colors.muted}
 				cursorColor={colors.primary}
 				onFocus={() => setFocused(true)}
-				onBlur={() => setFocused(false)}
+				onBlur={(event) => {
+					setFocused(false);
+					onBlur?.(event);
+				}}
 				// iOS lifts a multiline field above the keyboard only if the field itself does not scroll:
 				// https://github.com/react/react-native/issues/16826
 				scrollEnabled={isFull}

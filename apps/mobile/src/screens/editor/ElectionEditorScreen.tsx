@@ -1,21 +1,28 @@
 import type { ReactNode } from 'react';
 import { useStoredInput } from '../../hooks/useStoredInput';
 import type { ScreenProps } from '../../routes';
-import { useServices } from '../../session/services';
 import { ElectionForm } from './ElectionForm';
-import { copiedValues, draftValues, FormValuesSchema } from './form-values';
+import { FormValuesSchema } from './form-values';
+import { draftValues, newValues } from './starting-values';
 
-export function ElectionEditorScreen({ route }: ScreenProps<'Editor'>): ReactNode {
-	const { connection } = useServices();
-	const { form, draft, start = {} } = route.params ?? { form: 'new' };
+export function ElectionEditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactNode {
+	const { form, draft, start } = route.params ?? { form: 'new', start: {} };
 	const stored = useStoredInput(form, FormValuesSchema);
+
+	function discard(): void {
+		stored?.discard();
+		// Opened by its name alone, the form has nothing to start again from.
+		if (!draft && !start) navigation.goBack();
+	}
+
 	return (
 		stored && (
 			<ElectionForm
 				key={stored.discards}
 				editsDraft={form.startsWith('edit:')}
-				start={() => (draft ? draftValues(draft, connection.now()) : copiedValues(start))}
+				start={() => (draft ? draftValues(draft) : newValues(start))}
 				stored={stored}
+				onDiscard={discard}
 			/>
 		)
 	);

@@ -1,23 +1,26 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PublishSheet } from '../../components/election/PublishSheet';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
-import { Callout, FailureCallout } from '../../components/ui/Callout';
+import { Callout } from '../../components/ui/Callout';
 import type { StoredInput } from '../../hooks/useStoredInput';
 import { useStack } from '../../routes';
-import { failedWith } from '../../session/failure';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
+import { ConflictNotice } from './ConflictNotice';
+import { RulesSection } from './RulesSection';
 import { DiscardButton } from './DiscardButton';
-import { scheduleOf, toFields, type FormValues } from './form-values';
+import { rulesSoFar, toFields } from './form-fields';
+import type { FormValues } from './form-values';
 import { OptionsSection } from './OptionsSection';
 import { PicksSection } from './PicksSection';
 import { QuestionSection } from './QuestionSection';
-import { RulesSection } from './RulesSection';
 import { ScheduleSection } from './ScheduleSection';
+import { SendingNotice } from './SendingNotice';
+import { SettingsSection } from './SettingsSection';
 import { TypeSection } from './TypeSection';
 import { useElectionForm } from './useElectionForm';
 import { useErrorAnchors } from './useErrorAnchors';
@@ -26,29 +29,27 @@ interface Props {
 	readonly editsDraft: boolean;
 	readonly start: () => FormValues;
 	readonly stored: StoredInput<FormValues>;
+	readonly onDiscard: () => void;
 }
 
-export function ElectionForm({ editsDraft, start, stored }: Props): ReactNode {
+export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { connection } = useServices();
 	const navigation = useStack();
-	const { values, errors, change, request, isConfirming, ...form } = useElectionForm(
-		start,
-		stored,
-		editsDraft,
-	);
+	const form = useElectionForm(start, stored);
+	const { values, errors, change, sending, isConfirming } = form;
+	const { conflict } = sending;
 	const { scroll, content, anchor } = useErrorAnchors(errors, form.refusals);
 	const section = { errors, change, anchor };
+	const fields = toFields(values, connection.now());
+	const notice = <SendingNotice sending={sending} />;
 
-	const failure = failedWith(request.error, 'not_a_draft') ? (
-		<Callout tone="error" text={t('editor.earlierPublished')} />
-	) : (
-		<FailureCallout error={request.error} />
-	);
+	useEffect(() => {
+		if (conflict) scroll.current?.scrollTo({ y: 0 });
+	}, [conflict, scroll]);
 
 	function preview(): void {
-		const fields = toFields(values, connection.now());
 		const options = fields.options.map(({ label }, index) => ({ id: String(index), label }));
 		navigation.navigate('BallotPreview', { content: { ...fields, options } });
 	}
@@ -56,11 +57,14 @@ export function ElectionForm({ editsDraft, start, stored }: Props): ReactNode {
 	return (
 		<Screen
 			title={t(editsDraft ? 'editor.editTitle' : 'editor.newTitle')}
-			action={form.hasInput && <DiscardButton onDiscard={stored.discard} />}
+			action={form.hasInput && !sending.isPending && <DiscardButton onDiscard={onDiscard} />}
 		>
 			<ScreenBody ref={scroll}>
 				<View ref={content} collapsable={false} style={tw`gap-6`}>
-					{stored.restored && <Callout icon="clock-rotate-left" text={t('editor.restored')} />}
+					{conflict && <ConflictNotice saved={conflict} form={form} />}
+					{form.wasRestored && !conflict && (
+						<Callout icon="clock-rotate-left" text={t('editor.restored')} />
+					)}
 					<QuestionSection {...section} title={values.title} description={values.description} />
 					<TypeSection {...section} type={values.type} />
 					{values.type === 'open' ? (
@@ -70,16 +74,29 @@ export function ElectionForm({ editsDraft, start, stored }: Props): ReactNode {
 							{...section}
 							type={values.type}
 							options={values.options}
+							motionChoice={values.motionChoice}
 							maxSelections={values.maxSelections}
+							seats={values.seats}
 						/>
 					)}
+					<RulesSection
+						{...section}
+						sentence={rulesSoFar(fields)}
+						isMotion={fields.isMotion}
+						type={values.type}
+						needed={values.needed}
+						base={values.base}
+						quorumKind={values.quorumKind}
+						quorumSize={values.quorumSize}
+						knowsEligible={values.knowsEligible}
+					/>
 					<ScheduleSection
 						{...section}
 						opensAt={values.opensAt}
 						closesAt={values.closesAt}
 						lengthMs={values.lengthMs}
 					/>
-					<RulesSection
+					<SettingsSection
 						{...section}
 						resultVisibility={values.resultVisibility}
 						requireReview={values.requireReview}
@@ -87,20 +104,20 @@ export function ElectionForm({ editsDraft, start, stored }: Props): ReactNode {
 					<Button icon="eye" label={t('editor.preview')} onPress={preview} />
 				</View>
 			</ScreenBody>
-			<ActionBar above={!isConfirming && failure}>
+			<ActionBar above={!isConfirming && notice}>
 				<Button
 					grow
 					label={t('editor.saveDraft')}
-					busy={request.isPending && !isConfirming}
+					busy={sending.isPending && !isConfirming}
 					onPress={form.saveDraft}
 				/>
 				<Button grow kind="filled" label={t('publish.action')} onPress={form.askToPublish} />
 			</ActionBar>
 			{isConfirming && (
 				<PublishSheet
-					election={toFields(values, connection.now())}
-					scheduleAt={(now) => scheduleOf(values, now)}
-					request={request}
+					election={fields}
+					request={sending}
+					failure={notice}
 					onConfirm={form.publish}
 					onDismiss={form.stopConfirming}
 				/>

@@ -6,7 +6,8 @@ import { ArrangeButtons } from '../../components/ui/ArrangeButtons';
 import { IconButton } from '../../components/ui/IconButton';
 import { TextField } from '../../components/ui/TextField';
 import { useLook } from '../../theme/useLook';
-import type { OptionRow } from './option-rows';
+import { AbstentionMark } from './AbstentionMark';
+import { readsAsAbstention, type OptionRow } from './option-rows';
 import type { Anchor } from './useErrorAnchors';
 import type { OptionActions } from './useOptionActions';
 
@@ -14,7 +15,9 @@ interface Props {
 	readonly row: OptionRow;
 	readonly index: number;
 	readonly isLast: boolean;
-	readonly isAbstention: boolean;
+	readonly canAbstain: boolean;
+	/** Offers the abstention mark whatever the label says. */
+	readonly offersMark: boolean;
 	readonly isReordering: boolean;
 	readonly error: string | undefined;
 	readonly focus: object | null;
@@ -26,7 +29,8 @@ export const OptionField = memo(function OptionField({
 	row,
 	index,
 	isLast,
-	isAbstention,
+	canAbstain,
+	offersMark,
 	isReordering,
 	error,
 	focus,
@@ -41,7 +45,8 @@ export const OptionField = memo(function OptionField({
 	}, [focus]);
 
 	const name = t('editor.option', { number: index + 1 });
-	const remove = (): void => actions.remove(index);
+	const remove = (): void => actions.remove(row, index);
+	const showsMark = canAbstain && (offersMark || row.isAbstain || readsAsAbstention(row.label));
 	return (
 		<View ref={anchor(row.key)} style={tw`-mr-2 flex-row items-start`}>
 			<View style={tw`flex-1`}>
@@ -56,17 +61,24 @@ export const OptionField = memo(function OptionField({
 					value={row.label}
 					onChangeText={(text) => actions.type(index, text)}
 					onSubmitEditing={() => actions.next(index)}
-					hint={isAbstention ? t('editor.abstainNote') : undefined}
+					onBlur={() => row.isTentative && actions.settleMark()}
 					error={error}
 					limit={LIMITS.optionLabel.max}
 				/>
+				{showsMark && (
+					<AbstentionMark
+						name={name}
+						checked={row.isAbstain}
+						onChange={(checked) => actions.mark(index, checked)}
+					/>
+				)}
 			</View>
 			{isReordering ? (
 				<ArrangeButtons
 					name={name}
 					isFirst={index === 0}
 					isLast={isLast}
-					onMove={(step) => actions.move(index, step)}
+					onMove={(step) => actions.move(row, index + step)}
 					onRemove={remove}
 				/>
 			) : (

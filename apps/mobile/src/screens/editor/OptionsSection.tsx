@@ -8,6 +8,7 @@ import { Fact } from '../../components/ui/Fact';
 import { FieldError } from '../../components/ui/FieldError';
 import { useLook } from '../../theme/useLook';
 import { FormSection } from './FormSection';
+import { MotionLine } from './MotionLine';
 import { filledRows, presetRows, suitsPreset } from './option-rows';
 import { OptionField } from './OptionField';
 import type { SectionProps } from './section-props';
@@ -16,16 +17,20 @@ import { useOptionActions } from './useOptionActions';
 export const OptionsSection = memo(function OptionsSection({
 	type,
 	options,
-	maxSelections,
+	motionChoice,
 	errors,
 	change,
 	anchor,
-}: SectionProps<'type' | 'options' | 'maxSelections'>): ReactNode {
+	...counts
+}: SectionProps<'type' | 'options' | 'motionChoice' | 'maxSelections' | 'seats'>): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { actions, focus } = useOptionActions(change);
 	const [isReordering, setReordering] = useState(false);
-	const optionCount = Math.max(LIMITS.options.min, filledRows(options).length);
+	const filled = filledRows(options);
+	const optionCount = Math.max(LIMITS.options.min, filled.length);
+	// An abstention comes last, after at least two real options.
+	const lastSpare = filled.slice(LIMITS.options.min).pop();
 
 	function applyPreset(): void {
 		Keyboard.dismiss();
@@ -49,7 +54,8 @@ export const OptionsSection = memo(function OptionsSection({
 						row={row}
 						index={index}
 						isLast={index === options.length - 1}
-						isAbstention={row.isAbstain && type === 'single'}
+						canAbstain={type === 'single'}
+						offersMark={row === lastSpare}
 						isReordering={isReordering}
 						error={errors[row.key]}
 						focus={focus?.key === row.key ? focus : null}
@@ -59,9 +65,7 @@ export const OptionsSection = memo(function OptionsSection({
 				))}
 				<View ref={anchor('options')}>
 					<FieldError
-						message={
-							options.length > LIMITS.options.max ? t('problem.optionsMany') : errors.options
-						}
+						message={filled.length > LIMITS.options.max ? t('problem.optionsMany') : errors.options}
 					/>
 					<View style={tw`-mx-2 flex-row flex-wrap justify-between`}>
 						<Button
@@ -80,14 +84,17 @@ export const OptionsSection = memo(function OptionsSection({
 					</View>
 				</View>
 			</View>
-			{type === 'multiple' && (
-				<CountField
-					label={t('editor.maxSelections')}
-					value={Math.min(maxSelections, optionCount)}
-					max={optionCount}
-					onChange={(value) => change({ maxSelections: value })}
-				/>
-			)}
+			<MotionLine type={type} options={options} motionChoice={motionChoice} change={change} />
+			{type === 'multiple' &&
+				(['maxSelections', 'seats'] as const).map((field) => (
+					<CountField
+						key={field}
+						label={t(`editor.${field}`)}
+						value={Math.min(counts[field], optionCount)}
+						max={optionCount}
+						onChange={(value) => change({ [field]: value })}
+					/>
+				))}
 			{type === 'ranked' && <Fact icon="circle-info" text={t('editor.tieBreakNote')} />}
 		</FormSection>
 	);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '../../components/ui/TextField';
 import { FormSection } from './FormSection';
+import { onOneLine } from './option-text';
 import type { SectionProps } from './section-props';
 
 export const QuestionSection = memo(function QuestionSection({
@@ -26,7 +27,7 @@ export const QuestionSection = memo(function QuestionSection({
 					label={t('editor.title')}
 					placeholder={t('editor.titleExample')}
 					value={title}
-					onChangeText={(text) => change({ title: text.replace(/[\r\n\t]+/g, ' ') })}
+					onChangeText={(text) => change({ title: onOneLine(text) })}
 					error={errors.title}
 					limit={LIMITS.title.max}
 				/>

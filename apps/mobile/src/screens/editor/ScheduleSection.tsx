@@ -1,3 +1,4 @@
+import { DAY, HOUR, MINUTE } from '@quorate/core';
 import moment from 'moment';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +10,12 @@ import { FieldError } from '../../components/ui/FieldError';
 import { durationText } from '../../i18n/duration-text';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
-import { scheduleOf, USUAL_LENGTHS, WEEK } from './form-values';
+import { scheduleOf } from './form-fields';
 import { FormSection } from './FormSection';
 import type { SectionProps } from './section-props';
+
+const WEEK = 7 * DAY;
+const USUAL_LENGTHS = [15 * MINUTE, HOUR, DAY, WEEK];
 
 export const ScheduleSection = memo(function ScheduleSection({
 	errors,
@@ -23,9 +27,12 @@ export const ScheduleSection = memo(function ScheduleSection({
 	const { tw } = useLook();
 	const { connection } = useServices();
 	const { opensAt, closesAt, lengthMs } = values;
-	// A duplicate can bring a length of its own.
+	// A draft or a duplicate can bring a length of its own.
 	const [lengths] = useState(() =>
-		[...new Set([...USUAL_LENGTHS, lengthMs])].sort((a, b) => a - b),
+		[
+			...USUAL_LENGTHS.filter((usual) => durationText(usual) !== durationText(lengthMs)),
+			lengthMs,
+		].sort((a, b) => a - b),
 	);
 
 	const openLater = (): void =>
@@ -79,7 +86,9 @@ export const ScheduleSection = memo(function ScheduleSection({
 				)}
 				<FieldError message={errors.closesAt} />
 			</View>
-			<ScheduleSentence scheduleAt={(now) => scheduleOf(values, now)} />
+			{!errors.opensAt && !errors.closesAt && (
+				<ScheduleSentence scheduleAt={(now) => scheduleOf(values, now)} />
+			)}
 		</FormSection>
 	);
 });

@@ -3,6 +3,8 @@ import type { ScrollView, View } from 'react-native';
 import type { FormErrors } from './form-values';
 
 const MARGIN = 48;
+// An error stands under its field, so of a long one only the end is shown.
+const MAX_SHOWN_HEIGHT = 120;
 
 /** Makes the `ref` for the view that shows a field's error. */
 export type Anchor = (field: string) => (view: View | null) => void;
@@ -23,8 +25,8 @@ export function useErrorAnchors(errors: FormErrors, refusals: number): ErrorAnch
 		let topmost = Infinity;
 		for (const field of Object.keys(errors)) {
 			if (!content.current) return;
-			views.current.get(field)?.measureLayout(content.current, (_left, top) => {
-				topmost = Math.min(topmost, top);
+			views.current.get(field)?.measureLayout(content.current, (_left, top, _width, height) => {
+				topmost = Math.min(topmost, top + Math.max(0, height - MAX_SHOWN_HEIGHT));
 				scroll.current?.scrollTo({ y: Math.max(0, topmost - MARGIN) });
 			});
 		}

@@ -1,20 +1,33 @@
-import { isBlank, LIMITS, splitLines } from '@quorate/core';
+import { isBlank, LIMITS } from '@quorate/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reorderItems } from 'react-native-reorderable-list';
 import { useFlash } from '../../hooks/useFlash';
 import type { ChangeValues } from './form-values';
-import { optionRow, paddedRows, withPastedLines, type OptionRow } from './option-rows';
+import {
+	optionRow,
+	paddedRows,
+	withAbstentionAt,
+	withLabel,
+	withPastedLabels,
+	withRowAt,
+	withRowRestored,
+	type OptionRow,
+	type Rows,
+} from './option-rows';
+import { isList, readPastedOptions } from './option-text';
 
 // A list a little too long is kept for the organizer to trim; a whole document is refused.
 const MAX_PASTED_LINES = 2 * LIMITS.options.max;
 
 export interface OptionActions {
 	type(index: number, text: string): void;
+	/** Makes a mark that a word set outlast the label. */
+	settleMark(): void;
+	mark(index: number, isAbstain: boolean): void;
 	/** Goes to the empty row after this one, adding it if needed. */
 	next(index: number): void;
-	move(index: number, step: number): void;
-	remove(index: number): void;
+	move(row: OptionRow, to: number): void;
+	remove(row: OptionRow, index: number): void;
 }
 
 /** `focus` names the row that should take the cursor, and is a new object each time it should. */
@@ -27,7 +40,6 @@ export function useOptionActions(change: ChangeValues): {
 	const [focus, setFocus] = useState<{ key: string } | null>(null);
 
 	const actions = useMemo((): OptionActions => {
-		type Rows = readonly OptionRow[];
 		const edit = (update: (rows: Rows) => Rows): void =>
 			change(({ options }) => ({ options: update(options) }));
 
@@ -39,26 +51,36 @@ export function useOptionActions(change: ChangeValues): {
 			}
 			const added = optionRow();
 			setFocus({ key: added.key });
-			return [...rows.slice(0, index + 1), added, ...rows.slice(index + 1)];
+			return withRowAt(rows, index + 1, added);
 		}
 
 		function withText(rows: Rows, index: number, text: string): Rows {
-			if (!/[\r\n\t]/.test(text)) {
-				return rows.map((row, i) => (i === index ? optionRow(text, row.key) : row));
-			}
+			if (!isList(text)) return withLabel(rows, index, text);
 			// Some keyboards type Return as a line break.
 			if (text.replace('\n', '') === rows[index]?.label) return withNextRow(rows, index);
-			const lines = splitLines(text);
-			if (lines.length <= MAX_PASTED_LINES) return withPastedLines(rows, index, lines);
-			flash(t('editor.pasteTooLong', { lines: lines.length, max: LIMITS.options.max }));
+			const labels = readPastedOptions(text);
+			if (labels.length <= MAX_PASTED_LINES) return withPastedLabels(rows, index, labels);
+			flash(t('editor.pasteTooLong', { lines: labels.length, max: LIMITS.options.max }));
 			return rows;
 		}
 
+		function remove(row: OptionRow, index: number): void {
+			edit((rows) => paddedRows(rows.filter(({ key }) => key !== row.key)));
+			if (isBlank(row.label)) return;
+			flash(t('editor.removed', { label: row.label.trim() }), {
+				label: t('editor.undo'),
+				onPress: () => edit((rows) => withRowRestored(rows, index, row)),
+			});
+		}
+
 		return {
+			remove,
 			type: (index, text) => edit((rows) => withText(rows, index, text)),
+			settleMark: () =>
+				edit((rows) => rows.map((row) => (row.isTentative ? { ...row, isTentative: false } : row))),
+			mark: (index, isAbstain) => edit((rows) => withAbstentionAt(rows, isAbstain ? index : -1)),
 			next: (index) => edit((rows) => withNextRow(rows, index)),
-			move: (index, step) => edit((rows) => reorderItems([...rows], index, index + step)),
-			remove: (index) => edit((rows) => paddedRows(rows.filter((_, i) => i !== index))),
+			move: (row, to) => edit((rows) => withRowAt(rows, to, row)),
 		};
 	}, [change, flash, t]);
 

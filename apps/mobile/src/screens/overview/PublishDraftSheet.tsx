@@ -1,85 +1,61 @@
-import {
-	restartedSchedule,
-	toMillis,
-	type Election,
-	type IsoTime,
-	type Schedule,
-} from '@quorate/core';
-import { useState, type ReactNode } from 'react';
+import { closingProblem, scheduleOnPublishing, type Election } from '@quorate/core';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as v from 'valibot';
 import { usePublishDraft } from '../../api/drafts';
 import { PublishSheet } from '../../components/election/PublishSheet';
-import { Caption } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
-import { ChoiceCard } from '../../components/ui/ChoiceCard';
 import { useFlash } from '../../hooks/useFlash';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStoredInput } from '../../hooks/useStoredInput';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { durationText } from '../../i18n/duration-text';
-import { useServices } from '../../session/services';
-import { useLook } from '../../theme/useLook';
+import { useStack } from '../../routes';
 
-const AnyForm = v.object({});
+const AnyFormSchema = v.object({});
 
-export function PublishDraftSheet({
-	draft,
-	onDismiss,
-}: {
+interface Props {
 	readonly draft: Election;
 	readonly onDismiss: () => void;
-}): ReactNode {
-	const { t } = useTranslation();
-	const { tw } = useLook();
-	const { connection } = useServices();
-	const { dayAndClock } = useTimeFormat();
-	const flash = useFlash();
-	const request = usePublishDraft(draft.id);
-	const unsavedEdit = useStoredInput(`edit:${draft.id}`, AnyForm)?.restored;
-	const [choice, setChoice] = useState('restart');
-	const isStale = useServerTime((now) => restartedSchedule(draft, now) !== null);
-	const canKeepClosing = useServerTime((now) => toMillis(draft.closesAt) > now);
-	const keepsClosing = canKeepClosing && choice === 'keep';
-	const newSchedule = (now: number): Schedule<IsoTime> | null =>
-		keepsClosing ? null : restartedSchedule(draft, now);
-	const length = durationText(toMillis(draft.closesAt) - toMillis(draft.opensAt));
+}
 
-	function onSuccess(): void {
-		flash(t('publish.done'));
+/** Publishes the draft as it was when the sheet opened, and closes once the server holds anything else. */
+export function PublishDraftSheet({ draft, onDismiss }: Props): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useStack();
+	const flash = useFlash();
+	const request = usePublishDraft();
+	const [seen] = useState(draft);
+	const form = `edit:${draft.id}` as const;
+	const unsavedEdit = useStoredInput(form, AnyFormSchema);
+	const problem = useServerTime(
+		(now) => closingProblem(scheduleOnPublishing(seen, now), now) ?? false,
+	);
+
+	const isOver = draft.status !== 'draft' || draft.revision !== seen.revision;
+	const report = useEffectEvent(() => {
+		const isDraft = draft.status === 'draft';
+		if (!isDraft && !request.isIdle) unsavedEdit?.forget();
+		flash(t(isDraft ? 'publish.changed' : `editor.outcome.${draft.status}`));
 		onDismiss();
+	});
+	useEffect(() => {
+		if (isOver) report();
+	}, [isOver]);
+
+	function edit(): void {
+		onDismiss();
+		navigation.navigate('Editor', { form, draft });
 	}
 
 	return (
 		<PublishSheet
-			election={draft}
-			scheduleAt={(now) => newSchedule(now) ?? draft}
+			election={seen}
 			request={request}
-			onConfirm={() => request.mutate(newSchedule(connection.now()), { onSuccess })}
+			onConfirm={() => request.mutate(seen)}
 			onDismiss={onDismiss}
+			{...(problem && { problem, confirmLabel: t('publish.changeTimes'), onConfirm: edit })}
 		>
-			{unsavedEdit && <Callout tone="warning" text={t('publish.unsavedEdit')} />}
-			{isStale && (
-				<View role="radiogroup" aria-label={t('publish.stale')} style={tw`gap-2`}>
-					<Caption>{t('publish.stale')}</Caption>
-					<ChoiceCard
-						id="restart"
-						role="radio"
-						label={t('publish.restart', { length })}
-						checked={!keepsClosing}
-						onChoose={setChoice}
-					/>
-					{canKeepClosing && (
-						<ChoiceCard
-							id="keep"
-							role="radio"
-							label={t('publish.keepClosing', { time: dayAndClock(draft.closesAt) })}
-							checked={keepsClosing}
-							onChoose={setChoice}
-						/>
-					)}
-				</View>
+			{unsavedEdit?.restored && !problem && (
+				<Callout tone="warning" text={t('publish.unsavedEdit')} />
 			)}
 		</PublishSheet>
 	);

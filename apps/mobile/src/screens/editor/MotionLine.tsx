@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceCard } from '../../components/ui/ChoiceCard';
+import { canBeMotion, isMotion, motionChoiceFor } from './motion';
+import { filledRows } from './option-rows';
+import type { SectionProps } from './section-props';
+
+/** Shown while the options have a motion's shape. */
+export function MotionLine({
+	change,
+	...values
+}: Omit<SectionProps<'type' | 'options' | 'motionChoice'>, 'errors' | 'anchor'>): ReactNode {
+	const { t } = useTranslation();
+	if (!canBeMotion(values)) return null;
+	const checked = isMotion(values);
+	const [first = '', second = ''] = filledRows(values.options).map(({ label }) => label.trim());
+	return (
+		<ChoiceCard
+			id="motion"
+			role="checkbox"
+			label={t('editor.motion.label')}
+			detail={checked ? t('editor.motion.on', { first, second }) : t('editor.motion.off')}
+			checked={checked}
+			onChoose={() => change({ motionChoice: motionChoiceFor(values.options, !checked) })}
+		/>
+	);
+}

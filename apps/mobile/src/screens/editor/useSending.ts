@@ -1,0 +1,123 @@
+import type { Election } from '@quorate/core';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { hasSucceeded, useElectionAfter, useSaveElection } from '../../api/drafts';
+import { useFlash } from '../../hooks/useFlash';
+import type { StoredInput } from '../../hooks/useStoredInput';
+import { useStack } from '../../routes';
+import { useServices } from '../../session/services';
+import { isSameElection, toFields } from './form-fields';
+import type { ChangeValues, FormValues } from './form-values';
+import { editing } from './starting-values';
+
+export interface Sending {
+	readonly isPending: boolean;
+	readonly error: unknown;
+	/** What the server holds in place of this form, which only the organizer may choose to overwrite. */
+	readonly conflict: Election | null;
+	/** How far the last try is known to have got. */
+	readonly progress: 'unconfirmed' | 'unsaved' | 'onlySaved' | null;
+	readonly clearError: () => void;
+	/** Rejects as the request does. */
+	readonly send: (form: FormValues, publishes: boolean, overwrites?: Election) => Promise<void>;
+	/** Forgets the form, and shows the election. */
+	readonly leaveFor: (election: Election) => void;
+}
+
+/** Keeps a form on the phone until the server names its revision, and then leaves it. */
+export function useSending(
+	values: FormValues,
+	hasInput: boolean,
+	change: ChangeValues,
+	stored: StoredInput<FormValues>,
+): Sending {
+	const { t } = useTranslation();
+	const { connection } = useServices();
+	const navigation = useStack();
+	const flash = useFlash();
+	const request = useSaveElection();
+	const [isPending, setPending] = useState(false);
+	const [conflict, setConflict] = useState<Election | null>(null);
+	const latest = useRef(values);
+	const isLeaving = useRef(false);
+
+	useEffect(() => {
+		latest.current = values;
+		if (hasInput && !isLeaving.current) void stored.keep(values);
+		else stored.forget();
+	}, [stored, hasInput, values]);
+
+	// Back waits, so that the organizer learns how it went.
+	usePreventRemove(isPending, ({ data }) => isLeaving.current && navigation.dispatch(data.action));
+
+	function leaveFor(election: Election): void {
+		isLeaving.current = true;
+		stored.forget();
+		navigation.popTo('Tabs', { screen: 'Home', params: { tab: 'organizing' } });
+		navigation.navigate('Overview', { electionId: election.id });
+	}
+
+	function finish(election: Election): void {
+		if (isLeaving.current) return;
+		flash(t(`editor.outcome.${election.status}`));
+		leaveFor(election);
+	}
+
+	function goOnEditing(draft: Election): void {
+		stored.forget();
+		navigation.setParams({ form: `edit:${draft.id}`, draft });
+		change(editing(draft));
+		flash(t('editor.savedBeforeChanges'));
+	}
+
+	const unanswered = isPending ? null : values.attempt;
+	const found = useElectionAfter(values.id, unanswered);
+	const arrived = unanswered && found && hasSucceeded(unanswered, found) ? found : null;
+	const onArrived = useEffectEvent(finish);
+	useEffect(() => {
+		if (arrived) onArrived(arrived);
+	}, [arrived]);
+
+	async function send(form: FormValues, publishes: boolean, overwrites?: Election): Promise<void> {
+		const attempt = { revision: form.attempt?.revision ?? uuid(), publishes };
+		// An edit goes on to replace its own tries. A new form may have become the next election.
+		const isEdit = form.replaces.length > 0;
+		const replaces = isEdit ? [...new Set([...form.replaces, attempt.revision])] : [];
+		const sent = { ...form, attempt, replaces };
+		setPending(true);
+		setConflict(null);
+		change(sent);
+		try {
+			await stored.keep(sent);
+			const election = await request.mutateAsync({
+				...attempt,
+				fields: toFields(sent, connection.now()),
+				replaces: overwrites ? [overwrites.revision] : replaces,
+			});
+			change({ attempt: null });
+			if (!hasSucceeded(attempt, election)) setConflict(election);
+			else if (isSameElection(latest.current, sent)) finish(election);
+			else goOnEditing(election);
+		} finally {
+			setPending(false);
+		}
+	}
+
+	function progress(): Sending['progress'] {
+		if (!unanswered || arrived) return null;
+		if (found === undefined) return 'unconfirmed';
+		return found?.revision === unanswered.revision ? 'onlySaved' : 'unsaved';
+	}
+
+	return {
+		isPending,
+		conflict,
+		send,
+		leaveFor,
+		error: request.error,
+		clearError: request.reset,
+		progress: progress(),
+	};
+}
