@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { toChoices, type Election, type ElectionInput, type SignIn } from '@quorate/core';
+import {
+	toChoices,
+	type Election,
+	type ElectionInput,
+	type SignIn,
+	type User,
+} from '@quorate/core';
 import sharp from 'sharp';
 import type { CapturingSms } from '../server/capturing-senders';
 import { portraitSvg } from './portrait';
@@ -61,7 +67,7 @@ export class Person extends Caller {
 
 	constructor(
 		url: string,
-		readonly signIn: SignIn,
+		public signIn: SignIn,
 	) {
 		super(url, { authorization: `Bearer ${signIn.accessToken}` });
 		this.id = signIn.user.id;
@@ -70,10 +76,11 @@ export class Person extends Caller {
 
 	async completeProfile(displayName: string, selfie?: Buffer): Promise<this> {
 		await this.ok('PATCH /me', { displayName });
-		await this.ok(
+		const user = await this.ok<User>(
 			'POST /me/selfie',
 			selfieForm(selfie ?? (await portraitJpeg(Number(this.phone.slice(-3))))),
 		);
+		this.signIn = { ...this.signIn, user };
 		return this;
 	}
 

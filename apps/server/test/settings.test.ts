@@ -37,6 +37,12 @@ test.each([
 	expect(() => readSettings({ ...REQUIRED, [name]: value })).toThrow(`${name} must`);
 });
 
+test('SMS_COUNTRIES is a list of ISO codes', () => {
+	const read = (SMS_COUNTRIES) => readSettings({ ...REQUIRED, SMS_COUNTRIES }).SMS_COUNTRIES;
+	expect(read('gb, IE')).toEqual(['GB', 'IE']);
+	expect(() => read('UK')).toThrow(/^SMS_COUNTRIES.* such as GB/);
+});
+
 test('mail takes all three settings or none', () => {
 	expect(() => readSettings({ ...REQUIRED, SMTP_URL: 'smtp://127.0.0.1' })).toThrow(
 		/MAIL_FROM.*\nOPERATOR_EMAIL/,
