@@ -1,6 +1,5 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PAPER_SETTINGS } from './components/ui/Icon';
@@ -31,16 +30,14 @@ export function App({ device, serverUrl }: AppProps): ReactNode {
 	}, [services]);
 
 	return (
-		<GestureHandlerRootView style={look.tw`flex-1 bg-page`}>
-			<SafeAreaProvider>
-				<ServicesContext value={services}>
-					<LookContext value={look}>
-						<PaperProvider theme={look.paper} settings={PAPER_SETTINGS}>
-							<RootNavigator />
-						</PaperProvider>
-					</LookContext>
-				</ServicesContext>
-			</SafeAreaProvider>
-		</GestureHandlerRootView>
+		<SafeAreaProvider style={look.tw`bg-page`}>
+			<ServicesContext value={services}>
+				<LookContext value={look}>
+					<PaperProvider theme={look.paper} settings={PAPER_SETTINGS}>
+						<RootNavigator />
+					</PaperProvider>
+				</LookContext>
+			</ServicesContext>
+		</SafeAreaProvider>
 	);
 }

@@ -1,6 +1,7 @@
-import { useContext, useSyncExternalStore, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { SignedInContext, useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { Fact } from '../ui/Fact';
@@ -11,13 +12,17 @@ export function ConnectionNotice(): ReactNode {
 	const { reachable } = useServices().connection;
 	const isReachable = useSyncExternalStore(reachable.subscribe, reachable.get);
 	const hasCache = useContext(SignedInContext) !== null;
+	const isFocused = useIsFocused();
+	// Said once as the connection drops, and not again on each screen.
+	useEffect(() => {
+		if (!isFocused || !hasCache) return undefined;
+		return reachable.subscribe(() => {
+			if (!reachable.get()) AccessibilityInfo.announceForAccessibility(t('common.offline'));
+		});
+	}, [reachable, isFocused, hasCache, t]);
 	if (isReachable || !hasCache) return null;
 	return (
-		<View
-			role="status"
-			aria-live="polite"
-			style={tw`mx-4 mt-2 items-center rounded-lg bg-warningTint px-3 py-1.5`}
-		>
+		<View role="status" style={tw`mx-4 mt-2 items-center rounded-lg bg-warningTint px-3 py-1.5`}>
 			<Fact icon="plug-circle-xmark" color="warning" text={t('common.offline')} />
 		</View>
 	);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Marks } from './useMarks';
 
 /** For ballots with a cap: how much of it is used, and why a tap was refused. */
@@ -15,12 +16,15 @@ export function MarkCount({
 }): ReactNode {
 	const { t } = useTranslation();
 	const { picked, max, wasRefused } = marks;
-	if (type !== 'multiple' && type !== 'open') return null;
+	const hasCap = type === 'multiple' || type === 'open';
+	const count = t('ballot.selected', { picked: picked.length, max });
+	useAnnouncement(hasCap && marks.wasTouched ? count : undefined);
+	if (!hasCap) return null;
 	return (
 		<>
 			{wasRefused && <Callout tone="error" text={t('ballot.capReached', { max })} />}
 			<Caption bold centered aria-live="polite">
-				{t('ballot.selected', { picked: picked.length, max })}
+				{count}
 			</Caption>
 		</>
 	);

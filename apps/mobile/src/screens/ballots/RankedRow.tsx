@@ -8,6 +8,9 @@ import { Icon } from '../../components/ui/Icon';
 import { useLook } from '../../theme/useLook';
 import type { Marks } from './useMarks';
 
+// Long enough to tell from the start of a scroll.
+const LIFT_MS = 200;
+
 interface Props extends Pick<Marks, 'move' | 'toggle'> {
 	readonly entry: BallotEntry;
 	readonly index: number;
@@ -32,14 +35,15 @@ export const RankedRow = memo(function RankedRow({
 					aria-hidden
 					tabIndex={-1}
 					testID={`drag-handle-${index + 1}`}
-					onPressIn={drag}
+					onLongPress={drag}
+					delayLongPress={LIFT_MS}
 					style={tw`w-12 items-center justify-center`}
 				>
 					<Icon name="grip-vertical" size={18} />
 				</Pressable>
 				<View style={tw`flex-1 flex-row flex-wrap items-center`}>
 					<View accessible style={tw`max-w-full flex-row gap-2 py-[15px]`}>
-						<AppText bold color="success">
+						<AppText bold color="success" style={tw`shrink-0`}>
 							{index + 1}.
 						</AppText>
 						<AppText bold style={tw`shrink`}>

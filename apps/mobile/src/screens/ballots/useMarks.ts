@@ -1,6 +1,5 @@
 import { maxChoices, type BallotContent, type BallotEntry } from '@quorate/core';
 import { useCallback, useEffect, useState } from 'react';
-import { reorderItems } from 'react-native-reorderable-list';
 import { useServices } from '../../session/services';
 
 /** The voter's marks on a ballot. They live in memory only. */
@@ -8,6 +7,7 @@ export interface Marks {
 	/** In order of preference when ranked. */
 	readonly picked: readonly BallotEntry[];
 	readonly max: number;
+	readonly wasTouched: boolean;
 	/** The last tap went over the cap. */
 	readonly wasRefused: boolean;
 	readonly has: (id: string) => boolean;
@@ -18,6 +18,12 @@ export interface Marks {
 interface State {
 	readonly picked: BallotEntry[];
 	readonly feedback: 'tick' | 'refusal' | null;
+}
+
+function moveItem<Item>(items: readonly Item[], from: number, to: number): Item[] {
+	const moved = [...items];
+	moved.splice(to, 0, ...moved.splice(from, 1));
+	return moved;
 }
 
 export function useMarks(content: BallotContent): Marks {
@@ -44,7 +50,7 @@ export function useMarks(content: BallotContent): Marks {
 
 	const move = useCallback(
 		(from: number, to: number) =>
-			setState(({ picked }) => ({ picked: reorderItems(picked, from, to), feedback: 'tick' })),
+			setState(({ picked }) => ({ picked: moveItem(picked, from, to), feedback: 'tick' })),
 		[],
 	);
 
@@ -54,6 +60,7 @@ export function useMarks(content: BallotContent): Marks {
 		max,
 		toggle,
 		move,
+		wasTouched: feedback !== null,
 		wasRefused: feedback === 'refusal',
 		has: (id) => picked.some((entry) => entry.id === id),
 	};
