@@ -103,6 +103,13 @@ export class Phone {
 		await this.tap('Dev');
 	}
 
+	goOffline = () => this.page.route('**/api/**', (route) => route.abort());
+
+	async goOnline() {
+		await this.page.unroute('**/api/**');
+		await this.returnToApp();
+	}
+
 	/** The next matching request reaches the server, and its reply is lost. */
 	loseReply(pattern) {
 		return this.page.route(pattern, (route) => route.fetch().then(() => route.abort()), {

@@ -1,15 +1,47 @@
-import type { BallotSubmission, Candidate, Election, Receipt } from '@quorate/core';
-import { keepPreviousData, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+	hasEnded,
+	type BallotSubmission,
+	type Candidate,
+	type Election,
+	type Receipt,
+} from '@quorate/core';
+import {
+	keepPreviousData,
+	skipToken,
+	useMutation,
+	useQuery,
+	type UseMutationResult,
+} from '@tanstack/react-query';
 import { failedWith } from '../session/failure';
-import { IN_MEMORY_ONLY, POLL_MS } from '../session/query-cache';
+import { findElection, IN_MEMORY_ONLY, POLL_MS } from '../session/query-cache';
+import { keepSentBallots, sentBallotsKey } from '../session/sent-ballots';
 import { useSignedIn } from '../session/services';
 import { cacheElection, electionPath } from './elections';
 import { usePaged, type Paged } from './paged';
 
-export interface CastOutcome {
-	readonly receipt: Receipt;
-	/** The server refused this ballot, because another of this voter's had been cast. */
-	readonly votedBefore: boolean;
+/**
+ * What is known of this person's vote. With `earlier` and `elsewhere`, the ballot that counts
+ * is not the last one that this phone sent.
+ */
+export type BallotFate =
+	'not_cast' | 'unconfirmed' | 'cast' | 'earlier' | 'elsewhere' | 'withdrawn';
+
+function fateOf(election: Election, sentIds: readonly string[]): BallotFate {
+	const receipt = election.me?.receipt;
+	if (!receipt) {
+		// The first release kept a mark on the election, and no id.
+		const wasSent = sentIds.length > 0 || 'hasUnconfirmedBallot' in election;
+		return wasSent && !hasEnded(election.status) ? 'unconfirmed' : 'not_cast';
+	}
+	if (election.withdrawal) return 'withdrawn';
+	const lastId = sentIds[sentIds.length - 1];
+	if (!lastId || lastId === receipt.clientBallotId) return 'cast';
+	return sentIds.includes(receipt.clientBallotId) ? 'earlier' : 'elsewhere';
+}
+
+export function useBallotFate(election: Election): BallotFate {
+	const sent = useQuery<string[]>({ queryKey: sentBallotsKey(election.id), queryFn: skipToken });
+	return fateOf(election, sent.data ?? []);
 }
 
 /** Whether a ballot that failed like this may have been cast all the same. */
@@ -17,38 +49,38 @@ export function leavesDoubt(error: unknown): boolean {
 	return failedWith(error, 'unreachable', 'unavailable', 'internal');
 }
 
-// Put on the cached election, so that every screen sees it until the server's own copy replaces it.
-const UNCONFIRMED = 'hasUnconfirmedBallot';
+/** Gives the receipt of the ballot that counts, which may be another than the one sent. */
+export function useCast(election: Election): UseMutationResult<Receipt, Error, BallotSubmission> {
+	const signedIn = useSignedIn();
+	const { api, queryClient } = signedIn;
+	const { id, me } = election;
+	const learn = (news: Partial<Election>): Promise<void> =>
+		cacheElection(queryClient, { ...(findElection(queryClient, id) ?? election), ...news });
 
-export function hasUnconfirmedBallot(election: Election): boolean {
-	return UNCONFIRMED in election && !election.me?.hasVoted;
-}
-
-export function useCast(
-	election: Election,
-): UseMutationResult<CastOutcome, Error, BallotSubmission> {
-	const { api, queryClient } = useSignedIn();
 	return useMutation({
-		async mutationFn(ballot: BallotSubmission): Promise<CastOutcome> {
-			try {
-				return {
-					receipt: await api.post(`${electionPath(election.id)}/ballots`, ballot),
-					votedBefore: false,
-				};
-			} catch (error) {
-				if (!failedWith(error, 'already_voted') || !error.receipt) throw error;
-				return { receipt: error.receipt, votedBefore: true };
+		async onMutate({ clientBallotId }: BallotSubmission) {
+			const unanswered = queryClient.getQueryData<string[]>(sentBallotsKey(id)) ?? [];
+			const others = unanswered.filter((other) => other !== clientBallotId);
+			await keepSentBallots(signedIn, id, [...others, clientBallotId]);
+			return unanswered;
+		},
+		mutationFn: (ballot: BallotSubmission) =>
+			api.post<Receipt>(`${electionPath(id)}/ballots`, ballot).catch((error: unknown) => {
+				if (failedWith(error, 'already_voted') && error.receipt) return error.receipt;
+				throw error;
+			}),
+		async onSuccess(receipt, { clientBallotId }, unanswered) {
+			await learn({ me: me && { ...me, hasVoted: true, receipt } });
+			// The id of a ballot that was taken stays, in case the app is killed before the cache is stored.
+			if (receipt.clientBallotId !== clientBallotId && unanswered.length === 0) {
+				await keepSentBallots(signedIn, id, []);
 			}
 		},
-		async onError(error) {
-			const marked = { ...election, [UNCONFIRMED]: true };
-			if (leavesDoubt(error)) await cacheElection(queryClient, marked);
+		async onError(error, _ballot, unanswered = []) {
+			if (leavesDoubt(error)) return;
+			if (failedWith(error, 'voting_closed')) await learn({ status: 'closed' });
+			await keepSentBallots(signedIn, id, unanswered);
 		},
-		onSuccess: ({ receipt }) =>
-			cacheElection(queryClient, {
-				...election,
-				me: election.me && { ...election.me, hasVoted: true, receipt },
-			}),
 	});
 }
 

@@ -9,6 +9,8 @@ import {
 	type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { ApiClient } from '../session/api-client';
+import { pollEvery } from '../session/polling';
 import { useSignedIn } from '../session/services';
 
 export interface Paged<Item, P extends Page<Item> = Page<Item>> {
@@ -16,29 +18,40 @@ export interface Paged<Item, P extends Page<Item> = Page<Item>> {
 	readonly query: UseInfiniteQueryResult<InfiniteData<P>>;
 }
 
-type Options<P> = Partial<
-	UseInfiniteQueryOptions<P, Error, InfiniteData<P>, QueryKey, string | null>
-> & { readonly onPage?: (page: P, askedAt: number) => void };
+type PagedQuery<P> = UseInfiniteQueryOptions<P, Error, InfiniteData<P>, QueryKey, string | null>;
+/** Sees each page as it arrives, and gives the page to keep. */
+type OnPage<P> = (page: P, askedAt: number) => P;
 
-/** A list route, keyed by its path and parameters. It refetches whenever its screen comes to the front. */
-export function usePaged<Item, P extends Page<Item> = Page<Item>>(
+/** A list route, keyed by its path and parameters. */
+export function pagedQuery<P extends Page<unknown>>(
+	api: ApiClient,
 	path: string,
 	params: object,
-	{ onPage, ...options }: Options<P> = {},
-): Paged<Item, P> {
-	const { api } = useSignedIn();
-	const query = useInfiniteQuery<P, Error, InfiniteData<P>, QueryKey, string | null>({
+	onPage: OnPage<P> = (page) => page,
+): PagedQuery<P> {
+	return {
 		queryKey: [path, params],
 		async queryFn({ pageParam }) {
 			const askedAt = Date.now();
-			const page = await api.get<P>(path, { ...params, cursor: pageParam });
-			onPage?.(page, askedAt);
-			return page;
+			return onPage(await api.get<P>(path, { ...params, cursor: pageParam }), askedAt);
 		},
 		initialPageParam: null,
 		getNextPageParam: (page) => page.nextCursor,
+	};
+}
+
+/** It refetches whenever its screen comes to the front. */
+export function usePaged<Item, P extends Page<Item> = Page<Item>>(
+	path: string,
+	params: object,
+	{ onPage, ...options }: Partial<PagedQuery<P>> & { readonly onPage?: OnPage<P> } = {},
+): Paged<Item, P> {
+	const { api } = useSignedIn();
+	const query = useInfiniteQuery<P, Error, InfiniteData<P>, QueryKey, string | null>({
+		...pagedQuery(api, path, params, onPage),
 		subscribed: useIsFocused(),
 		...options,
+		refetchInterval: pollEvery(options.refetchInterval),
 	});
 	const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 	return { items, query };

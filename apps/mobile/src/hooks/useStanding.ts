@@ -1,16 +1,18 @@
 import {
 	isUnderway,
-	statusAt,
+	toMillis,
 	votingObstacle,
 	type Election,
 	type ElectionStatus,
 } from '@quorate/core';
+import { useEffect } from 'react';
+import { electionQuery } from '../api/elections';
 import { useSignedIn } from '../session/services';
 import { useServerTime } from './useServerTime';
 
 /** Where the signed-in person stands in an election at this moment. */
 export interface Standing {
-	/** Changes at the opening and closing times, without waiting for a refetch. */
+	/** Opens by the clock. Only the server closes it, since the chair may have added time. */
 	readonly status: ElectionStatus;
 	readonly isOrganizer: boolean;
 	/** The organizer or an admitted voter, who may see the invite code and the results. */
@@ -20,12 +22,23 @@ export interface Standing {
 	readonly waitingCount: number;
 }
 
+/** Asks the server the moment the closing time passes, without waiting for a poll. */
+function useClosingCheck({ id, status, closesAt }: Election): void {
+	const signedIn = useSignedIn();
+	const isDue = useServerTime((now) => isUnderway(status) && now >= toMillis(closesAt));
+	useEffect(() => {
+		if (isDue) void signedIn.queryClient.prefetchQuery(electionQuery(signedIn, id));
+	}, [signedIn, id, closesAt, isDue]);
+}
+
 export function useStanding(election: Election): Standing {
-	const status = useServerTime((now) => statusAt(election, now));
-	const isOrganizer = useSignedIn().user.id === election.organizerId;
+	useClosingCheck(election);
+	const status = useServerTime((now) =>
+		election.status === 'scheduled' && now >= toMillis(election.opensAt) ? 'open' : election.status,
+	);
 	return {
 		status,
-		isOrganizer,
+		isOrganizer: election.canManage,
 		isInsider: election.inviteCode !== null,
 		canVote: votingObstacle(status, election.me) === null,
 		waitingCount: isUnderway(status) ? (election.awaitingReview ?? 0) : 0,

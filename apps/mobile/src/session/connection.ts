@@ -1,4 +1,4 @@
-import { ERRORS, SECOND, SERVER_TIME_HEADER } from '@quorate/core';
+import { SECOND, SERVER_TIME_HEADER } from '@quorate/core';
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiFailure } from './failure';
 import { Observable } from './observable';
@@ -8,8 +8,9 @@ const TIMEOUT_MS = 15 * SECOND;
 /** The line to the server: sends requests, and learns from each whether it answers and what time it has. */
 export class Connection {
 	readonly reachable = new Observable(true);
+	/** How far the server's clock is ahead of this phone's. Null until that is known. */
+	readonly clockOffsetMs = new Observable<number | null>(null);
 	private readonly http: AxiosInstance;
-	private clockOffsetMs = 0;
 
 	constructor(serverUrl: string) {
 		this.http = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS, validateStatus: null });
@@ -17,7 +18,7 @@ export class Connection {
 
 	/** The server's clock, which decides when voting opens and closes. */
 	now(): number {
-		return Date.now() + this.clockOffsetMs;
+		return Date.now() + (this.clockOffsetMs.get() ?? 0);
 	}
 
 	async send<T>(request: AxiosRequestConfig): Promise<AxiosResponse<T>> {
@@ -29,9 +30,10 @@ export class Connection {
 			this.reachable.set(false);
 			throw new ApiFailure();
 		}
-		this.reachable.set(response.status !== ERRORS.unavailable.status);
+		const failure = response.status >= 400 ? new ApiFailure(response) : null;
+		this.reachable.set(failure?.code !== 'unavailable');
 		this.syncClock(serverTime, sentAt);
-		if (response.status >= 400) throw new ApiFailure(response);
+		if (failure) throw failure;
 		return response as AxiosResponse<T>;
 	}
 
@@ -39,6 +41,7 @@ export class Connection {
 	private syncClock(serverTime: number, sentAt: number): void {
 		const least = serverTime - Date.now();
 		const most = serverTime - sentAt;
-		if (this.clockOffsetMs < least || this.clockOffsetMs > most) this.clockOffsetMs = least;
+		const estimate = this.clockOffsetMs.get() ?? 0;
+		this.clockOffsetMs.set(estimate < least || estimate > most ? least : estimate);
 	}
 }

@@ -2,7 +2,7 @@ import { hasEnded, type Election, type ElectionStatus } from '@quorate/core';
 import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { hasUnconfirmedBallot } from '../../api/ballots';
+import { useBallotFate, type BallotFate } from '../../api/ballots';
 import { useElection } from '../../api/elections';
 import { useStanding, type Standing } from '../../hooks/useStanding';
 import { turnoutText } from '../../i18n/turnout-text';
@@ -14,9 +14,9 @@ import { Fact, type FactProps } from '../ui/Fact';
 import { Tappable } from '../ui/Tappable';
 import { ElectionSummary } from './ElectionSummary';
 
-function ownMark(election: Election, status: ElectionStatus): FactProps {
+function ownMark(election: Election, status: ElectionStatus, fate: BallotFate): FactProps {
 	const { me, turnout } = election;
-	if (hasUnconfirmedBallot(election)) {
+	if (fate === 'unconfirmed') {
 		return { icon: 'circle-question', color: 'warning', text: t('summary.unconfirmed') };
 	}
 	if (status === 'draft') return { icon: 'eye-slash', text: t('summary.notPublished') };
@@ -50,6 +50,7 @@ export const ElectionTile = memo(function ElectionTile({
 	const navigation = useStack();
 	const standing = useStanding(election);
 	const { status, waitingCount } = standing;
+	const fate = useBallotFate(election);
 	const action = shortcut(standing);
 	const params = { electionId: election.id };
 	return (
@@ -62,7 +63,7 @@ export const ElectionTile = memo(function ElectionTile({
 					style={tw`min-h-12 flex-row flex-wrap content-center items-center justify-between border-t border-line pl-4 pr-1`}
 				>
 					<View style={tw`max-w-full gap-1 py-2`}>
-						<Fact bold {...ownMark(election, status)} />
+						<Fact bold {...ownMark(election, status, fate)} />
 						{waitingCount > 0 && (
 							<Fact
 								bold

@@ -5,6 +5,7 @@ import type { Paged } from '../../api/paged';
 import { useSteadyRows, type SteadyRow } from '../../hooks/useSteadyRows';
 import { useLook } from '../../theme/useLook';
 import { Button } from '../ui/Button';
+import { ActionBar, ButtonRow } from './ActionBar';
 import { PendingContent, type ContentShape } from './PendingContent';
 import { useScrollProps } from './Screen';
 
@@ -19,6 +20,8 @@ interface Props<Item> {
 	readonly empty: ReactElement;
 	/** The person is adding rows, which go straight to their places. */
 	readonly isGrowing?: boolean;
+	/** Buttons for a bar under the list. They follow its rows instead when a bar would crowd them out. */
+	readonly actions?: (isEmpty: boolean) => ReactNode;
 }
 
 const idOf = (item: unknown): string => (item as { id: string }).id;
@@ -31,6 +34,7 @@ export function PagedList<Item>({
 	header,
 	empty,
 	isGrowing = false,
+	actions,
 }: Props<Item>): ReactNode {
 	const { t } = useTranslation();
 	const { tw, colors } = useLook();
@@ -38,6 +42,10 @@ export function PagedList<Item>({
 	const { rows, hasNewFirst, hold, release } = useSteadyRows({ items, query }, keyOf, isGrowing);
 	// Not the query's own flag, which would show the spinner at every poll.
 	const [isPulled, setPulled] = useState(false);
+	const [height, setHeight] = useState(Infinity);
+	const [barHeight, setBarHeight] = useState(0);
+	const hasRoomForBar = barHeight <= height / 2;
+	const buttons = actions?.(query.data !== undefined && rows.length === 0);
 
 	function refresh(): void {
 		release();
@@ -57,7 +65,12 @@ export function PagedList<Item>({
 	}
 
 	return (
-		<View style={tw`flex-1`} onStartShouldSetResponderCapture={noteTouch}>
+		<View
+			style={tw`flex-1`}
+			onStartShouldSetResponderCapture={noteTouch}
+			// A screen that is out of sight has no height.
+			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+		>
 			<FlatList
 				ref={view}
 				{...useScrollProps()}
@@ -68,14 +81,17 @@ export function PagedList<Item>({
 				ListHeaderComponent={header}
 				ListEmptyComponent={query.data ? empty : <PendingContent query={query} shape={shape} />}
 				ListFooterComponent={
-					query.hasNextPage ? (
-						<Button
-							kind="plain"
-							label={t('common.loadMore')}
-							busy={query.isFetchingNextPage}
-							onPress={loadMore}
-						/>
-					) : null
+					<View style={tw`gap-3`}>
+						{query.hasNextPage && (
+							<Button
+								kind="plain"
+								label={t('common.loadMore')}
+								busy={query.isFetchingNextPage}
+								onPress={loadMore}
+							/>
+						)}
+						{!hasRoomForBar && <ButtonRow>{buttons}</ButtonRow>}
+					</View>
 				}
 				onEndReached={loadMore}
 				refreshControl={
@@ -87,6 +103,11 @@ export function PagedList<Item>({
 					/>
 				}
 			/>
+			{hasRoomForBar && buttons && (
+				<View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
+					<ActionBar>{buttons}</ActionBar>
+				</View>
+			)}
 			{hasNewFirst && (
 				<View style={tw`absolute top-1 self-center rounded-full bg-card shadow-md`}>
 					<Button icon="arrow-up" label={t('common.showLatest')} onPress={showLatest} />

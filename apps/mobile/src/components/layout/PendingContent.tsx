@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { failureText } from '../../api/failure-text';
+import { failedWith } from '../../session/failure';
 import { useLook } from '../../theme/useLook';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -45,7 +46,8 @@ interface Props {
 /** Stands in for a query that has no data yet: its shape while it loads, or why it failed. */
 export function PendingContent({ query, shape }: Props): ReactNode {
 	const { t } = useTranslation();
-	if (!query.error) return <LoadingShapes shape={shape} />;
+	// A load that a busy server turned away is tried again by itself.
+	if (!query.error || failedWith(query.error, 'busy')) return <LoadingShapes shape={shape} />;
 	return (
 		<EmptyState
 			icon="triangle-exclamation"

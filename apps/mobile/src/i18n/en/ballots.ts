@@ -33,12 +33,22 @@ export const ballots = {
 		unconfirmedTitle: 'Your vote is not confirmed',
 		unconfirmed:
 			'The server did not answer. Check your connection and retry: your vote will count only once.',
+		closed: 'Voting has closed',
+	},
+	fate: {
+		not_cast: 'Your vote was not cast.',
+		unconfirmed:
+			'It may have arrived. To be sure, vote again: only the first ballot to arrive counts.',
+		cast: 'Your ballot is in the box.',
+		earlier: 'Your earlier ballot is the one that counts.',
+		elsewhere:
+			'Your ballot from another device is the one that counts, not the one sent from here.',
+		withdrawn: 'This vote was withdrawn, so your ballot decides nothing.',
 	},
 	receipt: {
 		title: 'Receipt',
 		cast: 'Your vote is in',
 		votedBefore: 'You had already voted',
-		votedBeforeText: 'Your earlier ballot is the one that counts, and this is its receipt.',
 		text: 'This receipt shows that you voted, never how.',
 		code: 'Receipt code',
 		copy: 'Copy',

@@ -45,7 +45,7 @@ export function ConfirmVoteSheet({ election, picked, submission, onDismiss }: Pr
 				{picked.map(({ id, label }, index) => (
 					<View key={id} style={tw`flex-row gap-2`}>
 						{election.type === 'ranked' && (
-							<AppText size="section" color="muted">
+							<AppText size="section" color="muted" style={tw`shrink-0`}>
 								{index + 1}.
 							</AppText>
 						)}
@@ -55,13 +55,16 @@ export function ConfirmVoteSheet({ election, picked, submission, onDismiss }: Pr
 					</View>
 				))}
 			</Card>
-			{!needsRetry && (
-				<Fact
-					large
-					icon="hourglass-half"
-					text={t(submission.isInDoubt ? 'ballot.earlierTry' : 'ballot.notCastYet')}
-				/>
-			)}
+			{!needsRetry &&
+				(submission.isInDoubt ? (
+					<Callout
+						tone="warning"
+						title={t('ballot.unconfirmedTitle')}
+						text={t('ballot.earlierTry')}
+					/>
+				) : (
+					<Fact large icon="hourglass-half" text={t('ballot.notCastYet')} />
+				))}
 			<Fact large icon="lock" text={t('ballot.final')} />
 		</ConfirmSheet>
 	);

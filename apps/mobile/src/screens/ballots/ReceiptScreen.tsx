@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import type { Election } from '@quorate/core';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import { useBallotFate } from '../../api/ballots';
 import { ElectionScreen } from '../../components/election/ElectionScreen';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { EmptyState } from '../../components/layout/EmptyState';
@@ -14,34 +16,48 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import type { ScreenProps } from '../../routes';
 import { useLook } from '../../theme/useLook';
 
+interface OutcomeProps extends PropsWithChildren {
+	readonly election: Election;
+	/** The ballot that was on screen is not the one that counts. */
+	readonly votedBefore: boolean | undefined;
+}
+
+function Outcome({ election, votedBefore, children }: OutcomeProps): ReactNode {
+	const { t } = useTranslation();
+	const known = useBallotFate(election);
+	const fate = known === 'cast' && votedBefore ? 'earlier' : known;
+	return fate === 'cast' ? (
+		<EmptyState icon="check" tone="success" title={t('receipt.cast')} text={t('receipt.text')}>
+			{children}
+		</EmptyState>
+	) : (
+		<EmptyState
+			icon="circle-info"
+			title={t(fate === 'withdrawn' ? 'summary.voted' : 'receipt.votedBefore')}
+			text={t(`fate.${fate}`)}
+		>
+			{children}
+		</EmptyState>
+	);
+}
+
 export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { dayAndClock } = useTimeFormat();
 	const copy = useCopy();
 	const { electionId, votedBefore } = route.params;
-	const message = votedBefore
-		? ({
-				icon: 'circle-info',
-				title: t('receipt.votedBefore'),
-				text: t('receipt.votedBeforeText'),
-			} as const)
-		: ({
-				icon: 'check',
-				tone: 'success',
-				title: t('receipt.cast'),
-				text: t('receipt.text'),
-			} as const);
 
 	return (
 		<ElectionScreen title={t('receipt.title')} electionId={electionId}>
-			{({ title, me }) => {
+			{(election) => {
+				const { title, me } = election;
 				if (!me?.receipt) return null;
 				const { receiptCode, castAt } = me.receipt;
 				return (
 					<>
 						<ScreenBody>
-							<EmptyState {...message}>
+							<Outcome election={election} votedBefore={votedBefore}>
 								<Card style={tw`gap-1`}>
 									<AppText bold centered>
 										{title}
@@ -51,7 +67,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
 									<GroupedCode code={receiptCode} />
 									<Caption centered>{dayAndClock(castAt)}</Caption>
 								</Card>
-							</EmptyState>
+							</Outcome>
 						</ScreenBody>
 						<ActionBar>
 							<Button

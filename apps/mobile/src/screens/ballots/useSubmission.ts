@@ -1,10 +1,9 @@
 import { hasEnded, toChoices, type Election } from '@quorate/core';
 import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { hasUnconfirmedBallot, leavesDoubt, useCast } from '../../api/ballots';
+import { useBallotFate, useCast } from '../../api/ballots';
 import { useStanding } from '../../hooks/useStanding';
 import { useStack } from '../../routes';
-import { failedWith } from '../../session/failure';
 import { useServices } from '../../session/services';
 
 export interface Submission {
@@ -21,6 +20,7 @@ export function useSubmission(election: Election, pickedIds: readonly string[]):
 	const { device } = useServices();
 	const navigation = useStack();
 	const cast = useCast(election);
+	const fate = useBallotFate(election);
 	const { status } = useStanding(election);
 	// The same choices keep their id, so that a retry is no second ballot. Other choices get a new one.
 	const [ballotIds] = useState(() => new Map<string, string>());
@@ -28,11 +28,14 @@ export function useSubmission(election: Election, pickedIds: readonly string[]):
 
 	const choicesKey = (election.type === 'ranked' ? pickedIds : [...pickedIds].sort()).join();
 	const electionId = election.id;
-	const hasVoted = election.me?.hasVoted;
-	const isOver = hasEnded(status) || failedWith(cast.error, 'voting_closed');
-	// A refetch can also bring the news. It is of the ballot on screen only if nothing else was sent.
-	const votedBefore =
-		cast.data?.votedBefore ?? !(ballotIds.size === 1 && ballotIds.has(choicesKey));
+	const ballotId = ballotIds.get(choicesKey);
+	const countedId = election.me?.receipt?.clientBallotId;
+	const hasVoted = countedId !== undefined;
+	const votedBefore = countedId !== ballotId;
+	const isOver = hasEnded(status);
+	// The try that is under way is not yet one to be in doubt about.
+	const [isInDoubt, setInDoubt] = useState(false);
+	if (!cast.isPending && isInDoubt !== (fate === 'unconfirmed')) setInDoubt(!isInDoubt);
 
 	useEffect(() => {
 		if (cast.isPending) return;
@@ -43,14 +46,14 @@ export function useSubmission(election: Election, pickedIds: readonly string[]):
 	function send(): void {
 		if (isSending.current) return;
 		isSending.current = true;
-		const clientBallotId = ballotIds.get(choicesKey) ?? uuid();
+		const clientBallotId = ballotId ?? uuid();
 		ballotIds.set(choicesKey, clientBallotId);
 		cast.mutate(
 			{ clientBallotId, choices: toChoices(election.type, pickedIds) },
 			{
-				onSettled(outcome) {
+				onSettled(receipt) {
 					isSending.current = false;
-					device.haptic(outcome && !outcome.votedBefore ? 'success' : 'refusal');
+					device.haptic(receipt?.clientBallotId === clientBallotId ? 'success' : 'refusal');
 				},
 			},
 		);
@@ -59,7 +62,7 @@ export function useSubmission(election: Election, pickedIds: readonly string[]):
 	return {
 		send,
 		isPending: cast.isPending,
-		error: cast.variables?.clientBallotId === ballotIds.get(choicesKey) ? cast.error : null,
-		isInDoubt: leavesDoubt(cast.error) || hasUnconfirmedBallot(election),
+		error: cast.variables?.clientBallotId === ballotId ? cast.error : null,
+		isInDoubt,
 	};
 }

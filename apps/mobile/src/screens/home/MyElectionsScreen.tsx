@@ -2,9 +2,8 @@ import { hasSelfie, HOME_TABS, type HomeTab } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
-import { useElectionList } from '../../api/elections';
+import { useElectionList } from '../../api/home-lists';
 import { ElectionTile, UnlistedElectionTile } from '../../components/election/ElectionTile';
-import { ActionBar } from '../../components/layout/ActionBar';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -26,9 +25,6 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 	const tab = route.params?.tab ?? 'to_vote';
 	const list = useElectionList(tab);
 	const isBlocked = !hasSelfie(useMe().identityStatus);
-	// The blocked notice would push the empty state's buttons off a small screen.
-	const actionsInEmptyState =
-		!isBlocked && list.query.data !== undefined && list.items.length === 0;
 
 	const create = {
 		kind: 'filled',
@@ -68,7 +64,7 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 						title={t(`home.empty.${tab}.title`)}
 						text={t(`home.empty.${tab}.text`)}
 					>
-						{actionsInEmptyState && (
+						{!isBlocked && (
 							<>
 								<Button {...create} />
 								<Button {...enterCode} />
@@ -76,13 +72,16 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 						)}
 					</EmptyState>
 				}
+				// The blocked notice would push the empty state's buttons off a small screen.
+				actions={(isEmpty) =>
+					(isBlocked || !isEmpty) && (
+						<>
+							<Button grow {...enterCode} />
+							<Button grow {...create} />
+						</>
+					)
+				}
 			/>
-			{!actionsInEmptyState && (
-				<ActionBar>
-					<Button grow {...enterCode} />
-					<Button grow {...create} />
-				</ActionBar>
-			)}
 		</Screen>
 	);
 }

@@ -1,7 +1,7 @@
 import type { Election, ElectionStatus } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasUnconfirmedBallot } from '../../api/ballots';
+import { useBallotFate } from '../../api/ballots';
 import { Callout } from '../../components/ui/Callout';
 
 /** What the election means for the person looking at it, where the footer does not say it. */
@@ -13,23 +13,26 @@ export function OwnStatus({
 	readonly status: ElectionStatus;
 }): ReactNode {
 	const { t } = useTranslation();
+	const fate = useBallotFate(election);
 	if (status === 'draft') return <Callout icon="eye-slash" text={t('overview.draftText')} />;
 	if (status === 'cancelled') {
 		return <Callout tone="muted" icon="ban" text={t('overview.cancelledText')} />;
 	}
 	const { me } = election;
 	if (!me) return null;
-	if (hasUnconfirmedBallot(election)) {
+	if (fate === 'unconfirmed') {
 		return (
-			<Callout
-				tone="warning"
-				title={t('ballot.unconfirmedTitle')}
-				text={t('overview.unconfirmedText')}
-			/>
+			<Callout tone="warning" title={t('ballot.unconfirmedTitle')} text={t('fate.unconfirmed')} />
 		);
 	}
 	if (me.hasVoted) {
-		return <Callout tone="success" title={t('summary.voted')} text={t('overview.votedText')} />;
+		return (
+			<Callout
+				tone={fate === 'cast' ? 'success' : 'primary'}
+				title={t('summary.voted')}
+				text={t(`fate.${fate}`)}
+			/>
+		);
 	}
 
 	switch (me.state) {

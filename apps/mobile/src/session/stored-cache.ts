@@ -1,0 +1,114 @@
+import { decide, type Election, type Result } from '@quorate/core';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { dehydrate, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import type {
+	PersistedClient,
+	PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import * as v from 'valibot';
+import type { KeyValueStorage } from '../device/device';
+import {
+	CachedAlert,
+	CachedElection,
+	CachedInvitation,
+	CachedParticipant,
+	CachedResult,
+} from './cached-shapes';
+import { createQueryClient, findElection, HOME_PATH } from './query-cache';
+import { readStored } from './stored';
+
+// Android cannot read back one stored value of much over 2 MB.
+const MAX_STORED_QUERIES = 100;
+
+function listOf(item: v.GenericSchema, fields: v.ObjectEntries = {}): v.GenericSchema {
+	const page = v.looseObject({
+		items: v.array(item),
+		nextCursor: v.nullable(v.string()),
+		...fields,
+	});
+	return v.object({ pages: v.array(page), pageParams: v.array(v.unknown()) });
+}
+
+/** Only these routes' answers reach the phone's storage. */
+const STORED_ROUTES: Readonly<Record<string, v.GenericSchema>> = {
+	'/alerts': listOf(CachedAlert, { unreadCount: v.number() }),
+	'/elections': listOf(CachedElection),
+	'/elections/:id': CachedElection,
+	'/elections/:id/invitations': listOf(CachedInvitation),
+	'/elections/:id/participants': listOf(CachedParticipant),
+	'/elections/:id/results': CachedResult,
+};
+
+const routeOf = ([path]: QueryKey): string => String(path).replace(/[\da-f-]{36}/g, ':id');
+
+const CacheSchema = v.object({
+	clientState: v.object({
+		queries: v.array(
+			v.object({
+				queryKey: v.array(v.unknown()),
+				state: v.object({ data: v.unknown(), dataUpdatedAt: v.number() }),
+			}),
+		),
+	}),
+});
+
+/** The first release stored final results without a verdict. */
+function withVerdict(result: Result, election: Election | undefined): Result {
+	if (!result.final || result.verdict || !election || election.withdrawal) return result;
+	const lead = 'options' in result.tallies ? result.tallies : { leaderIds: result.winnerIds };
+	return {
+		...result,
+		...decide(election, { ...result, eligible: election.turnout.eligible, lead }),
+	};
+}
+
+/** An answer that fails its schema is left out, and the rest still open. */
+function deserialize(json: string): PersistedClient {
+	const client = createQueryClient();
+	for (const { queryKey, state } of readStored(CacheSchema, json)?.clientState.queries ?? []) {
+		const parsed = v.safeParse(STORED_ROUTES[routeOf(queryKey)] ?? v.never(), state.data);
+		if (parsed.success) {
+			client.setQueryData(queryKey, parsed.output, { updatedAt: state.dataUpdatedAt });
+		}
+	}
+	for (const { queryKey, state } of client.getQueryCache().getAll()) {
+		if (routeOf(queryKey) !== '/elections/:id/results') continue;
+		const result = state.data as Result;
+		const judged = withVerdict(result, findElection(client, result.electionId));
+		client.setQueryData(queryKey, judged, { updatedAt: state.dataUpdatedAt });
+	}
+	return { buster: '', timestamp: Date.now(), clientState: dehydrate(client) };
+}
+
+function firstPageOnly(data: unknown): unknown {
+	const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+	return pages && pageParams
+		? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
+		: data;
+}
+
+function serialize({ clientState }: PersistedClient): string {
+	const queries = clientState.queries
+		.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+		// Home's lists are the way to everything else, however old they are.
+		.filter(({ queryKey }, age) => age < MAX_STORED_QUERIES || queryKey[0] === HOME_PATH)
+		.map(({ queryKey, state: { data, dataUpdatedAt } }) => ({
+			queryKey,
+			state: { data: firstPageOnly(data), dataUpdatedAt },
+		}));
+	return JSON.stringify({ clientState: { queries } });
+}
+
+export function persistOptions(
+	storage: Omit<KeyValueStorage, 'clear'>,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+	return {
+		persister: createAsyncStoragePersister({ storage, key: 'cache', serialize, deserialize }),
+		maxAge: Infinity,
+		dehydrateOptions: {
+			// Also those whose last refetch failed: that is when the stored copy is needed.
+			shouldDehydrateQuery: ({ queryKey, state }) =>
+				state.data !== undefined && routeOf(queryKey) in STORED_ROUTES,
+		},
+	};
+}
