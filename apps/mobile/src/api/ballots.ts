@@ -15,7 +15,7 @@ import {
 import { failedWith } from '../session/failure';
 import { findElection, IN_MEMORY_ONLY, POLL_MS } from '../session/query-cache';
 import { keepSentBallots, sentBallotsKey } from '../session/sent-ballots';
-import { useSignedIn } from '../session/services';
+import { useServices, useSignedIn } from '../session/services';
 import { cacheElection, electionPath } from './elections';
 import { usePaged, type Paged } from './paged';
 
@@ -52,6 +52,7 @@ export function leavesDoubt(error: unknown): boolean {
 /** Gives the receipt of the ballot that counts, which may be another than the one sent. */
 export function useCast(election: Election): UseMutationResult<Receipt, Error, BallotSubmission> {
 	const signedIn = useSignedIn();
+	const { session } = useServices();
 	const { api, queryClient } = signedIn;
 	const { id, me } = election;
 	const learn = (news: Partial<Election>): Promise<void> =>
@@ -78,6 +79,9 @@ export function useCast(election: Election): UseMutationResult<Receipt, Error, B
 		},
 		async onError(error, _ballot, unanswered = []) {
 			if (leavesDoubt(error)) return;
+			if (failedWith(error, 'signed_out')) {
+				session.explainExpiry(unanswered.length > 0 ? 'voteUnconfirmed' : 'voteNotCast');
+			}
 			if (failedWith(error, 'voting_closed')) await learn({ status: 'closed' });
 			await keepSentBallots(signedIn, id, unanswered);
 		},

@@ -1,4 +1,4 @@
-import { hasEnded, SECOND, type Election, type ElectionAction } from '@quorate/core';
+import { hasEnded, SECOND, type Election } from '@quorate/core';
 import { useIsFocused } from '@react-navigation/native';
 import {
 	useMutation,
@@ -67,10 +67,4 @@ export function useElectionChange<Variables>(
 		mutationFn: (variables: Variables) => change(api, variables),
 		onSuccess: (election) => cacheElection(queryClient, election),
 	});
-}
-
-export function useElectionAction(id: string): ElectionChange<ElectionAction> {
-	return useElectionChange((api, action: ElectionAction) =>
-		api.post(`${electionPath(id)}/${action}`),
-	);
 }

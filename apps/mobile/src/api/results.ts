@@ -10,6 +10,7 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { failedWith } from '../session/failure';
+import { pollEvery } from '../session/polling';
 import { useServices, useSignedIn } from '../session/services';
 import { electionPath } from './elections';
 
@@ -31,7 +32,7 @@ export function useResult(
 	const { connection } = useServices();
 	const url = `${electionPath(id)}/results`;
 	const isClosed = status === 'closed';
-	return useQuery({
+	return useQuery<Result | null>({
 		queryKey: [url],
 		async queryFn() {
 			try {
@@ -50,12 +51,12 @@ export function useResult(
 		},
 		enabled,
 		subscribed: useIsFocused(),
-		refetchInterval({ state: { data, error } }) {
+		refetchInterval: pollEvery(({ state: { data, error } }) => {
 			if (data?.final) return false;
 			if (error) return TIMING.liveResultsMs;
 			if (isClosed || !data) return SECOND;
 			return Math.max(SECOND, snapshotLifeMs(data, connection.now()) + STAGGER_MS);
-		},
+		}),
 	});
 }
 

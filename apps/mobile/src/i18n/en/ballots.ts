@@ -26,6 +26,7 @@ export const ballots = {
 		review: 'Review vote',
 		confirmTitle: 'Confirm your vote',
 		notCastYet: 'Your vote is not cast yet.',
+		sending: 'Sending your vote…',
 		final: 'You can’t change your vote once it is cast.',
 		cast: 'Cast vote',
 		change: 'Go back',

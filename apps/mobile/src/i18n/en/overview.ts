@@ -15,8 +15,6 @@ export const overview = {
 		toVoteText: 'You have joined, and have not voted yet.',
 		missedText: 'You did not vote in this election.',
 		joinedText: 'You have joined, and can vote as soon as voting opens.',
-		unconfirmedText: 'It may have arrived. This screen will say so once you are back online.',
-		votedText: 'Your ballot is in the box.',
 		turnout: 'Turnout',
 		participants_one: '{{count}} participant',
 		participants_other: '{{count}} participants',

@@ -63,7 +63,11 @@ export function ConfirmVoteSheet({ election, picked, submission, onDismiss }: Pr
 						text={t('ballot.earlierTry')}
 					/>
 				) : (
-					<Fact large icon="hourglass-half" text={t('ballot.notCastYet')} />
+					<Fact
+						large
+						icon="hourglass-half"
+						text={t(submission.isPending ? 'ballot.sending' : 'ballot.notCastYet')}
+					/>
 				))}
 			<Fact large icon="lock" text={t('ballot.final')} />
 		</ConfirmSheet>
