@@ -6,14 +6,16 @@ import {
 	TimingSchema,
 	type Alert,
 	type Election,
+	type Group,
 	type Invitation,
 	type Participant,
+	type PendingInvitation,
 	type Result,
 } from '@quorate/core';
 import * as v from 'valibot';
 
 // The API's answers as a phone may have stored them. A field that an earlier release lacked is
-// `v.optional`, with the value that the server would give.
+// optional, with the value that the server would give.
 
 type Stored<Shape> = v.GenericSchema<unknown, Shape>;
 
@@ -66,6 +68,8 @@ export const CachedElection: Stored<Election> = v.pipe(
 		withdrawal: v.nullish(v.object({ reason: text }), null),
 		isMotion: v.optional(flag, false),
 		rules: v.optional(RulesSchema, {}),
+		group: v.nullish(v.object({ id: text, name: text }), null),
+		listedOnly: v.optional(flag, false),
 		openedAt: v.exactOptional(textOrNull),
 		canManage: v.exactOptional(flag),
 	}),
@@ -123,22 +127,42 @@ export const CachedResult: Stored<Result> = v.variant('type', [
 ]);
 
 export const CachedAlert: Stored<Alert> = v.object({
-	...v.entriesFromList(['id', 'userId', 'electionId', 'electionTitle', 'createdAt'], text),
+	...v.entriesFromList(['id', 'userId', 'createdAt'], text),
+	...v.entriesFromList(['electionId', 'electionTitle', 'inviteCode'], textOrNull),
 	kind: name<Alert['kind']>(),
-	inviteCode: textOrNull,
 	hasJoined: flag,
 	read: flag,
+	...v.entriesFromList(['groupId', 'groupName'], v.nullish(text, null)),
 });
 
 export const CachedParticipant: Stored<Participant> = v.object({
 	...v.entriesFromList(['id', 'displayName'], text),
 	...v.entriesFromList(['maskedPhone', 'selfieUrl'], textOrNull),
 	state: v.picklist(PARTICIPANT_STATES),
+	...v.entriesFromList(['isListed', 'isOrganizer'], v.optional(flag, false)),
+	...v.entriesFromList(['listedName', 'userId'], v.nullish(text, null)),
 });
 
 export const CachedInvitation: Stored<Invitation> = v.object({
-	...v.entriesFromList(['id', 'electionId', 'sentAt'], text),
-	phone: textOrNull,
+	...v.entriesFromList(['id', 'sentAt'], text),
+	...v.entriesFromList(['electionId', 'phone'], textOrNull),
 	channel: name<Invitation['channel']>(),
 	state: name<Invitation['state']>(),
+	...v.entriesFromList(['groupId', 'name'], v.nullish(text, null)),
+	...v.entriesFromList(['sending', 'unconfirmed'], v.optional(flag, false)),
+});
+
+export const CachedPendingInvitation: Stored<PendingInvitation> = v.object({
+	...v.entriesFromList(['id', 'title', 'inviteCode'], text),
+	...v.entriesFromList(['electionId', 'groupId'], textOrNull),
+});
+
+export const CachedGroup: Stored<Group> = v.object({
+	...v.entriesFromList(['id', 'name'], text),
+	...v.entriesFromList(['closedAt', 'inviteCode', 'inviteLink'], textOrNull),
+	...v.entriesFromList(['listedOnly', 'requireReview', 'canManage'], flag),
+	...v.entriesFromList(['admitted', 'notJoined'], count),
+	awaitingReview: countOrNull,
+	organizers: v.array(v.object({ userId: text, displayName: text })),
+	me: v.nullable(v.pick(MembershipSchema, ['participantId', 'state'])),
 });

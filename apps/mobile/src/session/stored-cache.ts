@@ -1,4 +1,10 @@
-import { decide, type Election, type Result } from '@quorate/core';
+import {
+	decide,
+	INVITATION_STATES,
+	PARTICIPANT_STATES,
+	type Election,
+	type Result,
+} from '@quorate/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { dehydrate, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type {
@@ -10,8 +16,10 @@ import type { KeyValueStorage } from '../device/device';
 import {
 	CachedAlert,
 	CachedElection,
+	CachedGroup,
 	CachedInvitation,
 	CachedParticipant,
+	CachedPendingInvitation,
 	CachedResult,
 } from './cached-shapes';
 import { createQueryClient, findElection, HOME_PATH } from './query-cache';
@@ -29,14 +37,26 @@ function listOf(item: v.GenericSchema, fields: v.ObjectEntries = {}): v.GenericS
 	return v.object({ pages: v.array(page), pageParams: v.array(v.unknown()) });
 }
 
+const totalsOf = (states: readonly string[]): v.ObjectEntries => ({
+	totals: v.optional(v.object(v.entriesFromList(states, v.optional(v.number(), 0))), {}),
+});
+const INVITATIONS = listOf(CachedInvitation, totalsOf([...INVITATION_STATES, 'sending']));
+const PARTICIPANTS = listOf(CachedParticipant, totalsOf(PARTICIPANT_STATES));
+
 /** Only these routes' answers reach the phone's storage. */
 const STORED_ROUTES: Readonly<Record<string, v.GenericSchema>> = {
 	'/alerts': listOf(CachedAlert, { unreadCount: v.number() }),
 	'/elections': listOf(CachedElection),
 	'/elections/:id': CachedElection,
-	'/elections/:id/invitations': listOf(CachedInvitation),
-	'/elections/:id/participants': listOf(CachedParticipant),
+	'/elections/:id/invitations': INVITATIONS,
+	'/elections/:id/participants': PARTICIPANTS,
 	'/elections/:id/results': CachedResult,
+	'/groups': listOf(CachedGroup),
+	'/groups/:id': CachedGroup,
+	'/groups/:id/elections': listOf(CachedElection),
+	'/groups/:id/invitations': INVITATIONS,
+	'/groups/:id/participants': PARTICIPANTS,
+	'/invitations': listOf(CachedPendingInvitation),
 };
 
 const routeOf = ([path]: QueryKey): string => String(path).replace(/[\da-f-]{36}/g, ':id');
@@ -107,8 +127,8 @@ export function persistOptions(
 		maxAge: Infinity,
 		dehydrateOptions: {
 			// Also those whose last refetch failed: that is when the stored copy is needed.
-			shouldDehydrateQuery: ({ queryKey, state }) =>
-				state.data !== undefined && routeOf(queryKey) in STORED_ROUTES,
+			shouldDehydrateQuery: ({ queryKey, state, meta }) =>
+				state.data !== undefined && !meta?.inMemoryOnly && routeOf(queryKey) in STORED_ROUTES,
 		},
 	};
 }
