@@ -8,7 +8,7 @@ import {
 	screen,
 	waitFor,
 } from '@testing-library/react-native';
-import { AppState, Linking, Modal } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Modal } from 'react-native';
 import { Connection } from '../../apps/mobile/src/session/connection';
 import { App } from '../../apps/mobile/src/App';
 import { Session } from '../../apps/mobile/src/session/session';
@@ -196,4 +196,23 @@ test("in the form, the keyboard's Next adds a row, and a 12-hour clock picks the
 	for (const name of ['12', ':30', 'PM']) fireEvent.press(screen.getByRole('radio', { name }));
 	await tap('Save');
 	await sees(/closes .*, 12:30\sPM/);
+});
+
+test('a verdict is announced, and the names to share run past one page', async () => {
+	const meeting = await server.meeting(51, { isMotion: true });
+	await meeting.voters[0].vote(meeting.election, ['Yes']);
+	await server.closeAndCount(meeting);
+	const device = await launch(meeting.chair);
+	fireEvent.press(await screen.findByText('Finished'));
+	await tap(/^See results/);
+	await sees('Carried');
+	expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+		'Carried: 1 for, 0 against.',
+	);
+
+	device.share.mockRejectedValueOnce(new Error('No app can take it'));
+	await tap('Share report');
+	await sees('Something went wrong. Try again.');
+	await tap('Share names of those admitted');
+	await waitFor(() => expect(device.share.mock.lastCall[0].match(/^Voter/gm)).toHaveLength(51));
 });
