@@ -34,7 +34,13 @@ test('a phone gets one text with the code, the name, a short title and the link'
 			sentAt: expect.any(String),
 		},
 	]);
-	expect((await bySms(meeting, phone)).body).toEqual(body);
+	expect(body).toMatchObject({ added: 1, alreadyListed: 0, texting: 1 });
+	expect((await bySms(meeting, phone)).body).toEqual({
+		...body,
+		added: 0,
+		alreadyListed: 1,
+		texting: 0,
+	});
 	expect(sms.textsTo(phone)).toEqual([
 		`${inviteCode} is your Quorate invite code. Chair asks you to vote on "Budget ${'x'.repeat(32)}…" ${inviteLink}`,
 	]);
