@@ -49,6 +49,8 @@ export function scriptedDevice(overrides = {}) {
 		share: jest.fn(async () => true),
 		copy: jest.fn(async () => {}),
 		haptic: jest.fn(),
+		keepAwake: jest.fn(() => jest.fn()),
+		fillWindow: () => () => {},
 		openSettings: jest.fn(async () => {}),
 	};
 }

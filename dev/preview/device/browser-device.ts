@@ -58,6 +58,8 @@ export const browserDevice: Device = {
 	share: async (message) => confirm(`A phone opens its share sheet here, with:\n\n${message}`),
 	copy: (text) => navigator.clipboard.writeText(text),
 	haptic: () => {},
+	keepAwake: () => () => {},
+	fillWindow: () => () => {},
 	openSettings: async () =>
 		alert('A phone opens its settings here. Turn “Camera denied” off and reload.'),
 };

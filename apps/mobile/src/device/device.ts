@@ -51,6 +51,10 @@ export interface Device {
 	share(message: string): Promise<boolean>;
 	copy(text: string): Promise<void>;
 	haptic(kind: 'tick' | 'success' | 'refusal'): void;
+	/** Stops the screen from sleeping, until the returned function is called. */
+	readonly keepAwake: () => () => void;
+	/** Widens the app from its column on a laptop, until the returned function is called. */
+	readonly fillWindow: () => () => void;
 	/** Opens this app's page in the system settings. */
 	openSettings(): Promise<void>;
 }

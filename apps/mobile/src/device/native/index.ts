@@ -1,9 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Linking } from 'react-native';
 import { getCountry, getTimeZone, uses24HourClock } from 'react-native-localize';
 import Share from 'react-native-share';
 import type { Device } from '../device';
+import { whileHeld } from '../held';
 import { addressBook } from './address-book';
 import { haptic } from './haptics';
 import { network } from './network';
@@ -29,5 +31,11 @@ export const nativeDevice: Device = {
 		return Promise.resolve();
 	},
 	haptic,
+	keepAwake: whileHeld(() => {
+		activateKeepAwake();
+		return deactivateKeepAwake;
+	}),
+	// The app already has the whole of a phone's screen.
+	fillWindow: () => () => {},
 	openSettings: (): Promise<void> => Linking.openSettings(),
 };

@@ -16,6 +16,7 @@ export const common = {
 		moveUp: 'Move {{name}} up',
 		moveDown: 'Move {{name}} down',
 		remove: 'Remove {{name}}',
+		qrCode: 'QR code of the invite link',
 		noMatches: 'Nothing matches your search.',
 	},
 	tabs: {
