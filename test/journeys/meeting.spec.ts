@@ -37,7 +37,7 @@ test('a whole meeting, from sign-in to result, at 320 points with 200% text', as
 	await chair.tap('Close early', 'Close voting');
 	for (const phone of [chair, voter]) {
 		await phone.returnToApp();
-		await expect(phone.page.getByRole('status')).toHaveText(/Yes wins$/);
+		await expect(phone.page.getByRole('status')).toHaveText(/Carried1 for, 0 against$/);
 		await phone.sees('1 abstention');
 	}
 });
@@ -74,7 +74,7 @@ test('the core job works by keyboard alone', async ({ server, openPhone }) => {
 	await confirm('Cast vote');
 	await pressAll('Done', 'Close early');
 	await confirm('Close voting');
-	await expect(phone.page.getByRole('status')).toHaveText(/No wins$/);
+	await expect(phone.page.getByRole('status')).toHaveText(/Not carried0 of 1, 1 needed$/);
 });
 
 test('a ballot keeps its choice through a refetch, casts nothing when left, and sends a double tap once', async ({
@@ -84,6 +84,7 @@ test('a ballot keeps its choice through a refetch, casts nothing when left, and 
 	const { voters, path } = await server.meeting(1);
 	const phone = await openPhone(voters[0]);
 	await phone.tap(/^Vote now/);
+	await phone.sees('Rule: Won by the most votes.');
 	await expect(phone.button('Review vote')).toBeDisabled();
 	await phone.choose('No');
 	await Promise.all([phone.page.waitForResponse(`**${path}`), phone.returnToApp()]);

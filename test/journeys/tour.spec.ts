@@ -113,13 +113,13 @@ test('results and the profile are accessible', async ({ server, openPhone }) => 
 	await phone.tap('Back', 'Back');
 	await phone.tab('Finished');
 	await inspect(phone, 'home-finished', 'Cancelled');
-	for (const [title, type] of [
-		['Approve', 'single'],
-		['Where', 'ranked'],
-		['Who', 'open'],
+	for (const [title, type, verdict] of [
+		['Approve', 'single', '8 for, 2 against'],
+		['Where', 'ranked', 'Annecy wins'],
+		['Who', 'open', 'Winner'],
 	]) {
 		await phone.tap(new RegExp(`^See results: ${title}`));
-		await inspect(phone, `results-${type}`, 'Winner');
+		await inspect(phone, `results-${type}`, verdict);
 		await phone.tap('Back');
 	}
 	await phone.tab('Profile');
@@ -178,7 +178,7 @@ test('joining, long text, loading and failing are accessible', async ({ server, 
 	}
 	await chair.ok(`POST ${path}/close`);
 	await phone.returnToApp();
-	await inspect(phone, 'results-tie', 'Voting has closed', 'Tie: 2 share first place');
+	await inspect(phone, 'results-tie', 'Voting has closed', 'tie for first place');
 	await phone.tap('Back', 'Back');
 
 	let fail;

@@ -37,7 +37,15 @@ export interface BallotEntry {
 /** What a ballot shows, which an unsaved form can supply as well as an election. */
 export interface BallotContent extends Pick<
 	Election,
-	'title' | 'description' | 'type' | 'maxSelections' | 'votesPerVoter' | 'resultVisibility'
+	| 'title'
+	| 'description'
+	| 'type'
+	| 'maxSelections'
+	| 'votesPerVoter'
+	| 'resultVisibility'
+	| 'isMotion'
+	| 'rules'
 > {
+	readonly turnout?: Election['turnout'];
 	readonly options: readonly BallotEntry[];
 }
