@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '@quorate/core';
 import { expect, test } from './fixtures';
 import { expectRows, newForm, openDraft, organized } from './form-steps';
 
-const motionBox = (phone) => phone.control('checkbox', /^This is a motion/);
+const motionBox = (phone) => phone.control('checkbox', / a motion/);
 const markOf = (phone, row) => phone.control('checkbox', `Option ${row} is the abstention`);
 
 test('a typed motion takes a share and a quorum, which Duplicate carries', async ({

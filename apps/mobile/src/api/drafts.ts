@@ -1,20 +1,12 @@
 import type { Election, ElectionInput } from '@quorate/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import * as v from 'valibot';
 import type { ApiClient } from '../session/api-client';
 import { failedWith } from '../session/failure';
 import { IN_MEMORY_ONLY } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import { cacheElection, electionPath, useElectionChange, type ElectionChange } from './elections';
-
-/** Stored with a form before it is sent, so that the server can be asked later whether it arrived. */
-export const AttemptSchema = v.object({ revision: v.string(), publishes: v.boolean() });
-export type Attempt = v.InferOutput<typeof AttemptSchema>;
-
-export function hasSucceeded({ revision, publishes }: Attempt, election: Election): boolean {
-	return election.revision === revision && !(publishes && election.status === 'draft');
-}
+import type { Attempt } from './save-attempt';
 
 /** A change that another has overtaken is answered with the election as it stands. */
 async function orAsItStands(

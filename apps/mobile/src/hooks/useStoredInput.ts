@@ -57,6 +57,7 @@ export function useStoredInput<Input>(
 export interface StoredForm<Input> {
 	readonly name: ElectionFormName;
 	readonly input: Input;
+	/** Leaves alone whatever has been typed under that name since. */
 	readonly forget: () => void;
 }
 
@@ -79,9 +80,13 @@ export function useStoredElectionForms<Input>(
 		}, [storage]),
 	);
 
+	async function removeUnlessChanged(key: string, json: string | null): Promise<void> {
+		if ((await storage.getItem(key)) === json) await storage.removeItem(key);
+	}
+
 	return entries.flatMap(([key, json]) => {
 		const input = readStored(schema, json);
 		const name = key.slice(KEY_PREFIX.length) as ElectionFormName;
-		return input ? [{ name, input, forget: () => void storage.removeItem(key) }] : [];
+		return input ? [{ name, input, forget: () => void removeUnlessChanged(key, json) }] : [];
 	});
 }

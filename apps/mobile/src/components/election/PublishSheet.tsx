@@ -39,7 +39,8 @@ export function PublishSheet({ election, problem, children, ...sheet }: Props): 
 		labels.length > MAX_LISTED_LENGTH
 			? t('publish.optionCount', { total: election.options.length })
 			: labels;
-	const ballot = [t(`type.${election.type}`), options].filter(Boolean).join(': ');
+	const kind = t(election.isMotion ? 'publish.motion' : `type.${election.type}`);
+	const ballot = [kind, options].filter(Boolean).join(': ');
 	return (
 		<ConfirmSheet
 			title={t('publish.title')}
@@ -50,7 +51,7 @@ export function PublishSheet({ election, problem, children, ...sheet }: Props): 
 			{children}
 			<AppText bold>{election.title}</AppText>
 			<Fact large icon={TYPE_ICONS[election.type]} text={ballot} />
-			<Fact large icon="scale-balanced" text={ruleSentence(election)} />
+			<Fact large icon="book" text={ruleSentence(election)} />
 			{problem ? (
 				<Callout tone="error" text={t(`problem.${problem}`)} />
 			) : (

@@ -6,6 +6,7 @@ export const editor = {
 		discard: 'Discard',
 		discardTitle: 'Discard what you typed?',
 		discardText: 'Everything in this form that is not saved will be lost.',
+		discardUnconfirmed: 'Your last try may have arrived. If so, it stays under Organizing.',
 		keepEditing: 'Keep editing',
 		question: 'Question',
 		title: 'Title',
@@ -30,7 +31,7 @@ export const editor = {
 		abstentionWords: ['Abstain', 'Abstention', 'Blank'],
 		abstention: {
 			mark: 'Mark as the abstention',
-			marked: 'Abstention: counts towards turnout, and never wins',
+			marked: 'The abstention, which never wins',
 			of: '{{name}} is the abstention',
 		},
 		motionWords: [
@@ -38,9 +39,8 @@ export const editor = {
 			['For', 'Against'],
 		],
 		motion: {
-			label: 'This is a motion',
-			on: 'It is carried or not. “{{first}}” is for, and “{{second}}” against.',
-			off: 'Tick it if the first option is for and the second against.',
+			on: 'This is a motion, which is carried or not. “{{first}}” is for, and “{{second}}” against.',
+			off: 'Make it a motion: the first option is for, and the second against',
 		},
 		tieBreakNote:
 			'List order is the last tie-break: of two level candidates, the one listed earlier leaves.',
@@ -142,6 +142,7 @@ export const editor = {
 		action: 'Publish',
 		title: 'Publish this election?',
 		locks: 'Its question, type, options, schedule and rules will be locked.',
+		motion: 'Motion',
 		optionCount: '{{total}} options',
 		confirm: 'Publish now',
 		notYet: 'Not yet',

@@ -3,13 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import type { Sending } from './useSending';
 
-export function DiscardButton({ onDiscard }: { readonly onDiscard: () => void }): ReactNode {
+interface Props {
+	readonly sending: Sending;
+	readonly onDiscard: () => void;
+}
+
+export function DiscardButton({ sending, onDiscard }: Props): ReactNode {
 	const { t } = useTranslation();
 	const [isAsking, setAsking] = useState(false);
 	return (
 		<>
-			<Button kind="plain" label={t('editor.discard')} onPress={() => setAsking(true)} />
+			<Button
+				kind="plain"
+				label={t('editor.discard')}
+				disabled={sending.isPending}
+				onPress={() => setAsking(true)}
+			/>
 			{isAsking && (
 				<ConfirmSheet
 					destructive
@@ -20,6 +32,9 @@ export function DiscardButton({ onDiscard }: { readonly onDiscard: () => void })
 					onDismiss={() => setAsking(false)}
 				>
 					<AppText>{t('editor.discardText')}</AppText>
+					{sending.progress === 'unconfirmed' && (
+						<Callout tone="warning" text={t('editor.discardUnconfirmed')} />
+					)}
 				</ConfirmSheet>
 			)}
 		</>

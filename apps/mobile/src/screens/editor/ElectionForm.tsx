@@ -7,13 +7,14 @@ import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import type { StoredInput } from '../../hooks/useStoredInput';
+import { ruleSentence } from '../../i18n/rule-text';
 import { useStack } from '../../routes';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { ConflictNotice } from './ConflictNotice';
 import { RulesSection } from './RulesSection';
 import { DiscardButton } from './DiscardButton';
-import { rulesSoFar, toFields } from './form-fields';
+import { fieldsSoFar } from './form-fields';
 import type { FormValues } from './form-values';
 import { OptionsSection } from './OptionsSection';
 import { PicksSection } from './PicksSection';
@@ -42,7 +43,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 	const { conflict } = sending;
 	const { scroll, content, anchor } = useErrorAnchors(errors, form.refusals);
 	const section = { errors, change, anchor };
-	const fields = toFields(values, connection.now());
+	const fields = fieldsSoFar(values, connection.now());
 	const notice = <SendingNotice sending={sending} />;
 
 	useEffect(() => {
@@ -57,7 +58,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 	return (
 		<Screen
 			title={t(editsDraft ? 'editor.editTitle' : 'editor.newTitle')}
-			action={form.hasInput && !sending.isPending && <DiscardButton onDiscard={onDiscard} />}
+			action={form.hasInput && <DiscardButton sending={sending} onDiscard={onDiscard} />}
 		>
 			<ScreenBody ref={scroll}>
 				<View ref={content} collapsable={false} style={tw`gap-6`}>
@@ -81,7 +82,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 					)}
 					<RulesSection
 						{...section}
-						sentence={rulesSoFar(fields)}
+						sentence={ruleSentence(fields)}
 						isMotion={fields.isMotion}
 						type={values.type}
 						needed={values.needed}

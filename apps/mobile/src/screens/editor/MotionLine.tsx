@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceCard } from '../../components/ui/ChoiceCard';
+import { CheckLine } from './CheckLine';
 import { canBeMotion, isMotion, motionChoiceFor } from './motion';
 import { filledRows } from './option-rows';
 import type { SectionProps } from './section-props';
@@ -15,13 +15,10 @@ export function MotionLine({
 	const checked = isMotion(values);
 	const [first = '', second = ''] = filledRows(values.options).map(({ label }) => label.trim());
 	return (
-		<ChoiceCard
-			id="motion"
-			role="checkbox"
-			label={t('editor.motion.label')}
-			detail={checked ? t('editor.motion.on', { first, second }) : t('editor.motion.off')}
+		<CheckLine
+			label={checked ? t('editor.motion.on', { first, second }) : t('editor.motion.off')}
 			checked={checked}
-			onChoose={() => change({ motionChoice: motionChoiceFor(values.options, !checked) })}
+			onChange={(wanted) => change({ motionChoice: motionChoiceFor(values.options, wanted) })}
 		/>
 	);
 }

@@ -6,7 +6,7 @@ import { ArrangeButtons } from '../../components/ui/ArrangeButtons';
 import { IconButton } from '../../components/ui/IconButton';
 import { TextField } from '../../components/ui/TextField';
 import { useLook } from '../../theme/useLook';
-import { AbstentionMark } from './AbstentionMark';
+import { CheckLine } from './CheckLine';
 import { readsAsAbstention, type OptionRow } from './option-rows';
 import type { Anchor } from './useErrorAnchors';
 import type { OptionActions } from './useOptionActions';
@@ -66,8 +66,9 @@ export const OptionField = memo(function OptionField({
 					limit={LIMITS.optionLabel.max}
 				/>
 				{showsMark && (
-					<AbstentionMark
-						name={name}
+					<CheckLine
+						label={t(row.isAbstain ? 'editor.abstention.marked' : 'editor.abstention.mark')}
+						fullLabel={t('editor.abstention.of', { name })}
 						checked={row.isAbstain}
 						onChange={(checked) => actions.mark(index, checked)}
 					/>

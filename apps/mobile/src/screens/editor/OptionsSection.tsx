@@ -34,7 +34,7 @@ export const OptionsSection = memo(function OptionsSection({
 
 	function applyPreset(): void {
 		Keyboard.dismiss();
-		change({ options: presetRows() });
+		change({ options: presetRows(), motionChoice: null });
 	}
 
 	return (
@@ -83,8 +83,8 @@ export const OptionsSection = memo(function OptionsSection({
 						/>
 					</View>
 				</View>
+				<MotionLine type={type} options={options} motionChoice={motionChoice} change={change} />
 			</View>
-			<MotionLine type={type} options={options} motionChoice={motionChoice} change={change} />
 			{type === 'multiple' &&
 				(['maxSelections', 'seats'] as const).map((field) => (
 					<CountField

@@ -12,7 +12,6 @@ import {
 } from '@quorate/core';
 import { t } from 'i18next';
 import * as v from 'valibot';
-import { ruleSentence } from '../../i18n/rule-text';
 import type { FormErrors, FormValues } from './form-values';
 import { isMotion } from './motion';
 import { filledRows } from './option-rows';
@@ -80,11 +79,11 @@ export function toFields(values: FormValues, now: number): ElectionFields & { id
 	};
 }
 
-/** The rules' sentence, without a quorum whose number has yet to be typed. */
-export function rulesSoFar(fields: ElectionFields): string {
-	const { rules } = fields;
-	return ruleSentence(
-		v.is(RulesSchema, rules) ? fields : { ...fields, rules: { ...fields.rules, quorum: null } },
+/** What to show of a form in progress: it leaves out a quorum whose number has yet to be typed. */
+export function fieldsSoFar(values: FormValues, now: number): ElectionFields {
+	return toFields(
+		v.is(RulesSchema, rulesOf(values)) ? values : { ...values, quorumKind: 'none' },
+		now,
 	);
 }
 

@@ -6,7 +6,7 @@ import {
 	SHARES_NEEDED,
 } from '@quorate/core';
 import * as v from 'valibot';
-import { AttemptSchema } from '../../api/drafts';
+import { AttemptSchema } from '../../api/save-attempt';
 import { OptionRowSchema } from './option-rows';
 
 export const QUORUM_KINDS = ['none', 'ballots', 'percent', 'majority'] as const;

@@ -39,7 +39,7 @@ export function useElectionForm(
 	const { connection } = useServices();
 	const [initialValues] = useState(() => stored.restored ?? start());
 	const [wasRestored] = useState(stored.restored !== null);
-	// A saved draft is whole, so an error in it says that its time has run out.
+	// An edit opens on its error, such as a closing time that has come too near.
 	const [initialErrors] = useState(() =>
 		initialValues.replaces.length > 0 ? errorsOf(initialValues, connection.now()) : {},
 	);

@@ -3,7 +3,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { hasSucceeded, useElectionAfter, useSaveElection } from '../../api/drafts';
+import { useElectionAfter, useSaveElection } from '../../api/drafts';
+import type { Attempt } from '../../api/save-attempt';
 import { useFlash } from '../../hooks/useFlash';
 import type { StoredInput } from '../../hooks/useStoredInput';
 import { useStack } from '../../routes';
@@ -24,6 +25,10 @@ export interface Sending {
 	readonly send: (form: FormValues, publishes: boolean, overwrites?: Election) => Promise<void>;
 	/** Forgets the form, and shows the election. */
 	readonly leaveFor: (election: Election) => void;
+}
+
+function hasSucceeded({ revision, publishes }: Attempt, election: Election): boolean {
+	return election.revision === revision && !(publishes && election.status === 'draft');
 }
 
 /** Keeps a form on the phone until the server names its revision, and then leaves it. */

@@ -3,7 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';
-import { AttemptSchema, hasSucceeded, useElectionAfter } from '../../api/drafts';
+import { useElectionAfter } from '../../api/drafts';
+import { AttemptSchema } from '../../api/save-attempt';
 import { TYPE_ICONS } from '../../components/election/ElectionLabels';
 import { AppText, Caption } from '../../components/ui/AppText';
 import { Fact } from '../../components/ui/Fact';
@@ -30,7 +31,7 @@ function UnsavedForm({
 	const { tw } = useLook();
 	const navigation = useStack();
 	const found = useElectionAfter(id, attempt);
-	const hasArrived = Boolean(attempt && found && hasSucceeded(attempt, found));
+	const hasArrived = attempt !== null && found?.revision === attempt.revision;
 	useEffect(() => {
 		if (hasArrived) forget();
 	}, [hasArrived, forget]);

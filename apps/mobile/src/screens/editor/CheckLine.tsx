@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
@@ -7,22 +6,23 @@ import { Tappable } from '../../components/ui/Tappable';
 import { useLook } from '../../theme/useLook';
 
 interface Props {
-	/** The option's field, for screen readers. */
-	readonly name: string;
+	readonly label: string;
+	/** For screen readers, where the label alone is ambiguous. */
+	readonly fullLabel?: string;
 	readonly checked: boolean;
 	readonly onChange: (checked: boolean) => void;
 }
 
-export function AbstentionMark({ name, checked, onChange }: Props): ReactNode {
-	const { t } = useTranslation();
+/** A checkbox that is quiet enough to stand among the options without looking like one. */
+export function CheckLine({ label, fullLabel = label, checked, onChange }: Props): ReactNode {
 	const { tw } = useLook();
 	return (
 		<Tappable
 			role="checkbox"
 			aria-checked={checked}
-			aria-label={t('editor.abstention.of', { name })}
+			aria-label={fullLabel}
 			onPress={() => onChange(!checked)}
-			style={tw`min-h-12 flex-row items-center gap-2.5 rounded-xl py-1 pl-3.5`}
+			style={tw`min-h-12 flex-row items-center gap-2.5 rounded-xl py-1 pl-1`}
 		>
 			<View
 				style={tw.style(
@@ -33,7 +33,7 @@ export function AbstentionMark({ name, checked, onChange }: Props): ReactNode {
 				{checked && <Icon name="check" color="onPrimary" size={12} />}
 			</View>
 			<Caption color={checked ? 'ink' : 'muted'} style={tw`shrink`}>
-				{t(checked ? 'editor.abstention.marked' : 'editor.abstention.mark')}
+				{label}
 			</Caption>
 		</Tappable>
 	);
