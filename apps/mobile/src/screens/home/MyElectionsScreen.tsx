@@ -12,6 +12,7 @@ import { Callout } from '../../components/ui/Callout';
 import type { IconName } from '../../components/ui/Icon';
 import { Segments } from '../../components/ui/Segments';
 import { useStack, type TabProps } from '../../routes';
+import { UnsavedForms } from './UnsavedForms';
 
 const EMPTY_ICONS: Record<HomeTab, IconName> = {
 	to_vote: 'check-to-slot',
@@ -37,6 +38,7 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 			<Button icon="camera" label={t('selfie.add')} onPress={() => stack.navigate('Selfie')} />
 		</Callout>
 	);
+	const unsavedForms = tab === 'organizing' ? <UnsavedForms /> : null;
 
 	return (
 		<Screen top="banner" title={t('app.name')}>
@@ -57,7 +59,7 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 						<ElectionTile election={election} />
 					)
 				}
-				header={isBlocked ? blockedNotice : null}
+				header={isBlocked ? blockedNotice : unsavedForms}
 				empty={
 					<EmptyState
 						icon={EMPTY_ICONS[tab]}
