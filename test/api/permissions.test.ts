@@ -28,6 +28,7 @@ const ANSWERS = {
 	'GET /me':                          [401, 200, 200, 200, 200, 200, 200],
 	'PATCH /me':                        [401, 200, 200, 200, 200, 200, 200],
 	'GET /selfies/:id':                 [401, 404, 404, 404, 404, 404, 200],
+	'POST /changes':                    [401, 200, 200, 200, 200, 200, 200],
 	'GET /alerts':                      [401, 200, 200, 200, 200, 200, 200],
 	'POST /alerts/:id/read':            [401, 404, 404, 404, 404, 404, 204],
 	'GET /elections':                   [401, 200, 200, 200, 200, 200, 200],
@@ -143,7 +144,7 @@ test('the table holds every route', () => {
 		stack.flatMap(({ route, handle }) =>
 			route ? [`${route.stack[0].method.toUpperCase()} ${route.path}`] : routesOf(handle),
 		);
-	const routes = routesOf(createApp(server, server.scheduler).router);
+	const routes = routesOf(createApp(server, {}).router);
 	expect(routes.filter((route) => !route.includes('/groups')).sort()).toEqual(
 		Object.keys(ANSWERS).sort(),
 	);

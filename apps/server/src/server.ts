@@ -6,6 +6,7 @@ import { createApp } from './app';
 import type { Context } from './context';
 import { Scheduler } from './domain/lifecycle/scheduler';
 import { Outbox } from './domain/outbox/outbox';
+import { Watcher } from './features/following/watcher';
 
 const DRAIN_MS = 20 * SECOND;
 // Longer than proxies keep an idle connection, so that they never reuse one that is closing.
@@ -37,9 +38,10 @@ export async function startServer(
 ): Promise<RunningServer> {
 	const scheduler = new Scheduler(context);
 	const outbox = new Outbox(context);
+	const watcher = new Watcher(context);
 	const server = createServer(
 		{ keepAliveTimeout: KEEP_ALIVE_MS },
-		createApp(context, scheduler, outbox),
+		createApp(context, { scheduler, outbox, watcher }),
 	);
 	await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
 	scheduler.start();
@@ -48,7 +50,7 @@ export async function startServer(
 		port: (server.address() as AddressInfo).port,
 		scheduler,
 		async stop() {
-			await drain(server);
+			await Promise.all([watcher.stop(), drain(server)]);
 			await Promise.all([scheduler.stop(), outbox.stop()]);
 		},
 	};

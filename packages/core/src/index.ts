@@ -13,6 +13,7 @@ export * from './elections/rules';
 export * from './elections/schedule';
 export * from './elections/schema';
 export * from './elections/types';
+export * from './following/types';
 export * from './groups/schemas';
 export * from './groups/types';
 export * from './invitations/schemas';

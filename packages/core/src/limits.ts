@@ -22,6 +22,7 @@ export const LIMITS = {
 	groupName: { min: 3, max: 80 },
 	trustTableSize: 10,
 	tiedWinnersListed: 100,
+	rollsFollowed: 50,
 	jsonBytes: 64 * 1024,
 	jsonStringLength: 10_000,
 	jsonArrayLength: 500,
@@ -36,6 +37,7 @@ export const TIMING = {
 	accessTokenLifeMs: 15 * MINUTE,
 	refreshTokenLifeMs: 30 * DAY,
 	liveResultsMs: 10 * SECOND,
+	changesHoldMs: 25 * SECOND,
 	closingSoonMs: HOUR,
 	staleOpeningMs: MINUTE,
 } as const;

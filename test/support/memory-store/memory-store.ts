@@ -4,6 +4,7 @@ import { alertTables } from './alerts';
 import { ballotTables } from './ballots';
 import { emptyData } from './data';
 import { electionTables } from './elections';
+import { followingTables } from './following';
 import { groupTables } from './groups';
 import { invitationTables } from './invitations';
 import { participantTables } from './participants';
@@ -20,6 +21,7 @@ export function memoryStore(): Store {
 			accountTables,
 			electionTables,
 			groupTables,
+			followingTables,
 			participantTables,
 			ballotTables,
 			invitationTables,

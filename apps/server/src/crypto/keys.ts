@@ -7,6 +7,7 @@ type HashPurpose =
 	| 'refresh-token'
 	| 'refresh-successor'
 	| 'counter'
+	| 'mark'
 	| 'return';
 
 export interface Keys {

@@ -9,6 +9,7 @@ import { accountTables } from './accounts/queries';
 import { alertTables } from './alerts/queries';
 import { ballotTables } from './ballots/queries';
 import { electionTables } from './elections/queries';
+import { followingTables } from './following/queries';
 import { groupTables } from './groups/queries';
 import { invitationTables } from './invitations/queries';
 import { participantTables } from './participants/queries';
@@ -33,6 +34,7 @@ function tablesOf(db: EntityManager): Tables {
 		...accountTables(db),
 		...electionTables(db),
 		...groupTables(db),
+		...followingTables(db),
 		...participantTables(db),
 		...ballotTables(db),
 		...invitationTables(db),

@@ -4,6 +4,7 @@ import { verifyAccessToken, type Claims } from '../crypto/access-token';
 import { accountOf } from '../domain/account';
 import { Refusal } from '../domain/refusal';
 import type { Account } from '../store/accounts';
+import { requireWaiting } from './overload';
 
 /** Checks the token alone. Its session may have ended since. */
 export function readClaims(context: Context, req: Pick<Request, 'headers'>): Claims {
@@ -13,6 +14,12 @@ export function readClaims(context: Context, req: Pick<Request, 'headers'>): Cla
 	return claims;
 }
 
-export function signedIn(context: Context, req: Pick<Request, 'headers'>): Promise<Account> {
-	return accountOf(context, readClaims(context, req));
+export async function signedIn(
+	context: Context,
+	req: Pick<Request, 'headers' | 'method' | 'socket'>,
+): Promise<Account> {
+	const account = await accountOf(context, readClaims(context, req));
+	// Under overload, this first trip to the database is where a request waits.
+	if (req.method === 'GET') requireWaiting(req);
+	return account;
 }

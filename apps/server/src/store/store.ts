@@ -2,6 +2,7 @@ import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { BallotTables } from './ballots';
 import type { ElectionTables } from './elections';
+import type { FollowingTables } from './following';
 import type { GroupTables } from './groups';
 import type { InvitationTables } from './invitations';
 import type { ParticipantTables } from './participants';
@@ -9,6 +10,7 @@ import type { ParticipantTables } from './participants';
 export type Tables = AccountTables &
 	ElectionTables &
 	GroupTables &
+	FollowingTables &
 	ParticipantTables &
 	BallotTables &
 	InvitationTables &

@@ -13,6 +13,7 @@ interface Arrival {
 	readonly account: Account;
 	/** False for one who only looks. */
 	readonly joins: boolean;
+	readonly hasLeft: () => boolean;
 }
 
 /** The election or group that a code names, or why it lets nobody in. */
@@ -48,7 +49,9 @@ async function letIn(
 ): Promise<Destination | Refusal> {
 	const holder = await holderOf(tx, inviteCode, context.clock.now());
 	if (holder instanceof Refusal) return holder;
-	const joinerIds = arrivals.filter(({ joins }) => joins).map(({ account }) => account.id);
+	const joinerIds = arrivals
+		.filter(({ joins, hasLeft }) => joins && !hasLeft())
+		.map(({ account }) => account.id);
 	if (joinerIds.length === 0)
 		return { id: holder.groupId ?? holder.id, kind: holder.groupId ? 'group' : 'election' };
 

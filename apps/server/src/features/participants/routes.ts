@@ -1,5 +1,5 @@
 import { AdmitSchema, parseInviteCode, PARTICIPANT_STATES, type Joinable } from '@quorate/core';
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import * as v from 'valibot';
 import type { Context } from '../../context';
 import { requireSelfie } from '../../domain/account';
@@ -9,6 +9,7 @@ import { readGroup } from '../../domain/present-group';
 import { Refusal } from '../../domain/refusal';
 import { signedIn } from '../../http/authentication';
 import { parse, pathId, ROLL_PATHS } from '../../http/input';
+import { hasLeft, requireWaiting } from '../../http/overload';
 import { NumberKey, readFilter, readSlice } from '../../http/paging';
 import type { Account } from '../../store/accounts';
 import { openDoor } from './door';
@@ -21,24 +22,29 @@ export function participantRoutes(context: Context): Router {
 	const router = Router();
 	const arrive = openDoor(context);
 
-	async function follow(account: Account, typed: string, joins: boolean): Promise<Joinable> {
+	async function follow(req: Request, account: Account, typed: string): Promise<Joinable> {
 		const inviteCode = parseInviteCode(typed);
 		if (!inviteCode) throw new Refusal('invite_unknown');
-		const { id, kind } = await arrive(inviteCode, { account, joins });
+		const { id, kind } = await arrive(inviteCode, {
+			account,
+			joins: req.method === 'POST',
+			hasLeft: () => hasLeft(req),
+		});
+		requireWaiting(req);
 		return kind === 'group'
 			? { kind, ...(await readGroup(context, account, id)) }
 			: { kind, ...presentElection(context, await knownView(context.store, id, account.id)) };
 	}
 
 	router.get('/join/:code', async (req, res) => {
-		res.json(await follow(await signedIn(context, req), req.params.code, false));
+		res.json(await follow(req, await signedIn(context, req), req.params.code));
 	});
 
 	router.post('/join', async (req, res) => {
 		const account = await signedIn(context, req);
 		const { code } = parse(JoinBody, req.body);
 		requireSelfie(account);
-		res.json(await follow(account, code, true));
+		res.json(await follow(req, account, code));
 	});
 
 	for (const path of ROLL_PATHS) {

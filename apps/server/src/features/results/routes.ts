@@ -1,13 +1,13 @@
-import { LIMITS, showsResults, statusAt } from '@quorate/core';
+import { showsResults, statusAt } from '@quorate/core';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { isInsider, visibleElection } from '../../domain/access';
 import { staysHidden } from '../../domain/ballot-box/count';
 import { LiveResults } from '../../domain/ballot-box/live-results';
+import { presentResult } from '../../domain/present-result';
 import { Refusal } from '../../domain/refusal';
 import { signedIn } from '../../http/authentication';
 import { pathId } from '../../http/input';
-import { presentResult } from './present-result';
 
 export function resultRoutes(context: Context): Router {
 	const router = Router();
@@ -26,7 +26,7 @@ export function resultRoutes(context: Context): Router {
 		const result =
 			status === 'open' ? await live.of(election) : await store.results.find(election.id);
 		if (result && (result.final || status === 'open')) {
-			const winnerLimit = req.query.winners === 'all' ? Infinity : LIMITS.tiedWinnersListed;
+			const winnerLimit = req.query.winners === 'all' ? Infinity : undefined;
 			res.json(await presentResult(store, election, result, winnerLimit));
 		} else {
 			res.status(202).set('Retry-After', '1').json({ electionId: election.id, counting: true });

@@ -1,15 +1,15 @@
-import { FORMER_MEMBER, toIso, type Candidate, type Result } from '@quorate/core';
-import type { ResultRecord } from '../../store/ballots';
-import { byId } from '../../store/by-id';
-import type { ElectionRecord } from '../../store/elections';
-import type { Tables } from '../../store/store';
+import { FORMER_MEMBER, LIMITS, toIso, type Candidate, type Result } from '@quorate/core';
+import type { ResultRecord } from '../store/ballots';
+import { byId } from '../store/by-id';
+import type { ElectionRecord } from '../store/elections';
+import type { Tables } from '../store/store';
 
 /** Names are added only when read, so that a deleted account's name is in no stored result. */
 export async function presentResult(
 	tables: Tables,
 	{ type }: ElectionRecord,
 	record: ResultRecord,
-	winnerLimit: number,
+	winnerLimit: number = LIMITS.tiedWinnersListed,
 ): Promise<Result> {
 	const { tallies, verdict } = record;
 	const result = { ...record, type, computedAt: toIso(record.computedAt) };

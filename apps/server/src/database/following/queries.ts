@@ -1,0 +1,29 @@
+import type { EntityManager } from 'typeorm';
+import type { FollowingTables } from '../../store/following';
+import { headcountOf } from '../rolls/queries';
+
+const ROLL_IDS = `
+	SELECT own.id FROM (
+		SELECT roll_id FROM participants WHERE user_id = $1
+		UNION SELECT group_id FROM organizers WHERE user_id = $1
+		UNION SELECT id FROM elections WHERE organizer_id = $1
+	) own (id) LEFT JOIN elections e USING (id) LEFT JOIN groups g USING (id)
+	WHERE e.status IN ('scheduled', 'open') AND e.group_id IS NULL OR g.id IS NOT NULL AND g.closed_at IS NULL
+	ORDER BY e.closes_at NULLS FIRST LIMIT $2`;
+
+const PULSES = `
+	SELECT id, group_id AS "groupId", status, opens_at AS "opensAt", closes_at AS "closesAt",
+		${headcountOf('e.id', 'coalesce(e.group_id, e.id)')} AS headcount,
+		(SELECT final FROM results WHERE election_id = e.id) IS TRUE AS "isCounted"
+	FROM elections e
+	WHERE (id = ANY($1) OR group_id = ANY($1)) AND was_published AND (closed_at < $2) IS NOT TRUE`;
+
+export function followingTables(db: EntityManager): FollowingTables {
+	return {
+		following: {
+			rollIdsOf: async (userId, limit) =>
+				(await db.query<{ id: string }[]>(ROLL_IDS, [userId, limit])).map(({ id }) => id),
+			pulses: (rollIds, endedBefore) => db.query(PULSES, [rollIds, endedBefore]),
+		},
+	};
+}
