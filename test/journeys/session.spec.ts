@@ -31,6 +31,26 @@ test('after 31 days a link leads through sign-in to its invitation, and the unsa
 	await expect(phone.field('Title')).toHaveValue('An unsaved idea');
 });
 
+test('a sign-in that expires under Cast vote says so, and the next person finds nothing', async ({
+	server,
+	openPhone,
+}) => {
+	const { chair, voters, path } = await server.meeting(1);
+	const phone = await openPhone(voters[0]);
+	await phone.tap(/^Vote now/);
+	await phone.choose('Yes');
+	await phone.page.route('**/ballots', (route) =>
+		voters[0].ok('POST /auth/sign-out').then(() => route.continue()),
+	);
+	await phone.tap('Review vote', 'Cast vote');
+	await phone.sees('Welcome to Quorate', 'Your vote was not cast');
+	expect((await chair.ok(`GET ${path}`)).turnout.voted).toBe(0);
+
+	await phone.signIn((await server.member('Next')).phone);
+	await phone.sees('Nothing to vote on');
+	expect(await phone.stored()).not.toContain(voters[0].id);
+});
+
 test('a restart at the camera keeps the invitation, whether it came by link or by text', async ({
 	server,
 	openPhone,

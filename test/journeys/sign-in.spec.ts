@@ -58,7 +58,15 @@ test('a text is called sent only when the gateway said so, and a landline is tol
 	expect(server.sms.textsTo(number)).toHaveLength(1);
 
 	await phone.tap('Change number');
-	await phone.signIn(newPhone());
+	const other = newPhone();
+	await phone.page.route('**/auth/phone', (route) => route.fetch());
+	await phone.type('Phone number', other);
+	await phone.tap('Send code');
+	await phone.field('Phone number').press('Enter');
+	await expect.poll(() => server.sms.textsTo(other)).toHaveLength(1);
+	await phone.restart();
+	await phone.sees('was already requested');
+	await phone.type('6-digit code', server.sms.latestCode(other));
 	await phone.sees('Take a selfie');
 });
 
