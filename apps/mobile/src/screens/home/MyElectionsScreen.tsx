@@ -12,7 +12,7 @@ import { Callout } from '../../components/ui/Callout';
 import type { IconName } from '../../components/ui/Icon';
 import { Segments } from '../../components/ui/Segments';
 import { useStack, type TabProps } from '../../routes';
-import { UnsavedForms } from './UnsavedForms';
+import { UnsavedForms, useUnsavedForms } from './UnsavedForms';
 
 const EMPTY_ICONS: Record<HomeTab, IconName> = {
 	to_vote: 'check-to-slot',
@@ -25,6 +25,7 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 	const stack = useStack();
 	const tab = route.params?.tab ?? 'to_vote';
 	const list = useElectionList(tab);
+	const forms = useUnsavedForms();
 	const isBlocked = !hasSelfie(useMe().identityStatus);
 
 	const create = {
@@ -38,7 +39,8 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 			<Button icon="camera" label={t('selfie.add')} onPress={() => stack.navigate('Selfie')} />
 		</Callout>
 	);
-	const unsavedForms = tab === 'organizing' ? <UnsavedForms /> : null;
+	const unsavedForms =
+		tab === 'organizing' && forms.length > 0 ? <UnsavedForms forms={forms} /> : null;
 
 	return (
 		<Screen top="banner" title={t('app.name')}>

@@ -22,11 +22,11 @@ const SummarySchema = v.object({
 	attempt: v.nullish(AttemptSchema, null),
 });
 
-function UnsavedForm({
-	name,
-	input: { id, title, type, attempt },
-	forget,
-}: StoredForm<v.InferOutput<typeof SummarySchema>>): ReactNode {
+type Form = StoredForm<v.InferOutput<typeof SummarySchema>>;
+
+export const useUnsavedForms = (): Form[] => useStoredElectionForms(SummarySchema);
+
+function UnsavedForm({ name, input: { id, title, type, attempt }, forget }: Form): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const navigation = useStack();
@@ -59,17 +59,13 @@ function UnsavedForm({
 	);
 }
 
-/** A card for each election form that is kept on this phone. */
-export function UnsavedForms(): ReactNode {
+export function UnsavedForms({ forms }: { readonly forms: readonly Form[] }): ReactNode {
 	const { tw } = useLook();
-	const forms = useStoredElectionForms(SummarySchema);
 	return (
-		forms.length > 0 && (
-			<View style={tw`gap-3`}>
-				{forms.map((form) => (
-					<UnsavedForm key={form.name} {...form} />
-				))}
-			</View>
-		)
+		<View style={tw`gap-3`}>
+			{forms.map((form) => (
+				<UnsavedForm key={form.name} {...form} />
+			))}
+		</View>
 	);
 }
