@@ -23,12 +23,7 @@ export * from './participants/names';
 export * from './participants/review';
 export * from './participants/types';
 export * from './people-list/people-list';
-export {
-	LIST_PROBLEMS,
-	type ListedPerson,
-	type ListProblem,
-	type PeopleList,
-} from './people-list/types';
+export type { ListedPerson, ListProblem, PeopleList } from './people-list/types';
 export * from './phone-numbers/phone-numbers';
 export * from './results/instant-runoff';
 export * from './results/places';

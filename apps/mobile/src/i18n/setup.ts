@@ -1,4 +1,4 @@
-import { LIST_PROBLEMS, PROBLEMS } from '@quorate/core';
+import { PROBLEMS } from '@quorate/core';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
@@ -27,7 +27,7 @@ const english = {
 	...overview,
 	...participants,
 	...results,
-	problem: { ...PROBLEMS, ...LIST_PROBLEMS },
+	problem: PROBLEMS,
 };
 
 declare module 'i18next' {

@@ -49,6 +49,12 @@ export const PROBLEMS = {
 	phonesMany: `At most ${LIMITS.phonesPerInvite} phone numbers at a time`,
 	peopleMany: `At most ${LIMITS.peoplePerList} people at a time`,
 	listedNameLong: `A name has at most ${LIMITS.listedName.max} characters`,
+	listNumberMissing: 'There is no phone number here.',
+	listPlusMissing: 'This is not a number of your country. If it is from abroad, start it with +.',
+	listRounded: 'The spreadsheet rounded this number. Format its column as text, and copy it again.',
+	listColumnUnclear:
+		'Two columns could be the phone. Add a first line that names them, such as “Name, ID, Mobile”.',
+	listLong: 'This is too long to read at once. Paste it in parts.',
 	groupNameShort: `At least ${LIMITS.groupName.min} characters`,
 	groupNameLong: `At most ${LIMITS.groupName.max} characters`,
 	electionClosed: 'This code has expired: voting has closed.',

@@ -34,5 +34,5 @@ export function nameIn(pieces: readonly Piece[]): string | null {
 /** A name that the server will take. */
 export function fitName(name: string | null): string | null {
 	const printable = (name ?? '').replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
-	return Array.from(printable).slice(0, LIMITS.displayName.max).join('').trim() || null;
+	return Array.from(printable).slice(0, LIMITS.listedName.max).join('').trim() || null;
 }

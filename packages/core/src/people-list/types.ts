@@ -1,16 +1,5 @@
 import type { Problem } from '../api/problems';
 
-export const LIST_PROBLEMS = {
-	listNumberMissing: 'There is no phone number here.',
-	listPlusMissing: 'This is not a number of your country. If it is from abroad, start it with +.',
-	listRounded: 'The spreadsheet rounded this number. Format its column as text, and copy it again.',
-	listColumnUnclear:
-		'Two columns could be the phone. Add a first line that names them, such as “Name, ID, Mobile”.',
-	listLong: 'This is too long to read at once. Paste it in parts.',
-} as const;
-
-export type ListReason = Problem | keyof typeof LIST_PROBLEMS;
-
 export interface ListedPerson {
 	readonly name: string | null;
 	readonly phone: string;
@@ -19,7 +8,7 @@ export interface ListedPerson {
 export interface ListProblem {
 	/** Counted from 1. */
 	readonly line: number;
-	readonly reason: ListReason;
+	readonly reason: Problem;
 	/** The line, or only the number where the line lists several people. */
 	readonly text: string;
 }
@@ -34,7 +23,7 @@ export interface PeopleList {
 /** Something that was meant as a phone number: its E.164 form if it is a mobile, or else why not. */
 export type Dialled = { readonly written: string } & (
 	| { readonly phone: string; readonly reason?: undefined }
-	| { readonly phone?: undefined; readonly reason: ListReason }
+	| { readonly phone?: undefined; readonly reason: Problem }
 );
 
 /** A number, or the words between two numbers or separators. */
