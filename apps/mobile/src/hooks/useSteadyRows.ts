@@ -26,9 +26,13 @@ interface SteadyRows<Item> {
 function keepPlaces<Item>(
 	shown: readonly SteadyRow<Item>[],
 	listed: readonly SteadyRow<Item>[],
+	hasNextPage: boolean,
 ): SteadyRow<Item>[] {
+	// A row after the last one listed may only have moved to the next page.
+	const end = hasNextPage ? shown.findIndex(({ key }) => key === listed.at(-1)?.key) : -1;
+	const earlier = shown.map((row, at) => (end >= 0 && at > end ? row : { ...row, hasLeft: true }));
 	// A key keeps its first place in a map, and takes its last value.
-	const rows = [...shown.map((row) => ({ ...row, hasLeft: true })), ...listed];
+	const rows = [...earlier, ...listed];
 	return [...new Map(rows.map((row) => [row.key, row])).values()];
 }
 
@@ -40,19 +44,20 @@ export function useSteadyRows<Item>(
 	{ items, query }: Paged<Item>,
 	keyOf: (item: Item) => string,
 	isGrowing: boolean,
+	filter: string | undefined,
 ): SteadyRows<Item> {
 	const canHold = useIsFocused() && !query.isPlaceholderData && !isGrowing;
 	const loadedAt = query.dataUpdatedAt;
 	const listed = items.map((item) => ({ key: keyOf(item), item, hasLeft: false }));
-	const released = { items, loadedAt, rows: keepPlaces([], listed), isHeld: false };
+	const released = { filter, items, loadedAt, rows: keepPlaces([], listed, false), isHeld: false };
 	const [shown, setShown] = useState(released);
 
 	const hasLoaded = loadedAt !== shown.loadedAt;
-	if (!canHold && shown.isHeld) setShown(released);
+	if (filter !== shown.filter || (!canHold && shown.isHeld)) setShown(released);
 	else if (hasLoaded || items !== shown.items) {
 		setShown(
 			shown.isHeld
-				? { items, loadedAt, rows: keepPlaces(shown.rows, listed), isHeld: true }
+				? { ...released, rows: keepPlaces(shown.rows, listed, query.hasNextPage), isHeld: true }
 				: { ...released, isHeld: canHold && hasLoaded },
 		);
 	}

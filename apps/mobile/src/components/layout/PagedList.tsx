@@ -20,6 +20,8 @@ interface Props<Item> {
 	readonly empty: ReactElement;
 	/** The person is adding rows, which go straight to their places. */
 	readonly isGrowing?: boolean;
+	/** Names the search or filter. Under another one the rows start afresh. */
+	readonly filter?: string;
 	/** Buttons for a bar under the list. They follow its rows instead when a bar would crowd them out. */
 	readonly actions?: (isEmpty: boolean) => ReactNode;
 }
@@ -34,12 +36,18 @@ export function PagedList<Item>({
 	header,
 	empty,
 	isGrowing = false,
+	filter,
 	actions,
 }: Props<Item>): ReactNode {
 	const { t } = useTranslation();
 	const { tw, colors } = useLook();
 	const view = useRef<FlatList<SteadyRow<Item>>>(null);
-	const { rows, hasNewFirst, hold, release } = useSteadyRows({ items, query }, keyOf, isGrowing);
+	const { rows, hasNewFirst, hold, release } = useSteadyRows(
+		{ items, query },
+		keyOf,
+		isGrowing,
+		filter,
+	);
 	// Not the query's own flag, which would show the spinner at every poll.
 	const [isPulled, setPulled] = useState(false);
 	const [height, setHeight] = useState(Infinity);

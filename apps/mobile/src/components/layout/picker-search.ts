@@ -1,4 +1,4 @@
-import { searchKey } from '@quorate/core';
+import { searchKey, searchWords } from '@quorate/core';
 
 export interface PickerItem {
 	readonly id: string;
@@ -9,7 +9,7 @@ export interface PickerItem {
 }
 
 const keyOf = (text: string): string => searchKey(text.replace(/\+/g, ''));
-const wordsOf = (text: string): string[] => text.split(/[\s,()]+/).map(keyOf);
+const wordsOf = (text: string): string[] => searchWords(text.replace(/[()+]/g, ' '));
 
 /** Finds whole names first, then starts of names, starts of words in any order, and the rest. */
 export function searchIn(items: readonly PickerItem[]): (typed: string) => PickerItem[] {
