@@ -152,11 +152,11 @@ test("an organizer's screens are accessible", async ({ server, openPhone }) => {
 	await inspect(phone, 'review-empty', 'Nobody was rejected');
 	await phone.tap('Back', 'Invite people');
 	await inspect(phone, 'invite', 'Send by text message');
-	await phone.tap('Choose from contacts');
+	await phone.tap('Send by text message', 'Choose from contacts');
 	for (const name of [/^Cleo/, /^Voicemail/, /^Ben/]) await phone.tick(name);
 	await inspect(phone, 'contacts', 'Boathouse');
 	server.sms.failsFor = () => true;
-	await phone.tap('Done', 'Send invitations', /^Retry/);
+	await phone.tap('Done', 'Add and text', /^Retry Ben/);
 	await inspect(phone, 'invite-failed', 'could not be sent');
 });
 

@@ -13,6 +13,9 @@ export type TabRoutes = {
 };
 
 type OfElection = { electionId: string };
+type OfGroup = { groupId: string };
+export type OfRoll = OfElection | OfGroup;
+export type InviteTab = 'share' | 'add' | 'list';
 
 /** The phone keeps unsaved input under each name. */
 export type ElectionFormName = 'new' | `${'edit' | 'duplicate'}:${string}`;
@@ -27,8 +30,9 @@ export type StackRoutes = {
 	BallotPreview: { content: BallotContent };
 	Overview: OfElection;
 	RoomCode: OfElection;
-	Participants: OfElection;
-	Invitations: OfElection;
+	Group: OfGroup;
+	Participants: OfRoll;
+	Invitations: OfRoll & { tab?: InviteTab };
 	Join: { code: string } | undefined;
 	CastBallot: OfElection;
 	Receipt: OfElection & { votedBefore?: boolean };

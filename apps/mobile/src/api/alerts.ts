@@ -1,5 +1,5 @@
 import { SECOND, type Alert, type AlertPage } from '@quorate/core';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useSignedIn } from '../session/services';
 import { usePaged, type Paged } from './paged';
 
@@ -14,10 +14,13 @@ export function useAlerts(): Alerts {
 	return { items, query, unreadCount: query.data?.pages[0]?.unreadCount ?? 0 };
 }
 
-export function useMarkAlertRead(): (id: string) => void {
+/** Marks one alert read, or without an id all of them. */
+export function useMarkRead(): UseMutationResult<unknown, Error, string | undefined> {
 	const { api, queryClient } = useSignedIn();
 	return useMutation({
-		mutationFn: (id: string) => api.post(`${PATH}/${id}/read`),
-		onSuccess: () => queryClient.invalidateQueries({ queryKey: [PATH] }),
-	}).mutate;
+		mutationFn: (id?: string) => api.post(id ? `${PATH}/${id}/read` : `${PATH}/read`, {}),
+		onSettled: () => queryClient.invalidateQueries({ queryKey: [PATH] }),
+	});
 }
+
+export const useMarkAlertRead = (): ((id: string) => void) => useMarkRead().mutate;

@@ -1,33 +1,52 @@
 import {
 	SECOND,
 	type Participant,
+	type ParticipantPage,
 	type ParticipantState,
 	type ReviewDecision,
 } from '@quorate/core';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useSignedIn } from '../session/services';
-import { electionPath } from './elections';
-import { changeCachedLists, usePaged, type Paged } from './paged';
+import type { Paged } from './paged';
+import {
+	rollPath,
+	useRollChange,
+	useRollList,
+	type RollChange,
+	type RollFilter,
+	type RollKey,
+} from './rolls';
 
-const listPath = (electionId: string): string => `${electionPath(electionId)}/participants`;
-
-export function useParticipants(electionId: string, state: ParticipantState): Paged<Participant> {
-	return usePaged(listPath(electionId), { state }, { refetchInterval: 5 * SECOND });
+export function useParticipants(
+	roll: RollKey,
+	filter: RollFilter<ParticipantState>,
+): Paged<Participant, ParticipantPage> {
+	return useRollList(`${rollPath(roll)}/participants`, filter, () => 5 * SECOND);
 }
 
+export interface Review {
+	readonly decision: ReviewDecision;
+	/** The entry under which the person is listed with another number. */
+	readonly invitationId?: string;
+}
+
+/** Names the selfie on screen, so that the server refuses to admit on one that was retaken since. */
 export function useReview(
-	electionId: string,
-	participantId: string,
-): UseMutationResult<Participant, Error, ReviewDecision> {
-	const { api, queryClient } = useSignedIn();
-	return useMutation({
-		mutationFn: (decision: ReviewDecision) =>
-			api.post<Participant>(`/participants/${participantId}/${decision}`),
-		onSuccess() {
-			changeCachedLists<Participant>(queryClient, listPath(electionId), (rows) =>
-				rows.filter(({ id }) => id !== participantId),
-			);
-			void queryClient.invalidateQueries({ queryKey: [electionPath(electionId)] });
-		},
-	});
+	roll: RollKey,
+	{ id, selfieUrl }: Participant,
+): RollChange<Participant, Review> {
+	return useRollChange(roll, (api, { decision, invitationId }) =>
+		api.post(`/participants/${id}/${decision}`, { selfieUrl, invitationId }),
+	);
+}
+
+/** Makes a group's member an organizer, or ends that role. */
+export function useSetOrganizer(
+	group: RollKey,
+	{ id, userId }: Participant,
+): RollChange<unknown, boolean> {
+	const path = `${rollPath(group)}/organizers`;
+	return useRollChange<unknown, boolean>(group, (api, organizes) =>
+		organizes
+			? api.post(path, { participantId: id })
+			: api.send({ method: 'delete', url: `${path}/${userId}` }),
+	);
 }

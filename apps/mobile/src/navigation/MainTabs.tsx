@@ -7,12 +7,14 @@ import { MyElectionsScreen } from '../screens/home/MyElectionsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { TabBar } from './TabBar';
 import { useArrival } from './useArrival';
+import { useReadOnVisit } from './useReadOnVisit';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs(): ReactNode {
 	const alerts = useAlerts();
 	useArrival(alerts);
+	useReadOnVisit(alerts);
 	return (
 		<Tabs.Navigator
 			screenOptions={{ headerShown: false }}

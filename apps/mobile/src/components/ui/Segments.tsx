@@ -8,41 +8,74 @@ interface Props<Value> {
 	readonly values: readonly Value[];
 	readonly selected: Value;
 	readonly labelOf: (value: Value) => string;
+	readonly countOf?: (value: Value) => number | undefined;
 	readonly onSelect: (value: Value) => void;
+	/** For a filter within a list, below other tabs. */
+	readonly chips?: boolean;
 }
+
+const LOOKS = {
+	tabs: {
+		bar: 'border-b border-line',
+		segment: 'grow border-b-[3px] border-transparent px-1',
+		selected: 'border-primary',
+		size: 'body',
+	},
+	chips: {
+		bar: '-mx-4',
+		segment: 'rounded-lg border border-line bg-card px-3',
+		selected: 'border-primary bg-primaryTint',
+		size: 'caption',
+	},
+} as const;
 
 /** Tabs within a screen. With large text they scroll sideways, to leave the list its room. */
 export function Segments<Value extends string>({
 	values,
 	selected,
 	labelOf,
+	countOf,
 	onSelect,
+	chips,
 }: Props<Value>): ReactNode {
 	const { tw } = useLook();
+	const look = LOOKS[chips ? 'chips' : 'tabs'];
 	return (
 		<ScrollView
 			horizontal
 			role="tablist"
 			showsHorizontalScrollIndicator={false}
-			style={tw`shrink-0 grow-0 border-b border-line`}
-			contentContainerStyle={tw`grow px-4`}
+			keyboardShouldPersistTaps="handled"
+			style={tw.style('shrink-0 grow-0', look.bar)}
+			contentContainerStyle={tw`grow gap-1.5 px-4`}
 		>
-			{values.map((value) => (
-				<Tappable
-					key={value}
-					role="tab"
-					aria-selected={value === selected}
-					onPress={() => onSelect(value)}
-					style={tw.style(
-						'min-h-12 grow items-center justify-center border-b-[3px] px-2',
-						value === selected ? 'border-primary' : 'border-transparent',
-					)}
-				>
-					<AppText bold color={value === selected ? 'primary' : 'muted'}>
-						{labelOf(value)}
-					</AppText>
-				</Tappable>
-			))}
+			{values.map((value) => {
+				const count = countOf?.(value);
+				const color = value === selected ? 'primary' : 'muted';
+				return (
+					<Tappable
+						key={value}
+						role="tab"
+						aria-label={count === undefined ? undefined : `${labelOf(value)}, ${count}`}
+						aria-selected={value === selected}
+						onPress={() => onSelect(value)}
+						style={tw.style(
+							'min-h-12 flex-row items-center justify-center gap-1.5',
+							look.segment,
+							value === selected && look.selected,
+						)}
+					>
+						<AppText bold size={look.size} color={color}>
+							{labelOf(value)}
+						</AppText>
+						{count !== undefined && (
+							<AppText size="caption" color={color}>
+								{count}
+							</AppText>
+						)}
+					</Tappable>
+				);
+			})}
 		</ScrollView>
 	);
 }

@@ -2,11 +2,13 @@ import type { Alert, AlertKind } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAlerts, useMarkAlertRead } from '../../api/alerts';
+import { useAlerts, useMarkAlertRead, useMarkRead } from '../../api/alerts';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { AppText, Caption } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { FailureCallout } from '../../components/ui/Callout';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Tappable } from '../../components/ui/Tappable';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -29,12 +31,13 @@ function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
 	const { dayAndClock } = useTimeFormat();
 	const navigation = useStack();
 	const markRead = useMarkAlertRead();
-	const { id, kind, read, electionId, inviteCode } = alert;
+	const { id, kind, read, electionId, groupId, inviteCode } = alert;
 
 	function open(): void {
 		if (!read) markRead(id);
 		if (inviteCode && !alert.hasJoined) navigation.navigate('Join', { code: inviteCode });
 		else if (electionId) navigation.navigate('Overview', { electionId });
+		else if (groupId) navigation.navigate('Group', { groupId });
 	}
 
 	return (
@@ -48,8 +51,12 @@ function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
 				<Icon name={ICONS[kind]} color={read ? 'muted' : 'primary'} />
 			</View>
 			<View style={tw`flex-1`}>
-				<AppText bold={!read}>{t(`alerts.kind.${kind}`)}</AppText>
-				<Caption color="ink">{alert.electionTitle}</Caption>
+				<AppText bold={!read}>
+					{t(kind === 'invite' && !electionId ? 'alerts.groupInvite' : `alerts.kind.${kind}`)}
+				</AppText>
+				<Caption color="ink">
+					{[alert.electionTitle, alert.groupName].filter(Boolean).join(' · ')}
+				</Caption>
 				<Caption>{dayAndClock(alert.createdAt)}</Caption>
 			</View>
 			{!read && (
@@ -63,6 +70,31 @@ function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
 	);
 }
 
+function UnreadBar({ count }: { readonly count: number }): ReactNode {
+	const { t } = useTranslation();
+	const { tw } = useLook();
+	const markRead = useMarkRead();
+	return (
+		<View style={tw`-my-2`}>
+			<View style={tw`-mr-3 flex-row flex-wrap items-center justify-between`}>
+				<Caption>{count > 0 ? t('alerts.unreadCount', { count }) : t('alerts.noneUnread')}</Caption>
+				<Button
+					kind="plain"
+					label={t('alerts.markAllRead')}
+					busy={markRead.isPending}
+					disabled={count === 0}
+					onPress={() => markRead.mutate(undefined)}
+				/>
+			</View>
+			{markRead.error && (
+				<View style={tw`pb-2`}>
+					<FailureCallout error={markRead.error} />
+				</View>
+			)}
+		</View>
+	);
+}
+
 export function AlertsScreen(): ReactNode {
 	const { t } = useTranslation();
 	const alerts = useAlerts();
@@ -71,6 +103,11 @@ export function AlertsScreen(): ReactNode {
 			<PagedList
 				list={alerts}
 				shape="rows"
+				header={
+					alerts.items.length > 0 ? (
+						<UnreadBar key={alerts.unreadCount} count={alerts.unreadCount} />
+					) : null
+				}
 				row={(alert) => <AlertRow alert={alert} />}
 				empty={<EmptyState icon="bell" title={t('alerts.emptyTitle')} text={t('alerts.empty')} />}
 			/>

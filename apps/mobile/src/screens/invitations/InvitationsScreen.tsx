@@ -1,82 +1,95 @@
-import type { Election } from '@quorate/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useInvitations, useInvite } from '../../api/invitations';
-import { ElectionScreen } from '../../components/election/ElectionScreen';
-import { ActionBar } from '../../components/layout/ActionBar';
-import { PagedList } from '../../components/layout/PagedList';
-import { ScreenBody } from '../../components/layout/Screen';
-import { PeopleField } from '../../components/roll/PeopleField';
-import { Caption, Heading } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import type { ScreenProps } from '../../routes';
-import { useSignedIn } from '../../session/services';
-import { useLook } from '../../theme/useLook';
-import { InvitationRow } from './InvitationRow';
+import { useRecordSharedLink } from '../../api/invitations';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { WithRoll, type Roll } from '../../components/roll/WithRoll';
+import { Callout } from '../../components/ui/Callout';
+import { Menu } from '../../components/ui/Menu';
+import { Segments } from '../../components/ui/Segments';
+import type { InviteTab, ScreenProps } from '../../routes';
+import { AddPeople } from './AddPeople';
+import { InvitationList } from './InvitationList';
 import { ShareCard } from './ShareCard';
-import { useTextInvitations } from './useTextInvitations';
+import { useAddingPeople } from './useAddingPeople';
 
-function OrganizerInvites({ election }: { readonly election: Election }): ReactNode {
+const TABS: Record<Roll['phase'], readonly [InviteTab, ...InviteTab[]]> = {
+	draft: ['add', 'list'],
+	underway: ['share', 'add', 'list'],
+	over: ['list'],
+};
+
+interface Props {
+	readonly roll: Roll;
+	readonly firstTab: InviteTab | undefined;
+}
+
+function admissionOf({ requireReview, listedOnly }: Roll): 'review' | 'listed' | 'anyone' {
+	if (requireReview) return 'review';
+	return listedOnly ? 'listed' : 'anyone';
+}
+
+function OrganizerInvites({ roll, firstTab }: Props): ReactNode {
 	const { t } = useTranslation();
-	const { tw } = useLook();
-	const invitations = useInvitations(election.id);
-	const recordLink = useInvite(election.id);
-	const { typed, reading, error, progress, type, send } = useTextInvitations(election.id);
+	const [chosen, setChosen] = useState(firstTab);
+	const adding = useAddingPeople(roll, () => setChosen('list'));
+	const recordLink = useRecordSharedLink(roll);
+	const tabs = TABS[roll.phase];
+	const tab = chosen && tabs.includes(chosen) ? chosen : tabs[0];
 	return (
 		<>
-			<PagedList
-				list={invitations}
-				shape="rows"
-				isGrowing={progress !== null || recordLink.isPending}
-				row={(invitation) => <InvitationRow invitation={invitation} />}
-				empty={<Caption>{t('invitations.none')}</Caption>}
-				header={
-					<View style={tw`gap-3`}>
-						<ShareCard
-							election={election}
-							onShared={() => recordLink.mutate({ channel: 'link' })}
-						/>
-						<Heading style={tw`mt-3`}>{t('invitations.bySms')}</Heading>
-						<PeopleField
-							text={typed}
-							onChange={type}
-							reading={reading}
-							error={error}
-							readOnly={progress !== null}
-						/>
-						<Heading style={tw`mt-3`}>{t('invitations.list')}</Heading>
-					</View>
-				}
-			/>
-			<ActionBar>
-				<Button
-					grow
-					kind="filled"
-					label={progress ? t('invitations.sending', progress) : t('invitations.send')}
-					busy={progress !== null}
-					disabled={!progress && !reading.isCurrent}
-					onPress={() => void send()}
+			{tabs.length > 1 && (
+				<Segments
+					values={tabs}
+					selected={tab}
+					labelOf={(value) => t(`invitations.tab.${value}`)}
+					onSelect={setChosen}
 				/>
-			</ActionBar>
+			)}
+			{tab === 'share' && (
+				<ScreenBody>
+					<ShareCard roll={roll} onShared={recordLink.mutate} />
+					<Callout icon="door-open" text={t(`invitations.admission.${admissionOf(roll)}`)} />
+					<Menu
+						items={[
+							{
+								icon: 'comment-sms',
+								label: t('invitations.bySms'),
+								onPress: () => setChosen('add'),
+							},
+						]}
+					/>
+				</ScreenBody>
+			)}
+			{tab === 'add' && <AddPeople roll={roll} adding={adding} />}
+			{tab === 'list' && (
+				<InvitationList roll={roll} outcome={adding.outcome} onAdd={() => setChosen('add')} />
+			)}
 		</>
 	);
 }
 
-export function InvitationsScreen({ route }: ScreenProps<'Invitations'>): ReactNode {
+function Invites({ roll, firstTab }: Props): ReactNode {
 	const { t } = useTranslation();
-	const { user } = useSignedIn();
+	if (!roll.canManage) {
+		return (
+			<ScreenBody>
+				{roll.inviteCode ? <ShareCard roll={roll} /> : <Callout text={t('invitations.noCode')} />}
+			</ScreenBody>
+		);
+	}
+	if (!roll.group) return <OrganizerInvites roll={roll} firstTab={firstTab} />;
 	return (
-		<ElectionScreen title={t('invitations.title')} electionId={route.params.electionId}>
-			{(election) =>
-				election.organizerId === user.id ? (
-					<OrganizerInvites election={election} />
-				) : (
-					<ScreenBody>
-						<ShareCard election={election} />
-					</ScreenBody>
-				)
-			}
-		</ElectionScreen>
+		<WithRoll of={{ groupId: roll.group.id }}>
+			{(group) => <Invites roll={group} firstTab={firstTab} />}
+		</WithRoll>
+	);
+}
+
+export function InvitationsScreen({ route: { params } }: ScreenProps<'Invitations'>): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<Screen title={t('invitations.title')}>
+			<WithRoll of={params}>{(roll) => <Invites roll={roll} firstTab={params.tab} />}</WithRoll>
+		</Screen>
 	);
 }

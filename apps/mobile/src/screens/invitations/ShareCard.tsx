@@ -1,9 +1,9 @@
-import type { Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { failureText } from '../../api/failure-text';
 import { ButtonRow } from '../../components/layout/ActionBar';
+import type { Roll } from '../../components/roll/WithRoll';
 import { Caption } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -13,17 +13,17 @@ import { useFlash } from '../../hooks/useFlash';
 import { useServices } from '../../session/services';
 
 export function ShareCard({
-	election,
+	roll,
 	onShared,
 }: {
-	readonly election: Election;
+	readonly roll: Roll;
 	readonly onShared?: () => void;
 }): ReactNode {
 	const { t } = useTranslation();
 	const { device } = useServices();
 	const copy = useCopy();
 	const flash = useFlash();
-	const { title, inviteCode: code, inviteLink: link } = election;
+	const { title, inviteCode: code, inviteLink: link } = roll;
 	if (!code || !link) return null;
 
 	const share = (): void =>

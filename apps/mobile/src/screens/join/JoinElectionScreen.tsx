@@ -1,4 +1,4 @@
-import { hasSelfie, parseInviteCode, type Election } from '@quorate/core';
+import { hasSelfie, parseInviteCode, type Joinable } from '@quorate/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -12,6 +12,7 @@ import { Button } from '../../components/ui/Button';
 import { FailureCallout } from '../../components/ui/Callout';
 import { CodeField } from '../../components/ui/CodeField';
 import { useStack, type ScreenProps } from '../../routes';
+import { failedWith } from '../../session/failure';
 import { JoinPreview } from './JoinPreview';
 
 function JoinForm({ linkedCode }: { readonly linkedCode: string }): ReactNode {
@@ -23,11 +24,12 @@ function JoinForm({ linkedCode }: { readonly linkedCode: string }): ReactNode {
 	const code = parseInviteCode(typed);
 	const preview = useJoinPreview(code);
 	const join = useJoin();
-	const election = preview.data;
+	const isDead = failedWith(preview.error, 'invite_expired', 'invite_unknown');
+	const found = isDead ? undefined : preview.data;
 
 	useEffect(() => {
-		if (election) Keyboard.dismiss();
-	}, [election]);
+		if (found) Keyboard.dismiss();
+	}, [found]);
 
 	function type(text: string): void {
 		setTyped(parseInviteCode(text) ?? text);
@@ -36,31 +38,34 @@ function JoinForm({ linkedCode }: { readonly linkedCode: string }): ReactNode {
 	}
 
 	const find = (): void => (code ? void preview.refetch() : setIncomplete(true));
-	const open = ({ id }: Election): void => navigation.replace('Overview', { electionId: id });
+	const open = ({ kind, id }: Joinable): void =>
+		kind === 'group'
+			? navigation.replace('Group', { groupId: id })
+			: navigation.replace('Overview', { electionId: id });
 
 	function nextStep(): { label: string; onPress: () => void; busy?: boolean } {
-		if (!election || !code) {
+		if (!found || !code) {
 			return { label: t('join.find'), onPress: find, busy: preview.isFetching };
 		}
-		if (election.me) return { label: t('join.open'), onPress: () => open(election) };
+		if (found.me) return { label: t(`join.${found.kind}.open`), onPress: () => open(found) };
 		if (!hasSelfie(identityStatus)) {
 			return { label: t('join.addSelfie'), onPress: () => navigation.navigate('Selfie') };
 		}
 		return {
 			label: t('join.accept'),
-			onPress: () => join.mutate(code, { onSuccess: open }),
+			onPress: () => join.mutate(code, { onSuccess: open, onError: find }),
 			busy: join.isPending,
 		};
 	}
 
-	const lookupError = preview.error && !election ? failureText(preview.error) : undefined;
+	const lookupError = preview.error && !found ? failureText(preview.error) : undefined;
 	return (
-		<Screen title={t('join.title')}>
+		<Screen title={t(`join.${found?.kind ?? 'election'}.title`)}>
 			<ScreenBody>
 				<CodeField
 					autoFocus={linkedCode === ''}
 					label={t('join.code')}
-					hint={election ? undefined : t('join.codeHint')}
+					hint={found ? undefined : t('join.codeHint')}
 					value={typed}
 					onChangeText={type}
 					onSubmitEditing={find}
@@ -69,9 +74,9 @@ function JoinForm({ linkedCode }: { readonly linkedCode: string }): ReactNode {
 					autoComplete="off"
 				/>
 				{preview.isLoading && <LoadingShapes shape="card" />}
-				{election && <JoinPreview election={election} />}
+				{found && <JoinPreview joinable={found} />}
 			</ScreenBody>
-			<ActionBar above={<FailureCallout error={join.error} />}>
+			<ActionBar above={<FailureCallout error={found && !found.me && join.error} />}>
 				<Button grow kind="filled" {...nextStep()} />
 			</ActionBar>
 		</Screen>

@@ -1,32 +1,73 @@
-import type { Election } from '@quorate/core';
+import type { Election, Group, Joinable } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ElectionSummary } from '../../components/election/ElectionSummary';
-import { AppText } from '../../components/ui/AppText';
+import { AppText, Heading } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
 import { Card } from '../../components/ui/Card';
 import { Fact } from '../../components/ui/Fact';
+import { Pill } from '../../components/ui/Pill';
 import { useStanding } from '../../hooks/useStanding';
 import { useLook } from '../../theme/useLook';
 
-export function JoinPreview({ election }: { readonly election: Election }): ReactNode {
+function ElectionFacts({ election }: { readonly election: Election }): ReactNode {
+	const { t } = useTranslation();
+	const { status } = useStanding(election);
+	return (
+		<>
+			<ElectionSummary election={election} status={status} />
+			<Fact icon="gavel" text={t('summary.organizer', { name: election.organizerName })} />
+		</>
+	);
+}
+
+function GroupFacts({ group }: { readonly group: Group }): ReactNode {
+	const { t } = useTranslation();
+	const organizers = group.organizers.map(({ displayName }) => displayName).join(', ');
+	return (
+		<>
+			<Pill tone="primary" icon="people-group" label={t('join.group.label')} />
+			<Heading>{group.name}</Heading>
+			<Fact icon="users" text={t('join.group.members', { count: group.admitted })} />
+			<Fact icon="gavel" text={t('summary.organizer', { name: organizers })} />
+			<Fact icon="check-to-slot" text={t('join.group.note')} />
+		</>
+	);
+}
+
+/** What the organizer will see of the person who accepts, and whether they must wait. */
+function Disclosure({ joinable }: { readonly joinable: Joinable }): ReactNode {
+	const { t } = useTranslation();
+	const { requireReview, listedOnly } = joinable;
+	const sentences = [
+		t(requireReview ? 'join.reviewNote' : 'join.nameNote'),
+		t(listedOnly && !requireReview ? 'join.listedOnlyNote' : 'join.listedNote'),
+		joinable.kind === 'election' && joinable.type === 'open' && t('join.openNote'),
+		joinable.kind === 'group' && t('join.group.openNote'),
+	];
+	return <Callout icon="eye" text={sentences.filter(Boolean).join(' ')} />;
+}
+
+export function JoinPreview({ joinable }: { readonly joinable: Joinable }): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const { status } = useStanding(election);
-	const disclosures: string[] = [t(election.requireReview ? 'join.reviewNote' : 'join.nameNote')];
-	if (election.type === 'open') disclosures.push(t('join.openNote'));
+	const { kind, me } = joinable;
 	return (
 		<>
 			<Card style={tw`gap-2`}>
-				<ElectionSummary election={election} status={status} />
-				<Fact icon="gavel" text={t('summary.organizer', { name: election.organizerName })} />
+				{kind === 'group' ? <GroupFacts group={joinable} /> : <ElectionFacts election={joinable} />}
 			</Card>
-			{election.me ? (
-				<Callout text={t('join.alreadyJoined')} />
+			{me ? (
+				<Callout
+					tone={me.state === 'admitted' ? 'primary' : 'warning'}
+					text={me.state === 'admitted' ? t(`join.${kind}.joined`) : t(`join.${me.state}`)}
+				/>
 			) : (
-				<Callout icon="eye" text={disclosures.join(' ')} />
+				<Disclosure joinable={joinable} />
 			)}
-			{election.description !== '' && <AppText>{election.description}</AppText>}
+			{kind === 'election' && joinable.description !== '' && (
+				<AppText>{joinable.description}</AppText>
+			)}
 		</>
 	);
 }

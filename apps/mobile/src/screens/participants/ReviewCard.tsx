@@ -1,21 +1,19 @@
-import {
-	stateAfterReview,
-	type Participant,
-	type ParticipantState,
-	type ReviewDecision,
-} from '@quorate/core';
+import type { Participant, ParticipantState, ReviewDecision } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReview } from '../../api/participants';
 import { ButtonRow } from '../../components/layout/ActionBar';
-import { AppText, Caption } from '../../components/ui/AppText';
+import type { Roll } from '../../components/roll/WithRoll';
 import { Button } from '../../components/ui/Button';
 import { FailureCallout } from '../../components/ui/Callout';
 import { Card } from '../../components/ui/Card';
+import { Fact } from '../../components/ui/Fact';
 import { Pill, type PillLook } from '../../components/ui/Pill';
-import { SelfieImage } from '../../components/ui/SelfieImage';
+import { useKeptHeight } from '../../hooks/useKeptHeight';
 import { useLook } from '../../theme/useLook';
+import { Identity } from './Identity';
+import { ListedPersonSheet } from './ListedPersonSheet';
 
 const STATE_LOOKS: Record<ParticipantState, PillLook> = {
 	awaiting_review: { tone: 'warning', icon: 'hourglass-half' },
@@ -23,65 +21,82 @@ const STATE_LOOKS: Record<ParticipantState, PillLook> = {
 	rejected: { tone: 'error', icon: 'ban' },
 };
 
-interface Props {
-	readonly electionId: string;
+export interface ParticipantProps {
+	readonly roll: Roll;
 	readonly participant: Participant;
-	readonly canDecide: boolean;
-	/** Decided since the list was loaded, on this phone or another. */
+	/** Changed since the list was loaded, on this phone or another. */
 	readonly hasLeft: boolean;
 }
 
-export function ReviewCard({ electionId, participant, canDecide, hasLeft }: Props): ReactNode {
+/** Someone who is waiting or was rejected. */
+export function ReviewCard({ roll, participant, hasLeft }: ParticipantProps): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const { id, displayName: name, maskedPhone, selfieUrl } = participant;
-	const review = useReview(electionId, id);
-	const { state } = review.data ?? participant;
-	const isOpen = canDecide && !hasLeft && !review.data;
-	// A card that shrank would pull the next one's buttons under the finger.
-	const [minHeight, setMinHeight] = useState(0);
+	const { displayName: name, selfieUrl } = participant;
+	const review = useReview(roll, participant);
+	const [isMatching, setMatching] = useState(false);
+	// As at first sight, so that the card keeps its height when the last listed person joins.
+	const [othersAreAwaited] = useState(roll.notJoined > 0);
+	const { state, isListed, listedName } = review.data ?? participant;
+	const isOpen = roll.phase === 'underway' && !review.data && (!hasLeft || review.isPending);
+	const { style: keptHeight, onLayout } = useKeptHeight(isOpen);
+
 	// A former member has no selfie left to be admitted on.
-	const offered: ReviewDecision[] = selfieUrl ? ['reject', 'admit'] : ['reject'];
-	const decisions = offered.filter(
-		(decision) => isOpen && (stateAfterReview(state, decision) ?? state) !== state,
-	);
+	const canAdmit = isOpen && (selfieUrl !== null || !roll.requireReview);
+	const canReject = isOpen && state === 'awaiting_review';
 	const outcome =
 		hasLeft && !review.data
 			? ({ tone: 'muted', icon: 'check', label: t('participants.decided') } as const)
 			: { ...STATE_LOOKS[state], label: t(`participants.tab.${state}`) };
 
+	function button(decision: ReviewDecision): ReactNode {
+		const label = t(`participants.${decision}`);
+		return (
+			<Button
+				grow
+				tone={decision === 'reject' ? 'error' : 'primary'}
+				label={label}
+				fullLabel={t('participants.decisionOn', { decision: label, name })}
+				disabled={review.isPending}
+				onPress={() => review.mutate({ decision })}
+			/>
+		);
+	}
+
 	return (
-		<Card style={tw`p-3`}>
-			<View
-				style={[tw`flex-row gap-3`, !isOpen && { minHeight }]}
-				onLayout={({ nativeEvent }) => isOpen && setMinHeight(nativeEvent.layout.height)}
-			>
-				<SelfieImage url={selfieUrl} label={t('participants.selfieOf', { name })} size={100} />
-				<View style={tw`flex-1`}>
-					<AppText bold>{name}</AppText>
-					<Caption>{maskedPhone}</Caption>
+		<Card style={[tw`gap-1 p-3`, keptHeight]} onLayout={onLayout}>
+			<View>
+				<Identity participant={{ ...participant, isListed, listedName }} selfieSize={100}>
+					{!isListed && (roll.listedOnly || othersAreAwaited) && (
+						<Fact icon="circle-question" color="warning" text={t('participants.notListed')} />
+					)}
 					<View style={tw`mt-2 min-h-12 justify-center`}>
-						{decisions.length === 0 && <Pill {...outcome} />}
+						{!canAdmit && !canReject && <Pill {...outcome} />}
 						<ButtonRow>
-							{decisions.map((decision) => (
-								<Button
-									key={decision}
-									grow
-									tone={decision === 'reject' ? 'error' : 'primary'}
-									label={t(`participants.${decision}`)}
-									fullLabel={t('participants.decisionOn', {
-										decision: t(`participants.${decision}`),
-										name,
-									})}
-									disabled={review.isPending}
-									onPress={() => review.mutate(decision)}
-								/>
-							))}
+							{canReject && button('reject')}
+							{canAdmit && button('admit')}
 						</ButtonRow>
 					</View>
-				</View>
+				</Identity>
 			</View>
-			<FailureCallout error={isOpen && review.error} />
+			{canAdmit && !isListed && othersAreAwaited && (
+				<Button
+					kind="plain"
+					label={t('participants.match')}
+					fullLabel={t('participants.matchOf', { name })}
+					disabled={review.isPending}
+					onPress={() => setMatching(true)}
+				/>
+			)}
+			<FailureCallout error={isOpen && !isMatching && review.error} />
+			{isOpen && isMatching && (
+				<ListedPersonSheet
+					roll={roll}
+					name={name}
+					review={review}
+					onDismiss={() => setMatching(false)}
+				/>
+			)}
 		</Card>
 	);
 }

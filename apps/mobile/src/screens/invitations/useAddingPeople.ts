@@ -1,0 +1,91 @@
+import { formatPhone, type ListedPerson } from '@quorate/core';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import * as v from 'valibot';
+import { addPeople, PEOPLE_PER_REQUEST, type AddReport } from '../../api/invitations';
+import { useRollChange, type RollKey } from '../../api/rolls';
+import { usePeopleList, type ListReading } from '../../hooks/usePeopleList';
+import { useStoredInput } from '../../hooks/useStoredInput';
+
+const TypedSchema = v.string();
+const COUNTS = ['added', 'alreadyListed', 'alreadyJoined', 'texting', 'notTexted'] as const;
+
+export interface AddOutcome extends AddReport {
+	readonly withTexts: boolean;
+	/** How many of the people the server has answered for. */
+	readonly done: number;
+	readonly skipped: number;
+}
+
+export interface AddingPeople {
+	readonly typed: string;
+	readonly reading: ListReading;
+	readonly type: (text: string) => void;
+	readonly add: (withTexts: boolean) => void;
+	/** How far an attempt has come that is under way, or has failed. */
+	readonly progress: AddOutcome | null;
+	readonly isPending: boolean;
+	readonly error: unknown;
+	readonly outcome: AddOutcome | undefined;
+}
+
+function sum(soFar: AddOutcome, report: Partial<AddReport>, count: number): AddOutcome {
+	return {
+		...soFar,
+		...Object.fromEntries(COUNTS.map((key) => [key, soFar[key] + (report[key] ?? 0)])),
+		refused: [...soFar.refused, ...(report.refused ?? [])],
+		done: soFar.done + count,
+	};
+}
+
+const asLine = ({ name, phone }: ListedPerson): string =>
+	`${name ?? ''} ${formatPhone(phone)}`.trim();
+
+/** Adds the typed people in batches. The text stays until all are in, and then what was left out. */
+export function useAddingPeople(roll: RollKey, onAdded: () => void): AddingPeople {
+	const stored = useStoredInput(`invite:${roll.id}`, TypedSchema);
+	const [edited, setEdited] = useState<string>();
+	const typed = edited ?? stored?.restored ?? '';
+	const reading = usePeopleList(typed);
+	const [progress, setProgress] = useState<AddOutcome | null>(null);
+
+	function setTyped(text: string): void {
+		setEdited(text);
+		setProgress(null);
+		if (text === '') stored?.forget();
+		else void stored?.keep(text);
+	}
+
+	const request = useRollChange(roll, async (api, withTexts: boolean) => {
+		const { people, problems } = reading;
+		const none = { added: 0, alreadyListed: 0, alreadyJoined: 0, texting: 0, notTexted: 0 };
+		let soFar: AddOutcome =
+			progress?.withTexts === withTexts
+				? progress
+				: { ...none, refused: [], withTexts, done: 0, skipped: problems.length };
+		while (soFar.done < people.length) {
+			setProgress(soFar);
+			const batch = people.slice(soFar.done, soFar.done + PEOPLE_PER_REQUEST);
+			soFar = sum(soFar, await addPeople(api, roll, batch, withTexts), batch.length);
+		}
+		setTyped([...problems.map(({ text }) => text), ...soFar.refused.map(asLine)].join('\n'));
+		return soFar;
+	});
+
+	return {
+		typed,
+		reading,
+		progress,
+		isPending: request.isPending,
+		error: request.error,
+		outcome: request.data,
+		type(text) {
+			setTyped(text);
+			request.reset();
+		},
+		add(withTexts) {
+			Keyboard.dismiss();
+			request.mutate(withTexts, { onSuccess: onAdded });
+		},
+	};
+}
