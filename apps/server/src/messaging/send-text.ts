@@ -11,8 +11,8 @@ export type TextOutcome = 'sent' | 'unconfirmed' | 'refused';
 
 // With one slow last try, a code's patience must end before the app gives up on its request.
 const PATIENCE_MS: Record<TextPriority, number> = { 'sign-in': 5 * SECOND, queued: 20 * SECOND };
-const FIRST_PAUSE_MS = 200;
-const LONGEST_PAUSE_MS = 2 * SECOND;
+// It does not grow, or a text that has waited long would lose every free slot to newer ones.
+const PAUSE_MS = 300;
 
 const codesUnderway = new Set<Promise<unknown>>();
 
@@ -34,7 +34,7 @@ async function tryWhileBusy(
 ): Promise<TextOutcome> {
 	const deadline = performance.now() + PATIENCE_MS[priority];
 	const timeLeft = (): number => deadline - performance.now();
-	for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs = Math.min(2 * pauseMs, LONGEST_PAUSE_MS)) {
+	for (;;) {
 		while (priority === 'queued' && codesUnderway.size > 0 && timeLeft() > 0) {
 			await Promise.allSettled(codesUnderway);
 		}
@@ -49,7 +49,7 @@ async function tryWhileBusy(
 			}
 		}
 		// At random, so that texts turned away together do not come back together.
-		await pause(Math.min(pauseMs * (0.5 + Math.random()), Math.max(timeLeft(), 0)));
+		await pause(Math.min(PAUSE_MS * (0.5 + Math.random()), Math.max(timeLeft(), 0)));
 	}
 }
 
