@@ -1,13 +1,9 @@
 import { HOUR } from '@quorate/core';
 import { expect, test } from 'vitest';
+import { deleteAndReturn } from '../support/rolls';
 import { expectInvalid, serverForFile, statusOf } from './suite';
 
 const server = await serverForFile();
-
-async function deleteAndReturn(person) {
-	await person.ok('DELETE /me');
-	return server.member('Back again', person.phone);
-}
 
 test('deletion ends every sign-in, and the phone starts afresh', async () => {
 	const { chair } = await server.meeting();
@@ -68,9 +64,9 @@ test('signing up again, twice over, gives no second vote', async () => {
 		election,
 	} = await server.meeting(1);
 	const { body: receipt } = await voter.vote(election, ['Yes']);
-	const second = await deleteAndReturn(voter);
+	const second = await deleteAndReturn(server, voter);
 	await second.join(election);
-	const third = await deleteAndReturn(second);
+	const third = await deleteAndReturn(server, second);
 	expect(await third.join(election)).toMatchObject({
 		turnout: { admitted: 1, voted: 1 },
 		me: { hasVoted: true },
@@ -86,7 +82,7 @@ test('signing up again is no way round a rejection', async () => {
 		election,
 	} = await server.meeting(1, { requireReview: true });
 	await chair.ok(`POST /participants/${id}/reject`);
-	const returned = await deleteAndReturn(voter);
+	const returned = await deleteAndReturn(server, voter);
 	expect(await statusOf(chair.call(`POST /participants/${id}/admit`))).toBe(409);
 	expect((await returned.join(election)).me).toMatchObject({
 		state: 'rejected',

@@ -21,7 +21,11 @@ export function alertTables({ alerts, participants, invitations, users }) {
 				.filter((row) => row.displayName !== null)
 				.map((row) => row.userId);
 		}
-		const entries = invitations.where({ rollId, state: ['listed', 'sent', 'failed'] });
+		const entries = invitations.where({
+			rollId,
+			state: ['listed', 'sent', 'failed'],
+			isDismissed: false,
+		});
 		return users.where({ phone: entries.flatMap(({ phone }) => phone ?? []) }).map(({ id }) => id);
 	}
 

@@ -10,12 +10,12 @@ export function electionTables(data) {
 	const { elections, groups, organizers, users, participants, invitations, jobs } = data;
 
 	function viewOf(election, userId) {
-		const { id, groupId, organizerId } = election;
+		const { id, groupId, organizerId, status } = election;
 		return {
 			...election,
 			organizerName: users.find({ id: organizerId }).displayName,
 			group: groups.find({ id: groupId }),
-			headcount: headcountOf(data, id, groupId ?? id),
+			headcount: headcountOf(data, (status === 'draft' && groupId) || id, groupId ?? id),
 			canManage: organizerId === userId || organizers.find({ groupId, userId }) !== null,
 			stateInGroup: participants.find({ rollId: groupId, userId })?.state ?? null,
 			me: participants.find({ rollId: id, userId }),

@@ -43,7 +43,7 @@ export function participantTables({ participants, users, headcounts }) {
 				participants
 					.where({ rollId, state: 'admitted', hasVoted: false })
 					.flatMap(({ userId }) => users.find({ id: userId }).phone ?? []),
-			countRejected: (rollId) => participants.where({ rollId, state: 'rejected' }).length,
+			count: (rollId, state) => participants.where({ rollId, state }).length,
 			nameNumbers: (rollId, claims) =>
 				claims.map(({ key, number }) => {
 					const numbers = participants.where({ rollId, nameKey: key }).map((row) => row.nameNumber);

@@ -59,7 +59,7 @@ export interface ElectionRecord {
 export interface ElectionView extends ElectionRecord {
 	readonly organizerName: string;
 	readonly group: Omit<GroupRecord, 'closedAt'> | null;
-	/** In a group, those waiting and not joined are the group's. */
+	/** In a group, those waiting and not joined are the group's, as are a draft's admitted. */
 	readonly headcount: Headcount;
 	readonly canManage: boolean;
 	readonly stateInGroup: ParticipantState | null;

@@ -27,9 +27,10 @@ export interface ParticipantRecord extends ParticipantName, BallotStub {
 	readonly joinedAt: Date;
 	/** Puts the row in the search indexes, which slow down writing it. */
 	readonly oftenSearched: boolean;
-	/** These three are as they were on joining. */
+	/** These two are as they were on joining. */
 	readonly isListed: boolean;
 	readonly listedName: string | null;
+	/** The selfie that they joined with, if review was on. */
 	readonly selfieId: string | null;
 	/** Left by a deleted account until the roll ends, so that its phone is known when it returns. */
 	readonly returnHash: string | null;
@@ -74,7 +75,7 @@ export interface ParticipantTables {
 		/** In order of `joinedAt`. */
 		admittedIds(rollId: string): Promise<string[]>;
 		phonesYetToVote(electionId: string): Promise<string[]>;
-		countRejected(rollId: string): Promise<number>;
+		count(rollId: string, state: ParticipantState): Promise<number>;
 		/** For each claim, the highest number that its name has on the roll, and whether its own is in use. */
 		nameNumbers(
 			rollId: string,

@@ -8,7 +8,8 @@ const AUDIENCES: Record<Audience, string> = {
 	admitted: `${JOINED} AND state = 'admitted'`,
 	not_voted: `${JOINED} AND state = 'admitted' AND NOT has_voted`,
 	awaiting_review: `${JOINED} AND state = 'awaiting_review'`,
-	listed: `SELECT u.id FROM invitations JOIN users u USING (phone) WHERE roll_id = $1 AND state <> 'accepted'`,
+	listed: `SELECT u.id FROM invitations JOIN users u USING (phone)
+		WHERE roll_id = $1 AND state <> 'accepted' AND NOT is_dismissed`,
 };
 
 const RENEW = `ON CONFLICT (user_id, roll_id, kind) DO UPDATE SET read = false, created_at = excluded.created_at`;

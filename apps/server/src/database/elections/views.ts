@@ -7,6 +7,10 @@ import { headcountOf } from '../rolls/queries';
 import { LOWEST_ID } from '../rows';
 import { selectList } from '../table';
 import { Elections } from './entities';
+
+const ROLL = 'coalesce(e.group_id, e.id)';
+const VOTERS = `CASE e.status WHEN 'draft' THEN ${ROLL} ELSE e.id END`;
+
 // One statement, because every phone in the hall polls it.
 const viewColumns = (viewer: string): string => `
 	${selectList(Elections, 'e')},
@@ -15,7 +19,7 @@ const viewColumns = (viewer: string): string => `
 		'id', id, 'name', name, 'inviteCode', invite_code,
 		'listedOnly', listed_only, 'requireReview', require_review
 	) FROM groups WHERE id = e.group_id) AS group,
-	${headcountOf('e.id', 'coalesce(e.group_id, e.id)')} AS headcount,
+	${headcountOf(VOTERS, ROLL)} AS headcount,
 	((e.organizer_id = ${viewer}
 		OR (SELECT true FROM organizers WHERE group_id = e.group_id AND user_id = ${viewer})
 	) IS TRUE) AS "canManage",

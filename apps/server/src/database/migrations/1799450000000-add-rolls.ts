@@ -46,7 +46,8 @@ const PARTICIPANTS = `
 ${pointAtRolls('participants')}
 DROP INDEX participants_election_id_search_name_id_idx, participants_search_name_idx, participants_return_hash_idx;
 ALTER TABLE participants ADD listed_name text, ADD selfie_id uuid;
-UPDATE participants SET selfie_id = (SELECT selfie_id FROM users WHERE id = user_id) WHERE state <> 'admitted';
+UPDATE participants SET selfie_id = (SELECT selfie_id FROM users WHERE id = user_id)
+WHERE roll_id IN (SELECT id FROM elections WHERE require_review);
 ${addFlag('participants', 'often_searched', `roll_id IN (SELECT id FROM elections WHERE type = 'open')`)}
 ${addFlag('participants', 'is_listed', '(roll_id, user_id) IN (SELECT roll_id, u.id FROM invitations JOIN users u USING (phone))')}
 ${addFlag('participants', 'keeps_place', 'false')}

@@ -82,7 +82,7 @@ export function participantTables(db: EntityManager): ParticipantTables {
 				(await db.query<{ id: string }[]>(ADMITTED_IDS, [rollId])).map(({ id }) => id),
 			phonesYetToVote: async (electionId) =>
 				(await db.query<{ phone: string }[]>(YET_TO_VOTE, [electionId])).map(({ phone }) => phone),
-			countRejected: (rollId) => db.countBy(Participants, { rollId, state: 'rejected' }),
+			count: (rollId, state) => db.countBy(Participants, { rollId, state }),
 			nameNumbers: (rollId, claims) =>
 				db.query(NAME_NUMBERS, [
 					rollId,

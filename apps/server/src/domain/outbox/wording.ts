@@ -16,15 +16,18 @@ function shorten(title: string): string {
 		.trimEnd()}…`;
 }
 
-/** A queued text's words as things stand now, or null if what it is about has ended. */
+/** A queued text's words as things stand now, or null if it is no longer called for. */
 export async function wordingOf(
 	context: Context,
-	{ kind, rollId }: QueuedText,
+	{ kind, rollId, invitationId }: QueuedText,
 	sender: UserRecord,
 ): Promise<string | null> {
 	const { store, clock, settings } = context;
 	const [roll] = await findRolls(store, [rollId], clock.now());
 	if (roll?.phase !== 'underway') return null;
+	// Someone who has joined since may also have been removed, and the code replaced to keep them out.
+	const entry = invitationId ? await store.invitations.find({ id: invitationId }) : null;
+	if (entry?.state === 'accepted') return null;
 	// The code comes first, because some gateways cut a long text.
 	const withCode = (request: string): string =>
 		`${roll.inviteCode} is your Quorate invite code. ${request} ${inviteLink(context, roll.inviteCode)}`;

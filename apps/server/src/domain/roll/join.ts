@@ -51,6 +51,7 @@ export async function joinRoll(
 			former: formers[index],
 			isListed: entry !== undefined,
 			listedName: entry?.name ?? null,
+			selfieId: roll.requireReview ? account.selfieId : null,
 		};
 		return { ...entrant, state: stateOnJoining(roll, entrant) };
 	});

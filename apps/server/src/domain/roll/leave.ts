@@ -1,7 +1,7 @@
 import type { Account } from '../../store/accounts';
 import type { Transaction } from '../../store/store';
 import { Refusal } from '../refusal';
-import { emptyList, eraseEntry } from './list';
+import { emptyList, unlist } from './list';
 import type { LockedRoll } from './lock';
 import type { Roll } from './roll';
 import { removeRow } from './rows';
@@ -22,9 +22,7 @@ export async function dropMember(
 	group: LockedRoll,
 	{ id, phone }: Account,
 ): Promise<void> {
-	for (const entry of await tx.invitations.findByPhones([phone], group.id)) {
-		await eraseEntry(tx, group, entry);
-	}
+	await unlist(tx, group, phone);
 	const [row] = await tx.participants.findByUsers([group.id], [id]);
 	if (!row || row.state === 'rejected') return;
 	await exitVotes(tx, group, id);

@@ -28,6 +28,11 @@ export async function eraseEntry(
 	}
 }
 
+export async function unlist(tx: Transaction, roll: LockedRoll, phone: string): Promise<void> {
+	const [entry] = await tx.invitations.findByPhones([phone], roll.id);
+	if (entry) await eraseEntry(tx, roll, entry);
+}
+
 /** Erases the numbers of those who never joined, from a roll with no vote under way. */
 export async function emptyList(tx: Transaction, rollId: string): Promise<void> {
 	await lowerNotJoined(

@@ -8,7 +8,10 @@ import { countsAsAdmitted, recount } from './headcount';
 import { withUniqueNames } from './names';
 import type { Roll } from './roll';
 
-export interface Entrant extends Pick<ParticipantRecord, 'state' | 'isListed' | 'listedName'> {
+export interface Entrant extends Pick<
+	ParticipantRecord,
+	'state' | 'isListed' | 'listedName' | 'selfieId'
+> {
 	readonly account: Account;
 	readonly name: string;
 	/** What a deleted account with the same phone left on this roll. */
@@ -18,14 +21,14 @@ export interface Entrant extends Pick<ParticipantRecord, 'state' | 'isListed' | 
 export const returnHash = ({ keys }: Context, rollId: string, phone: string): string =>
 	keys.hash('return', rollId, phone);
 
-/** Each account's `former` row, in their order. */
+/** Each person's `former` row, in their order. */
 export async function formerRows(
 	context: Context,
 	tx: Transaction,
 	rollId: string,
-	accounts: readonly Account[],
+	people: readonly Pick<Account, 'phone'>[],
 ): Promise<Entrant['former'][]> {
-	const hashes = accounts.map(({ phone }) => returnHash(context, rollId, phone));
+	const hashes = people.map(({ phone }) => returnHash(context, rollId, phone));
 	const rows = await tx.participants.findByReturnHashes(rollId, hashes);
 	return hashes.map((hash) => rows.find((row) => row.returnHash === hash));
 }
@@ -43,7 +46,7 @@ export async function addRows(
 	const replaced = entrants.flatMap(({ former }) => former ?? []);
 	for (const { id } of replaced) await tx.participants.remove(id);
 	const rows = (await withUniqueNames(tx, rollId, entrants)).map(
-		([{ account, former, state, isListed, listedName }, name]): ParticipantRecord => ({
+		([{ account, former, state, isListed, listedName, selfieId }, name]): ParticipantRecord => ({
 			...name,
 			id: randomUUID(),
 			rollId,
@@ -53,7 +56,7 @@ export async function addRows(
 			oftenSearched,
 			isListed,
 			listedName,
-			selfieId: account.selfieId,
+			selfieId,
 			returnHash: null,
 			keepsPlace: former !== undefined && countsAsAdmitted(former),
 			hasVoted: former?.hasVoted ?? false,

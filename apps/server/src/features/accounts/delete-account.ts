@@ -4,7 +4,7 @@ import { organizedIds } from '../../domain/access';
 import { asAccount } from '../../domain/account';
 import { recordStatus } from '../../domain/lifecycle/status';
 import { closeGroup, dropMember, endRole } from '../../domain/roll/leave';
-import { stopAwaiting } from '../../domain/roll/list';
+import { unlist } from '../../domain/roll/list';
 import { lockRoll, type LockedRoll } from '../../domain/roll/lock';
 import { NO_NAME } from '../../domain/roll/names';
 import { findRolls } from '../../domain/roll/roll';
@@ -28,7 +28,7 @@ async function windUp(tx: Transaction, roll: LockedRoll, organizerId: string): P
 async function leaveRoll(tx: Transaction, roll: LockedRoll, account: Account): Promise<void> {
 	const isOnlyOrganizer = roll.organizerIds.join() === account.id;
 	if (roll.kind === 'election') {
-		await stopAwaiting(tx, roll, await tx.invitations.findByPhones([account.phone], roll.id));
+		await unlist(tx, roll, account.phone);
 	} else {
 		if (!isOnlyOrganizer) await endRole(tx, roll, account.id);
 		await dropMember(tx, roll, account);
@@ -36,20 +36,19 @@ async function leaveRoll(tx: Transaction, roll: LockedRoll, account: Account): P
 	if (isOnlyOrganizer) await windUp(tx, roll, account.id);
 }
 
-/** The groups and unfinished elections that an account organizes, has joined or is listed on. */
+/** The rolls that list an account, and the groups and unfinished elections that it organizes or has joined. */
 async function lockRollsOf(
 	context: Context,
 	tx: Transaction,
 	{ id, phone }: Account,
 ): Promise<LockedRoll[]> {
-	const ties = [
-		...(await tx.participants.allOfUser(id)),
-		...(await tx.invitations.findByPhones([phone])),
-	];
-	const ids = [...ties.map(({ rollId }) => rollId), ...(await organizedIds(tx, id))];
-	const rollIds = (await findRolls(tx, ids, context.clock.now()))
+	const joinedIds = (await tx.participants.allOfUser(id)).map(({ rollId }) => rollId);
+	const listedIds = (await tx.invitations.findByPhones([phone])).map(({ rollId }) => rollId);
+	const ids = [...joinedIds, ...(await organizedIds(tx, id))];
+	const currentIds = (await findRolls(tx, ids, context.clock.now()))
 		.filter(({ kind, phase }) => kind === 'group' || phase === 'draft' || phase === 'underway')
 		.map((roll) => roll.id);
+	const rollIds = [...new Set([...currentIds, ...listedIds])];
 	const rolls: LockedRoll[] = [];
 	for (const rollId of rollIds.sort()) rolls.push(await lockRoll(context, tx, rollId, 'exclusive'));
 	return rolls;
@@ -70,19 +69,13 @@ async function leaveRolls(context: Context, tx: Transaction, account: Account): 
 		});
 	}
 	for (const roll of rolls) await leaveRoll(tx, roll, account);
-
-	const entries = await tx.invitations.findByPhones([account.phone]);
-	await tx.texts.remove({ phone: account.phone });
-	await tx.invitations.update(
-		entries.map(({ id }) => id),
-		{ phone: null, name: null, searchText: null, sending: false },
-	);
 }
 
 export function deleteAccount(context: Context, account: Account): Promise<void> {
 	const { id, phone } = account;
 	return asAccount(context, account, async (tx) => {
 		await leaveRolls(context, tx, account);
+		await tx.texts.remove({ phone });
 		await tx.alerts.remove({ userId: id });
 		await tx.selfies.removeOf(id);
 		await tx.sessions.remove({ userId: id });

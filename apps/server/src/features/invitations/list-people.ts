@@ -6,6 +6,7 @@ import { QUOTAS, spend, spendUpTo } from '../../domain/quotas';
 import { Refusal } from '../../domain/refusal';
 import type { LockedRoll } from '../../domain/roll/lock';
 import { requireUnfinished } from '../../domain/roll/roll';
+import { formerRows } from '../../domain/roll/rows';
 import { whyNotTexted } from '../../messaging/why-not-texted';
 import type { Account } from '../../store/accounts';
 import type { InvitationRecord } from '../../store/invitations';
@@ -63,6 +64,7 @@ function named({
 }
 
 async function addEntries(
+	context: Context,
 	tx: Transaction,
 	roll: LockedRoll,
 	people: People,
@@ -75,6 +77,11 @@ async function addEntries(
 	const stateByPhone = new Map(
 		accounts.map(({ id, phone }) => [phone, joined.find(({ userId }) => userId === id)?.state]),
 	);
+	// Someone rejected stays so after deleting their account, and must not be sent the code.
+	const formers = await formerRows(context, tx, roll.id, people);
+	for (const [index, { phone }] of people.entries()) {
+		if (formers[index]?.state === 'rejected') stateByPhone.set(phone, 'rejected');
+	}
 	const entries = people.map((person): InvitationRecord => {
 		const state = stateByPhone.get(person.phone);
 		return {
@@ -126,7 +133,7 @@ export async function listPeople(
 		const person = people.get(phone ?? '');
 		if (person?.name && person.name !== name) await tx.invitations.update([id], named(person));
 	}
-	const entries = [...earlier, ...(await addEntries(tx, roll, fresh))];
+	const entries = [...earlier, ...(await addEntries(context, tx, roll, fresh))];
 	const untexted = entries.filter(needsText);
 	const texted = untexted.slice(0, paidFor);
 	await queueInvitations(context, tx, organizer, texted);

@@ -1,8 +1,14 @@
-import { FORMER_MEMBER, maskPhone, type Participant, type ParticipantPage } from '@quorate/core';
+import {
+	FORMER_MEMBER,
+	maskPhone,
+	type Participant,
+	type ParticipantPage,
+	type ParticipantState,
+} from '@quorate/core';
 import type { Context } from '../../context';
 import { ownRoll } from '../../domain/access';
 import { isOftenSearched, type Roll } from '../../domain/roll/roll';
-import { selfieUrl, showsSelfie } from '../../domain/selfie-url';
+import { isUnderReview, selfieUrl, showsSelfie } from '../../domain/selfie-url';
 import { toPage } from '../../http/paging';
 import type { Account, UserRecord } from '../../store/accounts';
 import { byId } from '../../store/by-id';
@@ -19,7 +25,7 @@ export function presentParticipant(
 	return {
 		id,
 		displayName: row.displayName ?? FORMER_MEMBER,
-		maskedPhone: roll.requireReview && user?.phone ? maskPhone(user.phone) : null,
+		maskedPhone: isUnderReview(roll, row) && user?.phone ? maskPhone(user.phone) : null,
 		selfieUrl: user && showsSelfie(roll, row) ? selfieUrl(user) : null,
 		state,
 		isListed,
@@ -40,7 +46,10 @@ export async function listParticipants(
 	const oftenSearched = !('type' in own) || isOftenSearched(own);
 	const rows = await store.participants.list({ ...filter, oftenSearched }, slice);
 	const users = byId(await store.users.findAll(rows.map(({ userId }) => userId)));
-	const { admitted, waiting } = own.headcount;
+	const count = (state: ParticipantState): Promise<number> =>
+		store.participants.count(own.id, state);
+	// In a group's election, the headcount also holds people who are only in the group.
+	const headcount = own.id === roll.id ? own.headcount : null;
 	return {
 		...toPage(
 			rows,
@@ -48,9 +57,9 @@ export async function listParticipants(
 			(row) => presentParticipant(roll, row, users.get(row.userId)),
 		),
 		totals: {
-			admitted,
-			awaiting_review: waiting,
-			rejected: await store.participants.countRejected(own.id),
+			admitted: headcount?.admitted ?? (await count('admitted')),
+			awaiting_review: headcount?.waiting ?? (await count('awaiting_review')),
+			rejected: await count('rejected'),
 		},
 	};
 }

@@ -12,7 +12,7 @@ import { eraseEntry, stopAwaiting } from '../../domain/roll/list';
 import { lockRoll, type LockedRoll } from '../../domain/roll/lock';
 import { setState } from '../../domain/roll/rows';
 import { enterVotes, exitVotes } from '../../domain/roll/votes';
-import { selfieUrl } from '../../domain/selfie-url';
+import { selfieUrl, showsSelfie } from '../../domain/selfie-url';
 import type { Account } from '../../store/accounts';
 import type { ParticipantRecord } from '../../store/participants';
 import type { Tables, Transaction } from '../../store/store';
@@ -32,6 +32,8 @@ async function matchToEntry(
 	id: string,
 ): Promise<void> {
 	const entry = await tx.invitations.find({ id });
+	const isRepeat = !entry && row.state === 'admitted';
+	if (isRepeat) return;
 	if (entry?.rollId !== roll.id || !entry.phone) throw new Refusal('not_found');
 	if (entry.state === 'accepted') throw new Refusal('already_joined');
 	await eraseEntry(tx, roll, entry);
@@ -59,8 +61,7 @@ async function admit(
 	account: Account,
 	request: AdmitRequest,
 ): Promise<void> {
-	if (roll.requireReview) await verifySelfie(tx, account, row, request.selfieUrl);
-	if (request.invitationId) await matchToEntry(tx, roll, row, request.invitationId);
+	if (showsSelfie(roll, row)) await verifySelfie(tx, account, row, request.selfieUrl);
 	await setState(tx, row, 'admitted');
 	await enterVotes(context, tx, roll, [account], { hadWaited: true });
 }
@@ -108,16 +109,18 @@ export async function reviewParticipant(
 		const row = await knownParticipant(tx, id);
 		const account = (await tx.users.findByPhones(phones)).find((user) => user.id === userId);
 		const state = stateAfterReview(row.state, decision, inGroup);
-		if (state === row.state) return presentParticipant(roll, row, account);
-		if (!state || roll.phase !== 'underway') throw new Refusal('wrong_state');
-
-		if (account) {
-			await stopAwaiting(tx, roll, await tx.invitations.findByPhones(phones, rollId));
-			await tell(tx, roll, account, decision);
+		// Also for someone already admitted, whose entry would otherwise stay as a second vote.
+		if (state === 'admitted' && request.invitationId) {
+			await matchToEntry(tx, roll, row, request.invitationId);
 		}
-		if (decision === 'reject') await reject(tx, roll, row);
-		else if (account) await admit(context, tx, roll, row, account, request);
-		else throw new Refusal('wrong_state');
+		if (state !== row.state) {
+			if (!state || roll.phase !== 'underway') throw new Refusal('wrong_state');
+			await stopAwaiting(tx, roll, await tx.invitations.findByPhones(phones, rollId));
+			if (account) await tell(tx, roll, account, decision);
+			if (decision === 'reject') await reject(tx, roll, row);
+			else if (account) await admit(context, tx, roll, row, account, request);
+			else throw new Refusal('wrong_state');
+		}
 		return presentParticipant(
 			{ ...roll, organizerIds: decision === 'reject' ? [] : roll.organizerIds },
 			await knownParticipant(tx, id),
