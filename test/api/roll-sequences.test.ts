@@ -109,7 +109,7 @@ async function expectRecountToAgree({ roll, votes, people, ballots, turnouts }) 
 }
 
 test.each([
-	{ seed: 1, atOnce: 1, admission: { listedOnly: true } },
+	{ seed: 1, atOnce: 2, admission: { listedOnly: true } },
 	{ seed: 2, atOnce: 1, admission: { requireReview: true } },
 	{ seed: 3, atOnce: 5, admission: { listedOnly: false } },
 	{ seed: 4, atOnce: 5, admission: { listedOnly: true } },

@@ -42,11 +42,12 @@ export async function asOrganizer<T>(
 	account: Account,
 	id: string,
 	work: (tx: Transaction, election: ElectionView) => Promise<T>,
+	movesTo?: string,
 ): Promise<T> {
 	// Ballots wait on the lock, so nobody else gets to take it.
 	await ownElection(store, account, id);
 	return store.transaction(async (tx) => {
-		await holdRoll(tx, id);
+		await holdRoll(tx, id, movesTo);
 		await tx.lock('election', id);
 		return work(tx, await ownElection(tx, account, id));
 	});

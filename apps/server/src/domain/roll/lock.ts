@@ -13,13 +13,21 @@ export interface LockedRoll extends Roll {
 	readonly votes: readonly ElectionRecord[];
 }
 
-/** Takes the lock of the roll that serves an election or group, and answers with the group's id if it is one. */
-export async function holdRoll(tx: Transaction, id: string): Promise<string | null> {
+/**
+ * Takes the lock of the roll that serves an election or group, and answers with the group's id if it
+ * is one. The group that a draft moves to is locked with it, since two must be taken in one order.
+ */
+export async function holdRoll(
+	tx: Transaction,
+	id: string,
+	movesTo?: string,
+): Promise<string | null> {
 	await tx.lock('roll', id);
 	// Read after locking, because an election can become a group's.
 	const election = await tx.elections.find({ id });
 	if (!election) return id;
-	if (election.groupId) await tx.lock('roll', election.groupId);
+	const groupIds = [election.groupId ?? [], movesTo ?? []].flat();
+	if (groupIds.length > 0) await tx.lock('roll', groupIds);
 	return election.groupId;
 }
 

@@ -113,11 +113,11 @@ export function editDraft(
 	id: string,
 	body: unknown,
 ): Promise<ElectionView> {
-	return asOrganizer(context.store, account, id, async (tx, draft) => {
+	const changes = parse(v.looseObject({}), body);
+	async function edit(tx: Transaction, draft: ElectionView): Promise<ElectionView> {
 		if (draft.status !== 'draft') throw new Refusal('not_a_draft');
 		requireRevision(draft, body);
 
-		const changes = parse(v.looseObject({}), body);
 		const merged = toContent(accepted(checkElection({ ...keptUnder(changes, draft), ...changes })));
 		const content = 'options' in changes ? merged : { ...merged, options: draft.options };
 		const moves = content.groupId !== draft.groupId;
@@ -127,5 +127,7 @@ export function editDraft(
 		}
 		await tx.elections.update(id, moves ? { ...content, organizerId: account.id } : content);
 		return ownElection(tx, account, id);
-	});
+	}
+	const movesTo = typeof changes.groupId === 'string' ? changes.groupId : undefined;
+	return asOrganizer(context.store, account, id, edit, movesTo);
 }
