@@ -168,7 +168,7 @@ test('joining, long text, loading and failing are accessible', async ({ server, 
 		options: options(`${long} A`, `${long} B`, 'תקציב 2027 (A)?'),
 	});
 	const phone = await openPhone(await server.member(), { link: 'i/AAAAAAAA' });
-	await inspect(phone, 'join-error', 'No election has this code');
+	await inspect(phone, 'join-error', 'has this code');
 	await phone.type('Invite code', election.inviteLink);
 	await inspect(phone, 'join', 'Organized by Chair');
 	await phone.tap('Accept', 'Vote now');

@@ -153,6 +153,12 @@ test.each([
 	expect(report.split('\n').at(-1)).toBe(`Result: ${verdict}`);
 });
 
+test("a report on a group's vote starts with the group", async () => {
+	const group = await chair.ok('POST /groups', { name: 'Choir', listedOnly: false });
+	const election = await chair.publish(server.electionInput({ groupId: group.id }));
+	expect(await reportAfter(election)).toMatch(/^Choir\nAdopt the budget\n\n/);
+});
+
 const fromCounts = (report) => report.split('\n\n').slice(3).join('\n\n');
 
 test('a report on ranked choice gives each round and names its tie-breaks', async () => {

@@ -15,8 +15,8 @@ import type { TimeFormat } from './time-format';
 import { timelineWords } from './timeline-text';
 import { verdictSentence, verdictWords } from './verdict-text';
 
-/** A line that is `false` or empty is left out. */
-type Paragraph = readonly (string | false)[];
+/** Only the lines that have text are kept. */
+type Paragraph = readonly (string | false | undefined)[];
 
 const entry = (label: string, value: string | number): string => `${inSentence(label)}: ${value}`;
 const votesEntry = (label: string, count: number): string =>
@@ -92,7 +92,7 @@ function countsOf(election: Election, result: Result | null): Paragraph[] {
 export function reportText(election: Election, result: Result | null, format: TimeFormat): string {
 	const unreadable = result?.unreadable ?? 0;
 	return plainText([
-		[election.title, election.description],
+		[election.group?.name, election.title, election.description],
 		[
 			t('summary.organizer', { name: inSentence(election.organizerName) }),
 			...timesOf(election, format),
@@ -113,7 +113,7 @@ export function admittedText(
 	format: TimeFormat,
 ): string {
 	return plainText([
-		[election.title],
+		[election.group?.name, election.title],
 		timesOf(election, format),
 		[entry(t('report.admitted'), names.length), t('report.admittedNote')],
 		[...names].sort(new Intl.Collator().compare),
