@@ -48,13 +48,11 @@ export function PublishSheet({ election, problem, children, ...sheet }: Props): 
 			dismissLabel={t('publish.notYet')}
 			{...sheet}
 		>
-			{children}
+			{problem ? <Callout tone="error" text={t(`problem.${problem}`)} /> : children}
 			<AppText bold>{election.title}</AppText>
 			<Fact large icon={TYPE_ICONS[election.type]} text={ballot} />
 			<Fact large icon="book" text={ruleSentence(election)} />
-			{problem ? (
-				<Callout tone="error" text={t(`problem.${problem}`)} />
-			) : (
+			{!problem && (
 				<ScheduleSentence large scheduleAt={(now) => scheduleOnPublishing(election, now)} />
 			)}
 			{opensLate && !problem && <Callout text={t('publish.opensLate')} />}

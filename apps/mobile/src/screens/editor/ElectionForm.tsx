@@ -5,22 +5,20 @@ import { PublishSheet } from '../../components/election/PublishSheet';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
-import { Callout } from '../../components/ui/Callout';
 import type { StoredInput } from '../../hooks/useStoredInput';
 import { ruleSentence } from '../../i18n/rule-text';
 import { useStack } from '../../routes';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
-import { ConflictNotice } from './ConflictNotice';
-import { RulesSection } from './RulesSection';
 import { DiscardButton } from './DiscardButton';
 import { fieldsSoFar } from './form-fields';
 import type { FormValues } from './form-values';
+import { FormNotice, SendingNotice } from './FormNotice';
 import { OptionsSection } from './OptionsSection';
 import { PicksSection } from './PicksSection';
 import { QuestionSection } from './QuestionSection';
+import { RulesSection } from './RulesSection';
 import { ScheduleSection } from './ScheduleSection';
-import { SendingNotice } from './SendingNotice';
 import { SettingsSection } from './SettingsSection';
 import { TypeSection } from './TypeSection';
 import { useElectionForm } from './useElectionForm';
@@ -40,15 +38,14 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 	const navigation = useStack();
 	const form = useElectionForm(start, stored);
 	const { values, errors, change, sending, isConfirming } = form;
-	const { conflict } = sending;
+	const setback = sending.conflict ?? sending.error;
 	const { scroll, content, anchor } = useErrorAnchors(errors, form.refusals);
 	const section = { errors, change, anchor };
 	const fields = fieldsSoFar(values, connection.now());
-	const notice = <SendingNotice sending={sending} />;
 
 	useEffect(() => {
-		if (conflict) scroll.current?.scrollTo({ y: 0 });
-	}, [conflict, scroll]);
+		if (setback) scroll.current?.scrollTo({ y: 0 });
+	}, [setback, scroll]);
 
 	function preview(): void {
 		const options = fields.options.map(({ label }, index) => ({ id: String(index), label }));
@@ -62,10 +59,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 		>
 			<ScreenBody ref={scroll}>
 				<View ref={content} collapsable={false} style={tw`gap-6`}>
-					{conflict && <ConflictNotice saved={conflict} form={form} />}
-					{form.wasRestored && !conflict && (
-						<Callout icon="clock-rotate-left" text={t('editor.restored')} />
-					)}
+					<FormNotice form={form} />
 					<QuestionSection {...section} title={values.title} description={values.description} />
 					<TypeSection {...section} type={values.type} />
 					{values.type === 'open' ? (
@@ -105,7 +99,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 					<Button icon="eye" label={t('editor.preview')} onPress={preview} />
 				</View>
 			</ScreenBody>
-			<ActionBar above={!isConfirming && notice}>
+			<ActionBar>
 				<Button
 					grow
 					label={t('editor.saveDraft')}
@@ -118,7 +112,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 				<PublishSheet
 					election={fields}
 					request={sending}
-					failure={notice}
+					failure={<SendingNotice sending={sending} />}
 					onConfirm={form.publish}
 					onDismiss={form.stopConfirming}
 				/>

@@ -63,22 +63,26 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 				}
 				header={isBlocked ? blockedNotice : unsavedForms}
 				empty={
-					<EmptyState
-						icon={EMPTY_ICONS[tab]}
-						title={t(`home.empty.${tab}.title`)}
-						text={t(`home.empty.${tab}.text`)}
-					>
-						{!isBlocked && (
-							<>
-								<Button {...create} />
-								<Button {...enterCode} />
-							</>
-						)}
-					</EmptyState>
+					unsavedForms ? (
+						<></>
+					) : (
+						<EmptyState
+							icon={EMPTY_ICONS[tab]}
+							title={t(`home.empty.${tab}.title`)}
+							text={t(`home.empty.${tab}.text`)}
+						>
+							{!isBlocked && (
+								<>
+									<Button {...create} />
+									<Button {...enterCode} />
+								</>
+							)}
+						</EmptyState>
+					)
 				}
 				// The blocked notice would push the empty state's buttons off a small screen.
 				actions={(isEmpty) =>
-					(isBlocked || !isEmpty) && (
+					(isBlocked || !isEmpty || unsavedForms) && (
 						<>
 							<Button grow {...enterCode} />
 							<Button grow {...create} />

@@ -54,9 +54,7 @@ export function PublishDraftSheet({ draft, onDismiss }: Props): ReactNode {
 			onDismiss={onDismiss}
 			{...(problem && { problem, confirmLabel: t('publish.changeTimes'), onConfirm: edit })}
 		>
-			{unsavedEdit?.restored && !problem && (
-				<Callout tone="warning" text={t('publish.unsavedEdit')} />
-			)}
+			{unsavedEdit?.restored && <Callout tone="warning" text={t('publish.unsavedEdit')} />}
 		</PublishSheet>
 	);
 }
