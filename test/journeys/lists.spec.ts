@@ -57,7 +57,7 @@ test('a pasted table is shown before anyone is texted, and accounted for after',
 		phone,
 		'list-added',
 		'7 people added',
-		'6 texts were queued. 1 was already on the list. 1 had already joined. 1 skipped line',
+		'6 texts were queued. 1 was already on the list. 1 had already joined. 1 line was skipped.',
 		'2 texts failed',
 	);
 
@@ -102,7 +102,7 @@ test('a long list outlasts a restart and a lost reply, and goes in once', async 
 	await phone.loseReply('**/list');
 	await phone.page.route('**/list', (route) => route.continue(), { times: 1 });
 	await phone.tap('Add only');
-	await phone.sees(/\d+ of 400 are on the list/, 'cannot be reached');
+	await phone.sees(/\d+ of 400 confirmed/, 'cannot be reached');
 	await phone.tapFast(phone.button('Add only'), () => phone.sees('Text 400 people'));
 	await phone.sees('No new text was sent');
 	await phone.doesNotSee('Text 400 people?');

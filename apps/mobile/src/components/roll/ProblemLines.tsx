@@ -14,7 +14,7 @@ import { TextField } from '../ui/TextField';
 const SHOWN = { atFirst: 3, more: 20, characters: 120 };
 
 function excerpt(text: string): string {
-	const line = text.replace(/\t+/g, ' · ');
+	const line = text.replace(/[\t;|]+/g, ' · ');
 	return line.length > SHOWN.characters ? `${line.slice(0, SHOWN.characters)}…` : line;
 }
 

@@ -23,7 +23,7 @@ export function AddedCallout({ outcome }: { readonly outcome: AddOutcome }): Rea
 			.filter((key) => counts[key] > 0)
 			.map((key) => t(`invitations.report.${key}`, { count: counts[key] })),
 		...new Set(refused.map(({ reason }) => reason)),
-	].join(' ');
+	].join('\n');
 	const title =
 		added > 0 ? t('invitations.report.added', { count: added }) : t('invitations.report.nobodyNew');
 	useAnnouncement(`${title}. ${text}`);

@@ -20,7 +20,8 @@ import type { AddOutcome } from './useAddingPeople';
 
 type Filter = InvitationState | 'all';
 
-const FILTERS: readonly Filter[] = ['all', 'failed', 'listed', 'sent', 'accepted'];
+const FILTERS: readonly Filter[] = ['all', 'accepted', 'sent'];
+const FILTERS_IF_ANY = ['failed', 'listed'] as const;
 
 function countOf(totals: InvitationTotals, filter: Filter): number {
 	if (filter === 'all') return INVITATION_STATES.reduce((sum, state) => sum + totals[state], 0);
@@ -69,7 +70,7 @@ export function InvitationList({ roll, outcome, onAdd }: Props): ReactNode {
 					<InvitationRow roll={roll} invitation={invitation} fate={hasLeft ? fateOfLeft : null} />
 				)}
 				header={
-					<View style={tw`gap-2`}>
+					<View style={tw`gap-3`}>
 						{outcome && <AddedCallout outcome={outcome} />}
 						{(isNarrowed || list.items.length > 0) && (
 							<>
@@ -80,7 +81,10 @@ export function InvitationList({ roll, outcome, onAdd }: Props): ReactNode {
 								/>
 								<Segments
 									chips
-									values={FILTERS}
+									values={[
+										...FILTERS,
+										...FILTERS_IF_ANY.filter((state) => state === filter || totals?.[state]),
+									]}
 									selected={filter}
 									labelOf={(value) => t(`invitations.state.${value}`)}
 									countOf={(value) => totals && countOf(totals, value)}

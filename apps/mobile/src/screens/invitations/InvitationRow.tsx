@@ -77,7 +77,7 @@ export function InvitationRow({ roll, invitation, fate }: Props): ReactNode {
 				<View
 					style={tw.style('flex-1 flex-row flex-wrap items-center gap-x-2', !canRemove && 'pr-3')}
 				>
-					<View style={tw`max-w-full grow`}>
+					<View style={tw`min-w-36 flex-1`}>
 						<AppText bold color={status === 'removed' ? 'muted' : 'ink'}>
 							{name}
 						</AppText>

@@ -1,4 +1,11 @@
-import { formatPhone, type ListedPerson } from '@quorate/core';
+import {
+	countryOfPhone,
+	formatPhone,
+	readPeopleList,
+	type CountryCode,
+	type ListedPerson,
+	type ListProblem,
+} from '@quorate/core';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
@@ -6,8 +13,10 @@ import { addPeople, PEOPLE_PER_REQUEST, type AddReport } from '../../api/invitat
 import { useRollChange, type RollKey } from '../../api/rolls';
 import { usePeopleList, type ListReading } from '../../hooks/usePeopleList';
 import { useStoredInput } from '../../hooks/useStoredInput';
+import { useSignedIn } from '../../session/services';
 
 const TypedSchema = v.string();
+const MOST_LINES_KEPT = 200;
 const COUNTS = ['added', 'alreadyListed', 'alreadyJoined', 'texting', 'notTexted'] as const;
 
 export interface AddOutcome extends AddReport {
@@ -41,9 +50,18 @@ function sum(soFar: AddOutcome, report: Partial<AddReport>, count: number): AddO
 const asLine = ({ name, phone }: ListedPerson): string =>
 	`${name ?? ''} ${formatPhone(phone)}`.trim();
 
+/** Away from its table, a row's id could pass for its phone, so such a row is not kept. */
+function linesToKeep(problems: readonly ListProblem[], country?: CountryCode): string[] {
+	return problems
+		.slice(0, MOST_LINES_KEPT)
+		.map(({ text }) => text)
+		.filter((line) => readPeopleList(line, country).people.length === 0);
+}
+
 /** Adds the typed people in batches. The text stays until all are in, and then what was left out. */
 export function useAddingPeople(roll: RollKey, onAdded: () => void): AddingPeople {
 	const stored = useStoredInput(`invite:${roll.id}`, TypedSchema);
+	const country = countryOfPhone(useSignedIn().user.phone);
 	const [edited, setEdited] = useState<string>();
 	const typed = edited ?? stored?.restored ?? '';
 	const reading = usePeopleList(typed);
@@ -68,7 +86,7 @@ export function useAddingPeople(roll: RollKey, onAdded: () => void): AddingPeopl
 			const batch = people.slice(soFar.done, soFar.done + PEOPLE_PER_REQUEST);
 			soFar = sum(soFar, await addPeople(api, roll, batch, withTexts), batch.length);
 		}
-		setTyped([...problems.map(({ text }) => text), ...soFar.refused.map(asLine)].join('\n'));
+		setTyped([...linesToKeep(problems, country), ...soFar.refused.map(asLine)].join('\n'));
 		return soFar;
 	});
 

@@ -1,6 +1,7 @@
 import type { Election, Group, Joinable } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ElectionSummary } from '../../components/election/ElectionSummary';
 import { AppText, Heading } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
@@ -38,14 +39,26 @@ function GroupFacts({ group }: { readonly group: Group }): ReactNode {
 /** What the organizer will see of the person who accepts, and whether they must wait. */
 function Disclosure({ joinable }: { readonly joinable: Joinable }): ReactNode {
 	const { t } = useTranslation();
+	const { tw } = useLook();
 	const { requireReview, listedOnly } = joinable;
-	const sentences = [
-		t(requireReview ? 'join.reviewNote' : 'join.nameNote'),
-		t(listedOnly && !requireReview ? 'join.listedOnlyNote' : 'join.listedNote'),
-		joinable.kind === 'election' && joinable.type === 'open' && t('join.openNote'),
-		joinable.kind === 'group' && t('join.group.openNote'),
-	];
-	return <Callout icon="eye" text={sentences.filter(Boolean).join(' ')} />;
+	const isGroup = joinable.kind === 'group';
+	return (
+		<View style={tw`gap-2 rounded-xl bg-primaryTint p-4`}>
+			<Fact icon="eye" color="ink" text={t(requireReview ? 'join.reviewNote' : 'join.nameNote')} />
+			<Fact
+				icon="list-ul"
+				color="ink"
+				text={t(listedOnly && !requireReview ? 'join.listedOnlyNote' : 'join.listedNote')}
+			/>
+			{(isGroup || joinable.type === 'open') && (
+				<Fact
+					icon="users"
+					color="ink"
+					text={t(isGroup ? 'join.group.openNote' : 'join.openNote')}
+				/>
+			)}
+		</View>
+	);
 }
 
 export function JoinPreview({ joinable }: { readonly joinable: Joinable }): ReactNode {

@@ -1,26 +1,26 @@
-import { formatPhone, type Invitation, type Participant } from '@quorate/core';
+import { formatPhone, type Invitation } from '@quorate/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useInvitations } from '../../api/invitations';
-import type { Review } from '../../api/participants';
-import type { RollChange, RollKey } from '../../api/rolls';
+import type { RollKey } from '../../api/rolls';
 import { ButtonRow } from '../../components/layout/ActionBar';
 import { PagedList } from '../../components/layout/PagedList';
 import { Sheet } from '../../components/layout/Sheet';
 import { Caption } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { FailureCallout } from '../../components/ui/Callout';
 import { ChoiceCard } from '../../components/ui/ChoiceCard';
 import { SearchField } from '../../components/ui/SearchField';
 import { useSettled } from '../../hooks/useSettled';
-import { failedWith } from '../../session/failure';
 import { useLook } from '../../theme/useLook';
 
-interface Props {
-	readonly roll: RollKey;
+export interface MatchQuestion {
 	readonly name: string;
-	readonly review: RollChange<Participant, Review>;
+	readonly onAdmit: (invitationId: string) => void;
+}
+
+interface Props extends MatchQuestion {
+	readonly roll: RollKey;
 	readonly onDismiss: () => void;
 }
 
@@ -28,7 +28,7 @@ const isYetToJoin = ({ state, phone }: Invitation): boolean =>
 	state !== 'accepted' && phone !== null;
 
 /** Admits someone as a person who is on the list under another number. */
-export function ListedPersonSheet({ roll, name, review, onDismiss }: Props): ReactNode {
+export function ListedPersonSheet({ roll, name, onAdmit, onDismiss }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const [typed, setTyped] = useState('');
@@ -38,11 +38,8 @@ export function ListedPersonSheet({ roll, name, review, onDismiss }: Props): Rea
 	const entries = useMemo(() => items.filter(isYetToJoin), [items]);
 
 	function admit(): void {
-		review.mutate(
-			{ decision: 'admit', invitationId: chosenId },
-			// The new selfie is on the card behind this sheet.
-			{ onError: (error) => failedWith(error, 'selfie_changed') && onDismiss() },
-		);
+		if (chosenId) onAdmit(chosenId);
+		onDismiss();
 	}
 
 	return (
@@ -75,15 +72,13 @@ export function ListedPersonSheet({ roll, name, review, onDismiss }: Props): Rea
 					);
 				}}
 			/>
-			<View style={tw`gap-2 p-4`}>
-				<FailureCallout error={review.error} />
+			<View style={tw`p-4`}>
 				<ButtonRow>
 					<Button grow label={t('common.cancel')} onPress={onDismiss} />
 					<Button
 						grow
 						kind="filled"
 						label={t('participants.admit')}
-						busy={review.isPending}
 						disabled={!entries.some(({ id }) => id === chosenId)}
 						onPress={admit}
 					/>

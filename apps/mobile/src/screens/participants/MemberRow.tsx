@@ -63,7 +63,7 @@ export function MemberRow({ roll, participant, hasLeft }: ParticipantProps): Rea
 	if (asked && !changes.includes(asked)) setAsked(null);
 
 	return (
-		<Card style={[tw`justify-center gap-1 py-2`, keptHeight]} onLayout={onLayout}>
+		<Card style={[tw`justify-center gap-3 py-2`, keptHeight]} onLayout={onLayout}>
 			<View style={tw.style('min-h-12 flex-row items-center', canChange && '-mr-3')}>
 				<Identity participant={participant} selfieSize={56}>
 					{hasLeft && <Fact icon="user-minus" text={t('participants.gone')} />}

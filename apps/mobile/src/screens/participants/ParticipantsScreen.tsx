@@ -16,6 +16,7 @@ import { Segments } from '../../components/ui/Segments';
 import { useSettled } from '../../hooks/useSettled';
 import { useStack, type ScreenProps } from '../../routes';
 import { useLook } from '../../theme/useLook';
+import { ListedPersonSheet, type MatchQuestion } from './ListedPersonSheet';
 import { MemberRow } from './MemberRow';
 import { ReviewCard } from './ReviewCard';
 
@@ -54,6 +55,7 @@ function Participants({ roll }: { readonly roll: Roll }): ReactNode {
 		hasStates && startsOnWaiting ? 'awaiting_review' : 'admitted',
 	);
 	const [typed, setTyped] = useState('');
+	const [question, setQuestion] = useState<MatchQuestion | null>(null);
 	const q = useSettled(typed.trim());
 	const { items, query } = useParticipants(roll, { state, q });
 	const totals = query.data?.pages[0]?.totals;
@@ -74,8 +76,9 @@ function Participants({ roll }: { readonly roll: Roll }): ReactNode {
 	}
 
 	function row(participant: Participant, hasLeft: boolean): ReactElement {
-		const Row = state === 'admitted' ? MemberRow : ReviewCard;
-		return <Row key={state} roll={roll} participant={participant} hasLeft={hasLeft} />;
+		const props = { roll, participant, hasLeft };
+		if (state === 'admitted') return <MemberRow {...props} />;
+		return <ReviewCard key={state} {...props} askWho={setQuestion} />;
 	}
 
 	return (
@@ -107,6 +110,9 @@ function Participants({ roll }: { readonly roll: Roll }): ReactNode {
 					</View>
 				}
 			/>
+			{question && (
+				<ListedPersonSheet roll={roll} {...question} onDismiss={() => setQuestion(null)} />
+			)}
 		</>
 	);
 }

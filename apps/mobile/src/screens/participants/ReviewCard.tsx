@@ -13,7 +13,7 @@ import { Pill, type PillLook } from '../../components/ui/Pill';
 import { useKeptHeight } from '../../hooks/useKeptHeight';
 import { useLook } from '../../theme/useLook';
 import { Identity } from './Identity';
-import { ListedPersonSheet } from './ListedPersonSheet';
+import type { MatchQuestion } from './ListedPersonSheet';
 
 const STATE_LOOKS: Record<ParticipantState, PillLook> = {
 	awaiting_review: { tone: 'warning', icon: 'hourglass-half' },
@@ -28,13 +28,16 @@ export interface ParticipantProps {
 	readonly hasLeft: boolean;
 }
 
+interface Props extends ParticipantProps {
+	readonly askWho: (question: MatchQuestion) => void;
+}
+
 /** Someone who is waiting or was rejected. */
-export function ReviewCard({ roll, participant, hasLeft }: ParticipantProps): ReactNode {
+export function ReviewCard({ roll, participant, hasLeft, askWho }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { displayName: name, selfieUrl } = participant;
 	const review = useReview(roll, participant);
-	const [isMatching, setMatching] = useState(false);
 	// As at first sight, so that the card keeps its height when the last listed person joins.
 	const [othersAreAwaited] = useState(roll.notJoined > 0);
 	const { state, isListed, listedName } = review.data ?? participant;
@@ -65,38 +68,33 @@ export function ReviewCard({ roll, participant, hasLeft }: ParticipantProps): Re
 
 	return (
 		<Card style={[tw`gap-1 p-3`, keptHeight]} onLayout={onLayout}>
-			<View>
-				<Identity participant={{ ...participant, isListed, listedName }} selfieSize={100}>
-					{!isListed && (roll.listedOnly || othersAreAwaited) && (
-						<Fact icon="circle-question" color="warning" text={t('participants.notListed')} />
-					)}
-					<View style={tw`mt-2 min-h-12 justify-center`}>
-						{!canAdmit && !canReject && <Pill {...outcome} />}
-						<ButtonRow>
-							{canReject && button('reject')}
-							{canAdmit && button('admit')}
-						</ButtonRow>
-					</View>
-				</Identity>
-			</View>
+			<Identity participant={{ ...participant, isListed, listedName }} selfieSize={100}>
+				{!isListed && (roll.listedOnly || othersAreAwaited) && (
+					<Fact icon="circle-question" color="warning" text={t('participants.notListed')} />
+				)}
+				<View style={tw`mt-2 min-h-12 justify-center`}>
+					{!canAdmit && !canReject && <Pill {...outcome} />}
+					<ButtonRow>
+						{canReject && button('reject')}
+						{canAdmit && button('admit')}
+					</ButtonRow>
+				</View>
+			</Identity>
 			{canAdmit && !isListed && othersAreAwaited && (
 				<Button
 					kind="plain"
 					label={t('participants.match')}
 					fullLabel={t('participants.matchOf', { name })}
 					disabled={review.isPending}
-					onPress={() => setMatching(true)}
+					onPress={() =>
+						askWho({
+							name,
+							onAdmit: (invitationId) => review.mutate({ decision: 'admit', invitationId }),
+						})
+					}
 				/>
 			)}
-			<FailureCallout error={isOpen && !isMatching && review.error} />
-			{isOpen && isMatching && (
-				<ListedPersonSheet
-					roll={roll}
-					name={name}
-					review={review}
-					onDismiss={() => setMatching(false)}
-				/>
-			)}
+			<FailureCallout error={isOpen && review.error} />
 		</Card>
 	);
 }
