@@ -8,6 +8,7 @@ export * from './ballots/choices';
 export * from './ballots/obstacles';
 export * from './ballots/types';
 export * from './codes/codes';
+export * from './elections/home-tabs';
 export * from './elections/lifecycle';
 export * from './elections/rules';
 export * from './elections/schedule';

@@ -1,6 +1,6 @@
 import { TIMING } from '../limits';
 import { toIso, toMillis, type Instant, type IsoTime } from '../time';
-import type { Election, ElectionStatus, HomeTab, ResultVisibility } from './types';
+import type { ElectionStatus, ResultVisibility } from './types';
 
 export interface Schedule<Time extends Instant = Instant> {
 	readonly opensAt: Time;
@@ -64,25 +64,4 @@ export function restartedSchedule(draft: Schedule, now: Instant): Schedule<IsoTi
 	const delay = toMillis(now) - toMillis(draft.opensAt);
 	if (delay <= TIMING.staleOpeningMs) return null;
 	return { opensAt: toIso(now), closesAt: toIso(toMillis(draft.closesAt) + delay) };
-}
-
-// Larger than any time in milliseconds, so adding it sorts last.
-const FAR = 1e15;
-
-export function isOnTab({ status, canManage, me }: Election, tab: HomeTab): boolean {
-	if (hasEnded(status)) return tab === 'finished' && (canManage || me !== null);
-	if (tab === 'organizing') return canManage;
-	return me !== null && tab === (me.state === 'rejected' ? 'finished' : 'to_vote');
-}
-
-/** A tab lists the lowest first: the nearest deadline not yet voted on, or else the newest. */
-export function placeOnTab(election: Election, tab: HomeTab): number {
-	switch (tab) {
-		case 'to_vote':
-			return (election.me?.hasVoted ? FAR : 0) + toMillis(election.closesAt);
-		case 'organizing':
-			return FAR - toMillis(election.createdAt);
-		case 'finished':
-			return FAR - toMillis(election.closedAt ?? election.closesAt);
-	}
 }
