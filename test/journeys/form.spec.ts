@@ -170,9 +170,8 @@ for (const { zone, today, day, typed, shown, stored, inBerlin } of [
 		const { chair, phone } = await newForm({ server, openPhone }, { timezoneId: zone });
 		await phone.choose('Later');
 		await phone.tap('Yes / No / Abstain', /^Opening day/);
-		await phone.page
-			.getByTestId(`react-native-paper-dates-day-2027-${new Date(today).getUTCMonth()}-${day}`)
-			.click();
+		const testId = `react-native-paper-dates-day-2027-${new Date(today).getUTCMonth()}-${day}`;
+		await phone.press(phone.page.getByTestId(testId));
 		await phone.tap(/^Opening time/);
 		await phone.choose(typed.slice(0, 2));
 		await phone.choose(typed.slice(2));

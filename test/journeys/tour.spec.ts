@@ -179,13 +179,15 @@ test('joining, long text, loading and failing are accessible', async ({ server, 
 	await chair.ok(`POST ${path}/close`);
 	await phone.returnToApp();
 	await inspect(phone, 'results-tie', 'Voting has closed', 'tie for first place');
-	await phone.tap('Back', 'Back');
 
 	let fail;
 	const failing = new Promise((resolve) => (fail = resolve));
 	await phone.page.route('**/api/**', (route) => failing.then(() => route.abort()));
-	await phone.tab('Finished');
-	await inspect(phone, 'home-loading');
+	await phone.page.addInitScript(() =>
+		sessionStorage.removeItem(Object.keys(sessionStorage).find((key) => key.endsWith(':cache'))),
+	);
+	await phone.restart();
+	await inspect(phone, 'home-loading', 'To vote');
 	fail();
 	await inspect(phone, 'home-failed', 'This could not be loaded');
 

@@ -1,8 +1,9 @@
 import moment from 'moment';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, type GestureResponderEvent } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { Sheet } from '../layout/Sheet';
@@ -21,6 +22,20 @@ export function DaySheet({ title, current, onPick, onDismiss }: MomentSheetProps
 	const { t, i18n } = useTranslation();
 	const { tw } = useLook();
 	const today = moment(useServices().connection.now()).startOf('day');
+
+	// The calendar's days are the library's own buttons, so a tap is judged on its way to them.
+	const isStray = useRef(false);
+	const allow = useTapGuard(() => (isStray.current = false));
+	function judgeTap(event: GestureResponderEvent): false {
+		isStray.current = true;
+		allow(event);
+		return false;
+	}
+	function pick(day = current): void {
+		if (!isStray.current) onPick(day, current.getHours(), current.getMinutes());
+		isStray.current = false;
+	}
+
 	return (
 		<Sheet title={title} onDismiss={onDismiss}>
 			{/* It scrolls on a low screen. The calendar holds a list, which may not go in a ScrollView. */}
@@ -29,18 +44,18 @@ export function DaySheet({ title, current, onPick, onDismiss }: MomentSheetProps
 				renderItem={null}
 				ListHeaderComponentStyle={tw`h-108`}
 				ListHeaderComponent={
-					<Calendar
-						mode="single"
-						locale={i18n.language}
-						startWeekOnMonday
-						startYear={today.year()}
-						endYear={Math.max(today.year() + 2, current.getFullYear())}
-						validRange={{ startDate: today.toDate() }}
-						date={current}
-						onChange={({ date }) =>
-							onPick(date ?? current, current.getHours(), current.getMinutes())
-						}
-					/>
+					<View style={tw`flex-1`} onStartShouldSetResponderCapture={judgeTap}>
+						<Calendar
+							mode="single"
+							locale={i18n.language}
+							startWeekOnMonday
+							startYear={today.year()}
+							endYear={Math.max(today.year() + 2, current.getFullYear())}
+							validRange={{ startDate: today.toDate() }}
+							date={current}
+							onChange={({ date }) => pick(date)}
+						/>
+					</View>
 				}
 			/>
 			<View style={tw`p-4`}>
