@@ -87,7 +87,9 @@ test('a 15-minute draft published nine minutes late gets its full length', async
 }) => {
 	const { chair, phone } = await newForm({ server, openPhone });
 	await phone.choose('15 minutes');
-	await phone.tap('Yes / No / Abstain', 'Save draft', 'Edit');
+	await phone.tap('Yes / No / Abstain');
+	await phone.tapFast(phone.button('Save draft'), () => phone.sees('15 minutes after publishing'));
+	await phone.tap('Edit');
 	await phone.type('Description (optional)', 'An amendment');
 	server.clock.advance(9 * MINUTE);
 	await phone.tap('Back', 'Publish');

@@ -8,6 +8,7 @@ import {
 } from '@quorate/core';
 import { t } from 'i18next';
 import type { overview } from './en/overview';
+import { plannedTimes } from './planned-times';
 
 export interface TimelineStop {
 	readonly label: string;
@@ -61,8 +62,14 @@ export function timelineWords(
 
 	switch (status) {
 		case 'draft':
-		case 'scheduled':
-			return { past: beforeOpening, ahead: [stop('opens', opensAt), stop('closes', closesAt)] };
+		case 'scheduled': {
+			const times = plannedTimes(election, format);
+			const ahead = (['opens', 'closes'] as const).map((name) => ({
+				label: t(`overview.timeline.${name}`),
+				time: times[name],
+			}));
+			return { past: beforeOpening, ahead };
+		}
 		case 'open':
 			return { past: [...beforeOpening, ...sinceOpening], ahead: [stop('closes', closesAt)] };
 		case 'closed': {

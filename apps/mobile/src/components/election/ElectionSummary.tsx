@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { plannedTimes } from '../../i18n/planned-times';
 import { reasonText } from '../../i18n/verdict-text';
 import { useLook } from '../../theme/useLook';
 import { AppText } from '../ui/AppText';
@@ -20,7 +21,7 @@ export function ElectionSummary({
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { dayAndClock } = useTimeFormat();
-	const { withdrawal } = election;
+	const { withdrawal, closedAt } = election;
 	const ending = hasEnded(status) ? status : 'closes';
 	return (
 		<View style={tw`gap-2`}>
@@ -34,7 +35,7 @@ export function ElectionSummary({
 			<Fact
 				icon="clock"
 				text={t(`summary.${withdrawal ? 'withdrawn' : ending}`, {
-					time: dayAndClock(election.closedAt ?? election.closesAt),
+					time: closedAt ? dayAndClock(closedAt) : plannedTimes(election, dayAndClock).closes,
 				})}
 			/>
 			{withdrawal && <Fact icon={WITHDRAWN_LOOK.icon} text={reasonText(withdrawal)} />}

@@ -135,6 +135,8 @@ export const editor = {
 		},
 	},
 	schedule: {
+		onPublishing: 'When published',
+		afterPublishing: '{{length}} after publishing',
 		fromNow: 'Voting opens now and closes {{closes}} ({{zone}} time).',
 		later: 'Voting opens {{opens}} and closes {{closes}} ({{zone}} time).',
 	},
