@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 
 const SERVER = 'apps/server/src';
 const APP = 'apps/mobile/src';
+const WEB = 'apps/web/src';
 
 const foldersIn = (root, parent) =>
 	readdirSync(new URL(`${root}/${parent}`, import.meta.url)).map((name) => `${parent}/${name}`);
@@ -51,8 +52,9 @@ export const ZONES = [
 	{ target: 'packages/core/src', from: 'apps' },
 	{ target: SERVER, from: 'apps', except: ['./server'] },
 	{ target: 'apps/mobile', from: 'apps', except: ['./mobile'] },
+	{ target: WEB, from: 'apps', except: ['./web/src', './mobile/src'] },
 	{ target: `${SERVER}/database`, from: [`${SERVER}/http`, `${SERVER}/domain`] },
 	// Only an entry point hands in the real parts.
 	{ target: `${SERVER}/!(main).ts`, from: `${SERVER}/database` },
-	{ target: [`${APP}/*.*`, `${APP}/!(device)/**`], from: `${APP}/device/native` },
+	{ target: [`${APP}/*.*`, `${APP}/!(device)/**`, `${WEB}/**`], from: `${APP}/device/native` },
 ].map((zone) => ({ ...zone, message: 'Imports run only downward: see docs/architecture.md.' }));

@@ -18,6 +18,6 @@ async function writeInto(folder: string, files: Files): Promise<void> {
 
 await writeInto('apps/mobile/android/app/src/main/res', androidResources());
 await writeInto('apps/mobile/ios/Quorate/Images.xcassets', await iosAssets());
-await writeInto('docs/images', {
-	'mark.svg': markAsSvg({ size: 96, share: 1, colour: LIGHT.primary }),
-});
+for (const folder of ['apps/web/src', 'docs/images']) {
+	await writeInto(folder, { 'mark.svg': markAsSvg({ size: 96, share: 1, colour: LIGHT.primary }) });
+}

@@ -2,7 +2,7 @@ import './phone.css';
 import './panel/panel.css';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../apps/mobile/src/App';
-import { API_PATH, browserDevice } from './device/browser-device';
+import { API_PATH, previewDevice } from './device/preview-device';
 import { applySwitches } from './device/switches';
 import { Panel } from './panel/Panel';
 
@@ -18,10 +18,10 @@ createRoot(document.body.appendChild(document.createElement('div'))).render(
 			{isWide && !isInFrame ? (
 				<iframe title="Quorate" src={location.href} />
 			) : (
-				<App device={browserDevice} serverUrl={API_PATH} />
+				<App device={previewDevice} serverUrl={API_PATH} />
 			)}
 		</main>
 		{!isInFrame && <Panel />}
 	</div>,
 );
-if (isWide) history.replaceState(null, '', '/');
+if (isWide && !isInFrame) history.replaceState(null, '', '/');

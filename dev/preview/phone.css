@@ -1,15 +1,10 @@
+@import '../../apps/web/src/app.css';
+
 @font-face {
 	font-family: FontAwesome6Free-Solid;
 	src: url('@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Solid.ttf');
 }
 
-:root {
-	color-scheme: light dark;
-}
-body {
-	margin: 0;
-	overflow: hidden;
-}
 * {
 	scrollbar-width: none;
 }
@@ -28,15 +23,6 @@ body {
 .phone iframe {
 	flex: 1;
 	border: 0;
-}
-
-/* On a phone a multiline field grows with its text, and fields draw their own focus. */
-textarea {
-	field-sizing: content;
-}
-input,
-textarea {
-	outline: none;
 }
 
 /* Stands in for the system's text size. Icons, the badge and the room code opt out of it on a phone. */
@@ -62,4 +48,14 @@ textarea {
 		border: 10px solid #111;
 		border-radius: 32px;
 	}
+}
+
+.whole-window .phone {
+	flex: 1;
+	height: 100%;
+	border: 0;
+	border-radius: 0;
+}
+.whole-window .panel {
+	display: none;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { centredSquare } from '../../apps/mobile/src/device/native/square-crop';
+import { centredSquare } from '../../apps/mobile/src/device/square-crop';
 
 test('a portrait photo is scaled down and loses its top and bottom', () => {
 	expect(centredSquare({ width: 1440, height: 1920 }, 1024)).toEqual({

@@ -8,7 +8,7 @@ import {
 	screen,
 	waitFor,
 } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Linking, Modal } from 'react-native';
+import { AppState, Linking, Modal } from 'react-native';
 import { Connection } from '../../apps/mobile/src/session/connection';
 import { App } from '../../apps/mobile/src/App';
 import { Session } from '../../apps/mobile/src/session/session';
@@ -119,14 +119,14 @@ describe('the camera', () => {
 	});
 });
 
-describe('quorate:// links', () => {
+describe('invite links', () => {
 	test('open the Join preview from a cold start, and again while the app runs', async () => {
 		const first = await server.meeting(0, { title: 'First motion' });
 		const second = await server.meeting(0, { title: 'Second motion' });
 		Linking.getInitialURL.mockResolvedValueOnce(`quorate://i/${first.election.inviteCode}`);
 		await launch(await server.member());
 		await sees('First motion');
-		await emit(Linking, 'url', { url: `quorate://i/${second.election.inviteCode}` });
+		await emit(Linking, 'url', { url: `${server.url}/i/${second.election.inviteCode}` });
 		await sees('Second motion');
 		await tap('Back');
 		await sees('Nothing to vote on');
@@ -206,13 +206,12 @@ test('a verdict is announced, and the names to share run past one page', async (
 	fireEvent.press(await screen.findByText('Finished'));
 	await tap(/^See results/);
 	await sees('Carried');
-	expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-		'Carried: 1 for, 0 against.',
-	);
+	expect(device.announce).toHaveBeenCalledWith('Carried: 1 for, 0 against.');
 
 	device.share.mockRejectedValueOnce(new Error('No app can take it'));
 	await tap('Share report');
-	await sees('Something went wrong. Try again.');
+	await sees('Copied. Paste it into a message to share it.');
+	expect(device.copy.mock.calls).toEqual(device.share.mock.calls);
 	await tap('Share names of those admitted');
 	await waitFor(() => expect(device.share.mock.lastCall[0].match(/^Voter/gm)).toHaveLength(51));
 });

@@ -9,7 +9,14 @@ export default {
 	resolver: 'react-native-reanimated/jest/resolver',
 	setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/screens/library-setup.ts'],
 	transform: {
-		'^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: `${rootDir}apps/mobile/babel.config.js` }],
+		'^.+\\.(js|ts|tsx)$': [
+			'babel-jest',
+			{
+				configFile: `${rootDir}apps/mobile/babel.config.js`,
+				// Metro does this on a phone.
+				plugins: ['@babel/plugin-transform-dynamic-import'],
+			},
+		],
 		'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
 	},
 	transformIgnorePatterns: [

@@ -48,6 +48,7 @@ export function scriptedDevice(overrides = {}) {
 		contacts: { list: async () => null },
 		share: jest.fn(async () => true),
 		copy: jest.fn(async () => {}),
+		announce: jest.fn(),
 		haptic: jest.fn(),
 		keepAwake: jest.fn(() => jest.fn()),
 		fillWindow: () => () => {},

@@ -2,6 +2,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppBoundary } from './components/layout/Boundaries';
 import { PAPER_SETTINGS } from './components/ui/Icon';
 import type { Device } from './device/device';
 import './i18n/setup';
@@ -28,13 +29,19 @@ export function App({ device, serverUrl }: AppProps): ReactNode {
 		void services.session.restore();
 		return watchConnection(services);
 	}, [services]);
+	useEffect(
+		() => device.tab?.watchOtherTabs(() => void services.session.followStorage()),
+		[device, services],
+	);
 
 	return (
 		<SafeAreaProvider style={look.tw`bg-page`}>
 			<ServicesContext value={services}>
 				<LookContext value={look}>
 					<PaperProvider theme={look.paper} settings={PAPER_SETTINGS}>
-						<RootNavigator />
+						<AppBoundary>
+							<RootNavigator />
+						</AppBoundary>
 					</PaperProvider>
 				</LookContext>
 			</ServicesContext>

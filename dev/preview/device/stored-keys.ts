@@ -1,4 +1,4 @@
-/** Where the browser's stand-ins keep things in session storage. */
-export const VAULT_KEY = 'vault';
-export const STORAGE_PREFIX = 'storage:';
+export { STORAGE_PREFIX, VAULT_KEY } from '../../../apps/web/src/device/stored-keys';
+
+/** Where the panel's switches are kept in session storage. */
 export const SWITCH_PREFIX = 'switch:';

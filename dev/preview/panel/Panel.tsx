@@ -4,7 +4,7 @@ import { Connection } from '../../../apps/mobile/src/session/connection';
 import { Session } from '../../../apps/mobile/src/session/session';
 import { SAMPLE_ACCOUNTS } from '../../samples/sample-accounts';
 import type { PanelState } from '../../server/panel-routes';
-import { API_PATH, browserDevice } from '../device/browser-device';
+import { API_PATH, previewDevice } from '../device/preview-device';
 import { isOn, setSwitch, SWITCHES } from '../device/switches';
 
 async function callPanel<T>(route: string, body?: object): Promise<T> {
@@ -20,7 +20,7 @@ async function callPanel<T>(route: string, body?: object): Promise<T> {
 
 async function signInAs(phone: string): Promise<void> {
 	const signIn = await callPanel<SignIn>('sign-in', { phone });
-	await new Session(browserDevice, new Connection(API_PATH)).begin(signIn);
+	await new Session(previewDevice, new Connection(API_PATH)).begin(signIn);
 	location.reload();
 }
 

@@ -12,7 +12,8 @@ export interface Photo {
 }
 
 export interface Shutter {
-	capture(): Promise<Photo>;
+	/** Null when the user backs out of a camera that opens outside the app. */
+	capture(): Promise<Photo | null>;
 }
 
 export interface ViewfinderProps {
@@ -29,6 +30,8 @@ export interface SelfieCamera {
 	hasAccess(): Promise<boolean>;
 	/** Asks the user where the system still allows it. */
 	requestAccess(): Promise<boolean>;
+	/** Fetches ahead whatever a photo will need, where that is not part of the app. */
+	prepare?(): void;
 	/** Fills its parent, which is square, with the front camera's picture. */
 	readonly Viewfinder: ComponentType<ViewfinderProps>;
 }

@@ -1,6 +1,7 @@
+import type { BrowserTab } from './browser-tab';
 import type { SelfieCamera } from './camera';
 
-/** Holds one secret in the Keychain or Keystore. */
+/** Holds one secret, on a phone in the Keychain or Keystore. */
 export interface TokenVault {
 	read(): Promise<string | null>;
 	write(secret: string): Promise<void>;
@@ -39,22 +40,28 @@ export interface AddressBook {
 	list(): Promise<readonly Contact[] | null>;
 }
 
-/** Everything outside the app that it needs from the phone. Each entry point hands one to `<App>`. */
+/**
+ * Everything outside the app that it needs from a phone or a browser. Each entry point hands one
+ * to `<App>`, and the app does not offer what is left out.
+ */
 export interface Device {
 	readonly camera: SelfieCamera;
 	readonly tokenVault: TokenVault;
 	readonly storage: KeyValueStorage;
 	readonly network: Network;
 	readonly locale: Locale;
-	readonly contacts: AddressBook;
-	/** Opens the share sheet. False when the user dismisses it. */
+	readonly contacts?: AddressBook;
+	readonly tab?: BrowserTab;
+	/** Opens the share sheet. False when the user dismisses it. Rejects where there is none. */
 	share(message: string): Promise<boolean>;
 	copy(text: string): Promise<void>;
+	/** Has a screen reader say the text. */
+	announce(text: string): void;
 	haptic(kind: 'tick' | 'success' | 'refusal'): void;
 	/** Stops the screen from sleeping, until the returned function is called. */
 	readonly keepAwake: () => () => void;
 	/** Widens the app from its column on a laptop, until the returned function is called. */
 	readonly fillWindow: () => () => void;
 	/** Opens this app's page in the system settings. */
-	openSettings(): Promise<void>;
+	openSettings?(): Promise<void>;
 }

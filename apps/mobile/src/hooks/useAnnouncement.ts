@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../session/services';
 
 /** Has a screen reader say the text when it appears. On phones the alert role alone does not. */
 export function useAnnouncement(text: string | undefined): void {
+	const { device } = useServices();
 	useEffect(() => {
-		if (text) AccessibilityInfo.announceForAccessibility(text);
-	}, [text]);
+		if (text) device.announce(text);
+	}, [device, text]);
 }

@@ -26,7 +26,11 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 			const code = session.heldInvite.get();
 			if (!code) return;
 			followsInvite.current = false;
-			navigation.navigate('Join', { code });
+			// A reloaded page has it open already, perhaps under the selfie screen.
+			const isOpen = navigation
+				.getState()
+				.routes.some(({ params }) => params && 'code' in params && params.code === code);
+			if (!isOpen) navigation.navigate('Join', { code });
 		}
 		let stopWatching: (() => void) | undefined;
 		// A navigator that mounts along with this screen drops actions until it has stored its state.

@@ -12,7 +12,7 @@ export class Connection {
 	readonly clockOffsetMs = new Observable<number | null>(null);
 	private readonly http: AxiosInstance;
 
-	constructor(serverUrl: string) {
+	constructor(readonly serverUrl: string) {
 		this.http = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS, validateStatus: null });
 	}
 

@@ -72,6 +72,14 @@ export class Session {
 		this.current.set(tokens && user && this.open(tokens, user, false));
 	}
 
+	/** Takes over a sign-in or a sign-out that another tab has stored. */
+	async followStorage(): Promise<void> {
+		const { user, tokens } = await this.readSignIn();
+		if ((tokens ? user?.id : undefined) === this.current.get()?.user.id) return;
+		await this.restore();
+		this.codeStep.set(null);
+	}
+
 	async begin({ user, ...tokens }: SignIn): Promise<void> {
 		const { storage, tokenVault } = this.device;
 		if ((await this.readSignIn()).user?.id !== user.id) {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { SignedInContext, useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { Fact } from '../ui/Fact';
@@ -9,7 +9,8 @@ import { Fact } from '../ui/Fact';
 export function ConnectionNotice(): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const { reachable } = useServices().connection;
+	const { connection, device } = useServices();
+	const { reachable } = connection;
 	const isReachable = useSyncExternalStore(reachable.subscribe, reachable.get);
 	const hasCache = useContext(SignedInContext) !== null;
 	const isFocused = useIsFocused();
@@ -17,9 +18,9 @@ export function ConnectionNotice(): ReactNode {
 	useEffect(() => {
 		if (!isFocused || !hasCache) return undefined;
 		return reachable.subscribe(() => {
-			if (!reachable.get()) AccessibilityInfo.announceForAccessibility(t('common.offline'));
+			if (!reachable.get()) device.announce(t('common.offline'));
 		});
-	}, [reachable, isFocused, hasCache, t]);
+	}, [device, reachable, isFocused, hasCache, t]);
 	if (isReachable || !hasCache) return null;
 	return (
 		<View role="status" style={tw`mx-4 mt-2 items-center rounded-lg bg-warningTint px-3 py-1.5`}>

@@ -1,18 +1,23 @@
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { FlashContext, type Flash, type FlashAction } from '../../hooks/useFlash';
+import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { AboveKeyboard } from './AboveKeyboard';
 
 const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });
 export function FlashProvider({ children }: PropsWithChildren): ReactNode {
 	const { tw } = useLook();
+	const { device } = useServices();
 	const [shown, setShown] = useState<{ text: string; action?: FlashAction } | null>(null);
-	const flash = useCallback<Flash>((text, action) => {
-		setShown({ text, action });
-		AccessibilityInfo.announceForAccessibility(text);
-	}, []);
+	const flash = useCallback<Flash>(
+		(text, action) => {
+			setShown({ text, action });
+			device.announce(text);
+		},
+		[device],
+	);
 
 	return (
 		<FlashContext value={flash}>

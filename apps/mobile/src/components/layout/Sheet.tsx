@@ -1,7 +1,8 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTapGuard } from '../../hooks/useTapGuard';
+import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { Heading } from '../ui/AppText';
 import { AboveKeyboard } from './AboveKeyboard';
@@ -18,7 +19,10 @@ export function Sheet({ title, onDismiss, tall, children }: Props): ReactNode {
 	const { tw } = useLook();
 	const insets = useSafeAreaInsets();
 	const pressScrim = useTapGuard(onDismiss);
+	const { tab } = useServices().device;
+	const dismiss = useEffectEvent(onDismiss);
 	useEffect(() => Keyboard.dismiss(), []);
+	useEffect(() => tab?.showSheet(() => dismiss()), [tab]);
 	return (
 		<Modal
 			transparent

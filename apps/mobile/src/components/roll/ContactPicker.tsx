@@ -33,10 +33,11 @@ interface Props {
 
 export function ContactPicker({ disabled, onPick }: Props): ReactNode {
 	const { t } = useTranslation();
-	const { device } = useServices();
-	const numbers = useMutation({ mutationFn: () => numbersIn(device.contacts) });
+	const { contacts } = useServices().device;
+	const numbers = useMutation({ mutationFn: numbersIn });
 	const [chosen, setChosen] = useState<readonly string[]>([]);
 	const items = numbers.data ?? [];
+	if (!contacts) return null;
 	return (
 		<>
 			<Button
@@ -44,7 +45,7 @@ export function ContactPicker({ disabled, onPick }: Props): ReactNode {
 				label={t('people.contacts')}
 				busy={numbers.isPending}
 				disabled={disabled}
-				onPress={numbers.mutate}
+				onPress={() => numbers.mutate(contacts)}
 			/>
 			<FailureCallout error={numbers.error} />
 			{numbers.data === null && <Callout text={t('people.contactsDenied')} />}

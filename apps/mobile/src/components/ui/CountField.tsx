@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { AppText, Caption } from './AppText';
 import { IconButton } from './IconButton';
@@ -16,9 +17,10 @@ interface Props {
 export function CountField({ label, value, max, onChange }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
+	const { device } = useServices();
 	function step(to: number): void {
 		onChange(to);
-		AccessibilityInfo.announceForAccessibility(t('editor.outOf', { value: to, max }));
+		device.announce(t('editor.outOf', { value: to, max }));
 	}
 
 	return (

@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { getCountry, getTimeZone, uses24HourClock } from 'react-native-localize';
 import Share from 'react-native-share';
 import type { Device } from '../device';
@@ -30,6 +30,7 @@ export const nativeDevice: Device = {
 		Clipboard.setString(text);
 		return Promise.resolve();
 	},
+	announce: (text: string): void => AccessibilityInfo.announceForAccessibility(text),
 	haptic,
 	keepAwake: whileHeld(() => {
 		activateKeepAwake();

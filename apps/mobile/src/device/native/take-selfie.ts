@@ -2,11 +2,8 @@ import type { Image } from 'react-native-nitro-image';
 import type { CameraPhotoOutput } from 'react-native-vision-camera';
 import { createImageFaceDetector } from 'react-native-vision-camera-face-detector';
 import type { Photo } from '../camera';
+import { centredSquare, SELFIE_JPEG } from '../square-crop';
 import { newSelfiePath, removeFromCache } from './selfie-files';
-import { centredSquare } from './square-crop';
-
-const MAX_SIDE_PIXELS = 1024;
-const JPEG_QUALITY = 85;
 
 // One for the app's life, since the library never closes a detector.
 const faceDetector = createImageFaceDetector({ performanceMode: 'accurate' });
@@ -22,7 +19,7 @@ async function captureImage(output: CameraPhotoOutput): Promise<Image> {
 }
 
 async function cropToSquare(image: Image): Promise<Image> {
-	const { scaled, left, top, side } = centredSquare(image, MAX_SIDE_PIXELS);
+	const { scaled, left, top, side } = centredSquare(image, SELFIE_JPEG.maxSide);
 	// iOS crops without regard to orientation. Resizing, even to the same size, redraws upright.
 	const upright = await image.resizeAsync(scaled.width, scaled.height);
 	return upright.cropAsync(left, top, left + side, top + side);
@@ -33,7 +30,7 @@ export async function takeSelfie(output: CameraPhotoOutput): Promise<Photo> {
 	const path = newSelfiePath();
 	const uri = `file://${path}`;
 	try {
-		await square.saveToFileAsync(path, 'jpg', JPEG_QUALITY);
+		await square.saveToFileAsync(path, 'jpg', SELFIE_JPEG.quality);
 		return {
 			previewUri: uri,
 			formPart: { uri, name: 'selfie.jpg', type: 'image/jpeg' },

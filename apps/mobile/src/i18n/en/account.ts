@@ -54,6 +54,8 @@ export const account = {
 		deniedTitle: 'Camera access is off',
 		denied:
 			'Quorate needs one selfie to confirm who you are before you can vote. Allow the camera in Settings.',
+		deniedInBrowser:
+			'Quorate needs one selfie to confirm who you are before you can vote. Allow the camera in the menu beside this page’s address, then try again.',
 		openSettings: 'Open settings',
 		unavailableTitle: 'No front camera',
 		unavailable:

@@ -17,6 +17,8 @@ export const common = {
 		moveDown: 'Move {{name}} down',
 		remove: 'Remove {{name}}',
 		qrCode: 'QR code of the invite link',
+		copiedToShare: 'Copied. Paste it into a message to share it.',
+		notCopied: 'This could not be copied.',
 		noMatches: 'Nothing matches your search.',
 	},
 	tabs: {
@@ -28,6 +30,7 @@ export const common = {
 	failure: {
 		title: 'This could not be loaded',
 		unreachable: 'Quorate cannot be reached. Check your connection and try again.',
+		notFetched: 'Check your connection, then try again.',
 		unexpected: 'Something went wrong. Try again.',
 		wait: '{{reason}} Wait {{wait}}, then try again.',
 	},

@@ -1,13 +1,15 @@
 import type { BallotContent } from '@quorate/core';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { lazy, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScreenBody } from '../../components/layout/Screen';
 import { ChoiceCard } from '../../components/ui/ChoiceCard';
 import { ballotInstruction } from '../../i18n/ballot-text';
 import { useLook } from '../../theme/useLook';
 import { BallotHeading } from './BallotHeading';
-import { RankedBallot } from './RankedBallot';
 import type { Marks } from './useMarks';
+
+// Dragging takes more script than the rest of voting, so a browser fetches it only for a ranking.
+const RankedBallot = lazy(async () => ({ default: (await import('./RankedBallot')).RankedBallot }));
 
 interface Props extends PropsWithChildren {
 	readonly content: BallotContent;

@@ -37,7 +37,8 @@ export const RankedRow = memo(function RankedRow({
 					testID={`drag-handle-${index + 1}`}
 					onLongPress={drag}
 					delayLongPress={LIFT_MS}
-					style={tw`w-12 items-center justify-center`}
+					// A browser would otherwise take the drag for a scroll.
+					style={tw.style('w-12 items-center justify-center', { touchAction: 'none' })}
 				>
 					<Icon name="grip-vertical" size={18} />
 				</Pressable>

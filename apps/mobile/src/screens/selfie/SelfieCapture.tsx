@@ -26,13 +26,14 @@ export function SelfieCapture({ step, onPhoto, onSkip }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { device } = useServices();
-	const access = useCameraAccess();
+	const { access, ask } = useCameraAccess();
 	const isForeground = useIsForeground();
 	const isFocused = useIsFocused();
 	const shutter = useRef<Shutter>(null);
 	const [camera, setCamera] = useState<'starting' | 'ready' | 'unavailable'>('starting');
 	const capture = useMutation({
-		mutationFn: async () => shutter.current && onPhoto(await shutter.current.capture()),
+		mutationFn: async () => shutter.current?.capture(),
+		onSuccess: (photo) => photo && onPhoto(photo),
 	});
 
 	let body: ReactNode;
@@ -43,15 +44,15 @@ export function SelfieCapture({ step, onPhoto, onSkip }: Props): ReactNode {
 				icon="camera"
 				tone="warning"
 				title={t('selfie.deniedTitle')}
-				text={t('selfie.denied')}
+				text={t(device.openSettings ? 'selfie.denied' : 'selfie.deniedInBrowser')}
 			/>
 		);
 		action = (
 			<Button
 				grow
 				kind="filled"
-				label={t('selfie.openSettings')}
-				onPress={() => void device.openSettings()}
+				label={t(device.openSettings ? 'selfie.openSettings' : 'common.retry')}
+				onPress={() => (device.openSettings ? void device.openSettings() : ask())}
 			/>
 		);
 	} else if (camera === 'unavailable') {

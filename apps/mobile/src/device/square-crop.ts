@@ -1,3 +1,5 @@
+export const SELFIE_JPEG = { maxSide: 1024, quality: 85 };
+
 export interface Size {
 	readonly width: number;
 	readonly height: number;
