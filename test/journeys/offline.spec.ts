@@ -73,6 +73,7 @@ test('what the first release stored opens whole, without the server', async ({ o
 	await phone.tap('Back');
 	await phone.openElection('Summer party');
 	await phone.tap(/^Invite/);
+	await phone.tab('List');
 	await phone.sees('999001');
 	await phone.tap('Back', 'Back');
 	await phone.tab('Alerts');

@@ -156,7 +156,7 @@ test("an organizer's screens are accessible", async ({ server, openPhone }) => {
 	for (const name of [/^Cleo/, /^Voicemail/, /^Ben/]) await phone.tick(name);
 	await inspect(phone, 'contacts', 'Boathouse');
 	server.sms.failsFor = () => true;
-	await phone.tap('Done', 'Add and text', /^Retry Ben/);
+	await phone.tap('Done', 'Add and text', 'Retry Cleo');
 	await inspect(phone, 'invite-failed', 'could not be sent');
 });
 
