@@ -39,5 +39,4 @@ export const TIMING = {
 	liveResultsMs: 10 * SECOND,
 	changesHoldMs: 25 * SECOND,
 	closingSoonMs: HOUR,
-	staleOpeningMs: MINUTE,
 } as const;

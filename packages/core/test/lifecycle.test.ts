@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { MINUTE, restartedSchedule, statusAt, toIso, transition } from '../src';
+import { statusAt, transition } from '../src';
 import { forAll } from './seeded';
 
 const NEXT = {
@@ -33,14 +33,5 @@ test('whatever the organizer does and when, the status moves only along the allo
 			observe(now);
 			expect(transition(election, action, now)).toEqual({ kind: 'already_done' });
 		});
-	});
-});
-
-test('a 15-minute draft published nine minutes late is offered its full length', () => {
-	const draft = { opensAt: 0, closesAt: 15 * MINUTE };
-	expect(restartedSchedule(draft, MINUTE)).toBeNull();
-	expect(restartedSchedule(draft, 9 * MINUTE)).toEqual({
-		opensAt: toIso(9 * MINUTE),
-		closesAt: toIso(24 * MINUTE),
 	});
 });

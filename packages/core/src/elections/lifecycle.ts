@@ -1,5 +1,4 @@
-import { TIMING } from '../limits';
-import { toIso, toMillis, type Instant, type IsoTime } from '../time';
+import { toMillis, type Instant } from '../time';
 import type { ElectionStatus, ResultVisibility } from './types';
 
 export interface Schedule<Time extends Instant = Instant> {
@@ -57,11 +56,4 @@ export function transition(election: Lifecycle, action: ElectionAction, now: Ins
 			if (status === 'draft' || status === 'scheduled') return { kind: 'move', to: 'cancelled' };
 			return { kind: status === 'cancelled' ? 'already_done' : 'wrong_state' };
 	}
-}
-
-/** For a draft whose opening time has slipped by: the same length, starting now. Otherwise null. */
-export function restartedSchedule(draft: Schedule, now: Instant): Schedule<IsoTime> | null {
-	const delay = toMillis(now) - toMillis(draft.opensAt);
-	if (delay <= TIMING.staleOpeningMs) return null;
-	return { opensAt: toIso(now), closesAt: toIso(toMillis(draft.closesAt) + delay) };
 }
