@@ -143,7 +143,7 @@ export const editor = {
 	publish: {
 		action: 'Publish',
 		title: 'Publish this election?',
-		locks: 'Its question, type, options, schedule and rules will be locked.',
+		locks: 'Its question, type, options and rules will be locked.',
 		motion: 'Motion',
 		optionCount: '{{total}} options',
 		confirm: 'Publish now',
