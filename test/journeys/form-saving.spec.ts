@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@quorate/core';
 import { expect, test } from './fixtures';
 import { newForm, openDraft, organized } from './form-steps';
+import { inspect } from './inspect';
 
 const titles = async (chair) => (await organized(chair)).map(({ title }) => title).sort();
 
@@ -24,7 +25,7 @@ test('a publish whose reply was lost ends in one election, also after a restart'
 	await phone.sees('Not confirmed', 'cannot be reached');
 	await phone.restart();
 	await phone.tab('Organizing');
-	await phone.sees('It was sent, and may have arrived');
+	await inspect(phone, 'home-unsaved', 'It was sent, and may have arrived');
 	await phone.tab('To vote');
 	await reconnect();
 	await phone.tap('Create election');
@@ -122,7 +123,7 @@ test('what another phone has saved is neither overwritten nor published unseen',
 	await phone.type('Title', 'Mine');
 	await chair.ok(`PATCH ${path}`, { title: 'Theirs' });
 	await phone.tap('Publish', 'Publish now');
-	await phone.sees('“Theirs” was changed on another phone');
+	await inspect(phone, 'editor-conflict', '“Theirs” was changed on another phone');
 	expect(await organized(chair)).toMatchObject([{ title: 'Theirs', status: 'draft' }]);
 	await phone.tap('Replace the saved draft');
 	await phone.sees('Only you can see this draft');

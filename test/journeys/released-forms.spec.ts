@@ -39,8 +39,9 @@ test('every form that the first release kept opens whole', async ({ server, open
 	await phone.tap('Save draft', 'Replace the saved draft');
 	await backFromDraft();
 	await phone.openElection('Pick two dates');
-	await phone.tap(/^Invite( people)?$/);
-	await expect(phone.field(/numbers/)).toHaveValue('07400 111201\n07400 1112');
+	await phone.tap('Invite people');
+	await phone.tab('Add people');
+	await expect(phone.page.getByRole('textbox')).toHaveValue('07400 111201\n07400 1112');
 
 	const byTitle = (await organized(chair)).sort((a, b) => a.title.localeCompare(b.title));
 	expect(byTitle).toMatchObject([
