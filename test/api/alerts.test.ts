@@ -91,3 +91,37 @@ test('the unread count covers every page, and only its owner reads an alert', as
 	const { items, unreadCount } = await chair.ok('GET /alerts');
 	expect([items[0].read, items[1].read, unreadCount]).toEqual([true, false, 51]);
 });
+
+const unreadOf = async (person) => {
+	const { items, unreadCount } = await person.ok('GET /alerts');
+	const unread = items.filter(({ read }) => !read);
+	expect(unread).toHaveLength(unreadCount);
+	return unread.map(({ kind }) => kind);
+};
+
+test("joining, voting and closing each read that election's alerts, and no other's", async () => {
+	const { chair, election, path } = await server.meeting(0, { requireReview: true });
+	const ada = await server.member();
+	for (const { id } of [election, await chair.publish(server.electionInput())]) {
+		await chair.ok(`POST /elections/${id}/list`, { people: [{ phone: ada.phone }] });
+	}
+	const { me } = await ada.join(election);
+	expect(await unreadOf(ada)).toEqual(['invite']);
+	await chair.ok(`POST /participants/${me.participantId}/admit`);
+	expect((await unreadOf(ada)).sort()).toEqual(['admitted', 'invite', 'opened']);
+	await ada.vote(election, ['Yes']);
+	await server.closeAndCount({ chair, path });
+	expect([await unreadOf(ada), await unreadOf(chair)]).toEqual([
+		['results', 'invite'],
+		['results', 'opened'],
+	]);
+});
+
+test("one election's alerts, or all of one's own, are marked read at once", async () => {
+	const [{ chair, election }, other] = await times(2, () => server.meeting());
+	await times(2, () => chair.publish(server.electionInput()));
+	await chair.ok('POST /alerts/read', { electionId: election.id });
+	expect(await unreadOf(chair)).toHaveLength(2);
+	await chair.ok('POST /alerts/read');
+	expect([await unreadOf(chair), await unreadOf(other.chair)]).toEqual([[], ['opened']]);
+});

@@ -1,3 +1,4 @@
+import { HOUR } from '@quorate/core';
 import { describe, expect, test } from 'vitest';
 import { times } from '../support/people';
 import { allPages, expectInvalid, repeat, serverForFile, statusesOf, statusOf } from './suite';
@@ -29,6 +30,9 @@ describe('joining', () => {
 			` ${code.slice(0, 4)}-${code.slice(4)} `,
 			`Join us: ${election.inviteLink}.`,
 			`quorate://i/${code}`,
+			`The code is ${code}.`,
+			`Invite code: ${code}`,
+			`${code} is your Quorate invite code. Chair asks you to vote on "Adopt the budget"`,
 		]) {
 			expect(await guest.ok('POST /join', { code: typed })).toMatchObject({
 				inviteCode: code,
@@ -52,6 +56,20 @@ describe('joining', () => {
 			expect(await statusOf(chair.call(`GET /join/${code}`))).toBe(status);
 			expect(await statusOf(chair.call('POST /join', { code }))).toBe(status);
 		}
+	});
+
+	test.each([
+		['close', 0, 'closed'],
+		['cancel', HOUR, 'cancelled'],
+	])('an expired code says so after a %s', async (action, wait, word) => {
+		const { chair, election, path } = await server.meeting(0, { opensAt: server.fromNow(wait) });
+		await chair.ok(`POST ${path}/${action}`);
+		expect(
+			(await chair.call('POST /join', { code: election.inviteCode })).body.error,
+		).toMatchObject({
+			code: 'invite_expired',
+			message: expect.stringContaining(word),
+		});
 	});
 
 	test('25 joins at once make one participant', async () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createApp } from '../../apps/server/src/app';
 import { portraitJpeg, selfieForm } from '../../dev/samples/api-client';
 import { newPhone } from '../support/people';
+import { GROUP_ANSWERS, GROUP_ROLES, setGroupScene } from './group-permissions';
 import { serverForFile } from './suite';
 
 const server = await serverForFile();
@@ -121,23 +122,36 @@ async function setScene() {
 	};
 }
 
-test.each(ROLES.map((role, column) => ({ role, column })))(
-	'$role may do only what the table says',
-	async ({ column }) => {
-		const { callers, fillIn, bodies } = await setScene();
-		let caller = callers[column];
-		for (const [route, statuses] of Object.entries(ANSWERS)) {
-			const { status, body } = await caller.call(fillIn(route), bodies[route]);
-			expect.soft(status, route).toBe(statuses[column]);
-			if (status >= 400) {
-				expect(body.error).toMatchObject({ code: expect.any(String), message: expect.any(String) });
-			}
-			if (route === 'POST /auth/sign-out' && caller.phone) {
-				caller = await server.signIn(caller.phone);
-			}
-		}
+describe.each([
+	{ where: 'an election', roles: ROLES, answers: ANSWERS, scene: setScene },
+	{
+		where: 'a group',
+		roles: GROUP_ROLES,
+		answers: GROUP_ANSWERS,
+		scene: () => setGroupScene(server),
 	},
-);
+])('in $where', ({ roles, answers, scene }) => {
+	test.each(roles.map((role, column) => ({ role, column })))(
+		'$role may do only what the table says',
+		async ({ column }) => {
+			const { callers, fillIn, bodies } = await scene();
+			let caller = callers[column];
+			for (const [route, statuses] of Object.entries(answers)) {
+				const { status, body } = await caller.call(fillIn(route), bodies[route]);
+				expect.soft(status, route).toBe(statuses[column]);
+				if (status >= 400) {
+					expect(body.error).toMatchObject({
+						code: expect.any(String),
+						message: expect.any(String),
+					});
+				}
+				if (route === 'POST /auth/sign-out' && caller.phone) {
+					caller = await server.signIn(caller.phone);
+				}
+			}
+		},
+	);
+});
 
 test('the table holds every route', () => {
 	const routesOf = ({ stack = [] }) =>
@@ -145,7 +159,5 @@ test('the table holds every route', () => {
 			route ? [`${route.stack[0].method.toUpperCase()} ${route.path}`] : routesOf(handle),
 		);
 	const routes = routesOf(createApp(server, {}).router);
-	expect(routes.filter((route) => !route.includes('/groups')).sort()).toEqual(
-		Object.keys(ANSWERS).sort(),
-	);
+	expect(new Set(routes)).toEqual(new Set(Object.keys({ ...ANSWERS, ...GROUP_ANSWERS })));
 });

@@ -42,6 +42,16 @@ test("a list is texted as far as the day's texts go, and a reminder only if they
 	expect(await election.entries('?state=listed')).toHaveLength(3);
 });
 
+test('a refused text is given back, and an unconfirmed one stays charged', async () => {
+	const election = await electionWithTextsLeft(1);
+	const [refused, unconfirmed] = await times(2, newPhone);
+	sms.failsFor = (to) => to === refused;
+	sms.hangsFor = (to) => to === unconfirmed;
+	for (const phone of [refused, unconfirmed])
+		expect(await statusOf(invite(election, phone))).toBe(201);
+	expect(await statusOf(invite(election, newPhone()))).toBe(429);
+});
+
 test('an organizer lists 10,000 new numbers a day, members or not', async () => {
 	const [group, guest] = [await newGroup(server), await member()];
 	await guest.join(group);

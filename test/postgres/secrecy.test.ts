@@ -10,6 +10,8 @@ afterEach(() => vi.restoreAllMocks());
 
 const VOTERS = 48;
 const [chair, ...voters] = await times(VOTERS + 4, (index) => server.member(`Voter ${index}`));
+const group = await chair.ok('POST /groups', { name: 'Garden club', listedOnly: false });
+await Promise.all(voters.map((voter) => voter.join(group)));
 const BALLOTS = {
 	single: [[0], [1], [2]],
 	multiple: [[0], [1, 2], [2]],
@@ -18,11 +20,12 @@ const BALLOTS = {
 };
 
 /** One after another, so that each ballot has its own transaction: the outsider's best case. */
-async function holdVote(type) {
-	const election = await chair.publish(server.electionInput({ type }));
+async function holdVote(type, groupId?) {
+	const election = await chair.publish(server.electionInput({ type, groupId }));
 	const meeting = { chair, path: `/elections/${election.id}` };
+	const enter = (voter) => (groupId ? voter.ok(`GET ${meeting.path}`) : voter.join(election));
 	const participantIds = await Promise.all(
-		voters.map(async (voter) => (await voter.join(election)).me.participantId),
+		voters.map(async (voter) => (await enter(voter)).me.participantId),
 	);
 	const onBallot = [0, 1, 2].map((i) =>
 		type === 'open'
@@ -59,10 +62,13 @@ async function holdVote(type) {
 	return { meeting, inspect };
 }
 
-test.each(Object.keys(BALLOTS))(
-	'a copy of the database links no %s voter to a ballot, open or closed',
-	async (type) => {
-		const { meeting, inspect } = await holdVote(type);
+test.each([
+	...Object.keys(BALLOTS).map((type) => [type, 'on its own', undefined]),
+	...['single', 'open'].map((type) => [type, 'in a group', group.id]),
+])(
+	'a copy of the database links no voter to a ballot, open or closed: %s, %s',
+	async (type, _, groupId) => {
+		const { meeting, inspect } = await holdVote(type, groupId);
 		const whileOpen = await inspect();
 		expect(whileOpen.leaks).toEqual([]);
 		expect(whileOpen.sealed_ballots).toHaveLength(VOTERS);

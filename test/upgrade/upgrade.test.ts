@@ -159,3 +159,68 @@ test('elections under way end on time, counting the ballots from before and afte
 		{ displayName: 'Former member', rank: 3 },
 	]);
 });
+
+test('a released result has the verdict of the default rules, on the same winners', async () => {
+	const { chair } = await upgrade();
+	for (const [key, [outcome, base, eligible]] of Object.entries({
+		won: ['won', 3, 4],
+		tied: ['tie', 2, 2],
+		abstentionLed: ['won', 1, 3],
+		noVotes: ['no_votes', 0, 1],
+		multipleWon: ['won', 2, 2],
+		rankedWon: ['won', 5, 5],
+		trustWon: ['won', 4, 13],
+		trustTied: ['tie', 2, 3],
+		trustNoVotes: ['no_votes', 0, 2],
+	})) {
+		const path = `${pathOf(key)}/results`;
+		const { winnerIds } = released('chair', path);
+		const tiedIds = outcome === 'tie' ? winnerIds : [];
+		expect(await chair.ok(`GET ${path}`), key).toMatchObject({
+			winnerIds,
+			verdict: { outcome, base, eligible, needed: null, quorum: null, tiedIds },
+		});
+	}
+});
+
+test('open voting keeps no exact score and no pile', async () => {
+	const { sql } = (await upgrade()).server;
+	const scores = (await sql('SELECT tallies FROM results')).flatMap(
+		({ tallies }) => tallies.scores ?? [],
+	);
+	expect(scores.length).toBeGreaterThan(20);
+	expect(scores.filter(({ score }) => score !== Math.round(score * 20) / 20)).toEqual([]);
+	const piled = await sql(
+		'SELECT DISTINCT type FROM ballot_piles JOIN elections ON elections.id = election_id',
+	);
+	expect(piled.map(({ type }) => type).sort()).toEqual(['multiple', 'ranked', 'single']);
+});
+
+test('an election published late opened when it was published', async () => {
+	const { chair } = await upgrade();
+	const openedAt = async (key) => (await chair.ok(`GET ${pathOf(key)}`)).openedAt;
+	const lateMs =
+		Date.parse(await openedAt('publishedLate')) - Date.parse(election('publishedLate').opensAt);
+	expect(lateMs / HOUR).toBeCloseTo(3);
+	expect(await openedAt('timed')).toBe(election('timed').opensAt);
+	expect(await Promise.all(['draft', 'scheduled', 'cancelled'].map(openedAt))).toEqual([
+		null,
+		null,
+		null,
+	]);
+});
+
+test('released invitations are a list, and their election can become a group', async () => {
+	const { chair, ana } = await upgrade();
+	expect((await chair.ok(`GET ${pathOf('single')}`)).turnout).toMatchObject({
+		admitted: 5,
+		notJoined: 3,
+		eligible: 8,
+	});
+	const group = await chair.ok('POST /groups', {
+		name: 'Club',
+		fromElectionId: scene.electionIds.single,
+	});
+	expect(group).toMatchObject({ admitted: 4, notJoined: 3 });
+	expect(await statusOf(ana.vote(election('single'), ['No']))).toBe(409);
+});
