@@ -1,8 +1,9 @@
+import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
 import { Person } from '../../dev/samples/api-client';
 import { runSql, scratchDatabase } from '../../dev/server/local-database';
 import { spawnBuiltServer, startLocalGateway } from '../../dev/server/production-process';
-import { peopleAt } from '../support/people';
+import { peopleAt, times } from '../support/people';
 
 /** An empty database and an SMS gateway, on which the running test starts built servers. */
 export async function deployment() {
@@ -34,4 +35,37 @@ export async function deployment() {
 export async function finalResult(person, path) {
 	await expect.poll(async () => (await person.call(`GET ${path}/results`)).body.final).toBe(true);
 	return person.ok(`GET ${path}/results`);
+}
+
+/** Two processes that start, and so migrate, at the same moment. */
+export async function twoServers() {
+	const site = await deployment();
+	const servers = await times(2, () => site.start());
+	return { ...site, servers, via: (index, person) => servers[index % 2].as(person) };
+}
+
+/** Stalls every write to a table, so that a test can act while a server is mid-transaction. */
+export async function stall({ databaseUrl, sql }, table) {
+	const client = new pg.Client(databaseUrl);
+	await client.connect();
+	onTestFinished(() => client.end());
+	await client.query(`BEGIN; LOCK ${table} IN SHARE MODE`);
+	const waiting = () =>
+		sql(
+			`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+		);
+	return {
+		untilWaiting: (count) =>
+			expect.poll(async () => (await waiting()).length).toBeGreaterThanOrEqual(count),
+		release: () => client.query('COMMIT'),
+	};
+}
+
+/** Starts each act once the one before it is stuck, the first on its write to a table. Gives their outcomes. */
+export async function overlap(site, table, ...acts) {
+	const writes = await stall(site, table);
+	const underway = [];
+	for (const act of acts) await writes.untilWaiting(underway.push(act()));
+	await writes.release();
+	return Promise.all(underway);
 }

@@ -1,35 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import pg from 'pg';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { repeat, statusesOf, statusOf } from '../api/suite';
 import { options, times } from '../support/people';
 import { databaseLink } from './database-link';
-import { deployment, finalResult } from './deployment';
-
-/** Two processes that start, and so migrate, at the same moment. */
-async function twoServers() {
-	const site = await deployment();
-	const servers = await times(2, () => site.start());
-	return { ...site, servers, via: (index, person) => servers[index % 2].as(person) };
-}
-
-/** Stalls every write to a table, so that a test can act while a server is mid-transaction. */
-async function stall({ databaseUrl, sql }, table) {
-	const client = new pg.Client(databaseUrl);
-	await client.connect();
-	onTestFinished(() => client.end());
-	await client.query(`BEGIN; LOCK ${table} IN SHARE MODE`);
-	const waiting = () =>
-		sql(
-			`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-		);
-	return {
-		untilWaiting: (count) =>
-			expect.poll(async () => (await waiting()).length).toBeGreaterThanOrEqual(count),
-		release: () => client.query('COMMIT'),
-	};
-}
+import { deployment, finalResult, stall, twoServers } from './deployment';
 
 test('duplicate joins and ballots through two processes count once', async () => {
 	const { servers, via } = await twoServers();
