@@ -59,6 +59,14 @@ describe.each([
 		expect((await roll.list(people.slice(1))).added).toBe(250);
 	});
 
+	test('shows each paste in its own order, above the earlier ones', async () => {
+		const roll = await newRoll();
+		const [earlier, later] = await times(2, () => times(20, newPhone));
+		server.clock.freezeAt(server.clock.now());
+		for (const phones of [earlier, later]) await roll.list(phones);
+		expect((await roll.entries()).map(({ phone }) => phone)).toEqual([...later, ...earlier]);
+	});
+
 	test('admits a listed phone, and shows anyone else by name alone', async () => {
 		const roll = await newRoll();
 		const [ada, guest] = [await member('Ada'), await member('Guest')];

@@ -10,6 +10,7 @@ import { formerRows } from '../../domain/roll/rows';
 import { whyNotTexted } from '../../messaging/why-not-texted';
 import type { Account } from '../../store/accounts';
 import type { InvitationRecord } from '../../store/invitations';
+import { WHOLE_LIST } from '../../store/slice';
 import type { Transaction } from '../../store/store';
 
 type People = ListRequest['people'];
@@ -82,11 +83,18 @@ async function addEntries(
 	for (const [index, { phone }] of people.entries()) {
 		if (formers[index]?.state === 'rejected') stateByPhone.set(phone, 'rejected');
 	}
-	const entries = people.map((person): InvitationRecord => {
+	// The list is sorted by time, so each gets a millisecond of its own, above all earlier entries.
+	const [newest] = await tx.invitations.list(
+		{ rollId: roll.id, words: [] },
+		{ ...WHOLE_LIST, limit: 1 },
+	);
+	const top = Math.max(roll.now.getTime(), (newest?.listedAt.getTime() ?? 0) + people.length);
+	const entries = people.map((person, index): InvitationRecord => {
 		const state = stateByPhone.get(person.phone);
 		return {
 			...newEntry(roll),
 			...named(person),
+			listedAt: new Date(top - index),
 			state: state ? 'accepted' : 'listed',
 			isAwaited: !state || state === 'awaiting_review',
 		};
