@@ -117,8 +117,9 @@ test('someone gone still votes in an open vote, and keeps only the results that 
 	await group.reject(removed);
 	const after = await group.publish();
 
-	for (const person of [left, removed])
+	for (const person of [left, removed]) {
 		expect(await statusOf(person.vote(during, ['No']))).toBe(201);
+	}
 	for (const vote of [during, after]) await server.closeAndCount(vote);
 	for (const person of [left, removed]) {
 		const reads = [before, during, after].map(({ path }) =>

@@ -35,8 +35,9 @@ test('a group is made once, for its list only, and gives its organizer no vote',
 	expect(
 		await statusOf(chair.call('POST /elections', server.electionInput({ id: request.id }))),
 	).toBe(409);
-	for (const name of ['ab', 'x'.repeat(81)])
+	for (const name of ['ab', 'x'.repeat(81)]) {
 		await expectInvalid(chair.call('POST /groups', { name }), 'name');
+	}
 
 	const vote = await chair.publish(server.electionInput({ groupId: request.id }));
 	expect(await statusOf(chair.vote(vote, ['Yes']))).toBe(404);
@@ -151,8 +152,9 @@ test('its elections are listed unfinished first, and its drafts only to organize
 		'Dropped draft',
 	]);
 	expect(await titlesFor(ada)).toEqual(['Open', 'Scheduled', 'Ended last', 'Cancelled']);
-	for (const { path } of [draft, dropped])
+	for (const { path } of [draft, dropped]) {
 		expect(await statusOf(ada.call(`GET ${path}`))).toBe(404);
+	}
 });
 
 test('only an admitted member of the group becomes an organizer, and the last one stays', async () => {

@@ -96,8 +96,9 @@ async function expectRecountToAgree({ roll, votes, people, ballots, turnouts }) 
 		expect(turnout).toMatchObject({ admitted: countOf(rows, holdsPlace), voted });
 		expect(countOf(rows, ({ hasVoted }) => hasVoted)).toBe(voted);
 		if (status === 'scheduled') expect(livingVoters(rows)).toEqual(livingVoters(members));
-		if (status === 'open')
+		if (status === 'open') {
 			expect(livingVoters(rows)).toEqual(expect.arrayContaining(livingVoters(members)));
+		}
 
 		const earlier = turnouts.get(`${vote.id} ${status}`) ?? turnout;
 		if (status === 'closed') expect(turnout).toEqual(earlier);

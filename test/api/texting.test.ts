@@ -47,8 +47,9 @@ test('a refused text is given back, and an unconfirmed one stays charged', async
 	const [refused, unconfirmed] = await times(2, newPhone);
 	sms.failsFor = (to) => to === refused;
 	sms.hangsFor = (to) => to === unconfirmed;
-	for (const phone of [refused, unconfirmed])
+	for (const phone of [refused, unconfirmed]) {
 		expect(await statusOf(invite(election, phone))).toBe(201);
+	}
 	expect(await statusOf(invite(election, newPhone()))).toBe(429);
 });
 

@@ -27,10 +27,11 @@ async function upgrade() {
 /** What must stay of an answer. Scores may be rounded, candidates sorted anew, and a voter's alerts read. */
 function lasting(path, body) {
 	if (path.endsWith('/candidates')) return { items: expect.arrayContaining(body.items) };
-	if (path === '/alerts')
+	if (path === '/alerts') {
 		return {
 			items: body.items.map((alert) => ({ ...alert, read: alert.read || expect.any(Boolean) })),
 		};
+	}
 	if (!body.tallies?.scores) return body;
 	const scores = body.tallies.scores.map((row) => ({
 		...row,

@@ -13,7 +13,8 @@ export const isUnderReview = (roll: Roll, row: ParticipantRecord): boolean =>
 
 /** Whether a roll's organizers may see this person's selfie. A group never ends, so there it is only while they wait. */
 export function showsSelfie(roll: Roll, row: ParticipantRecord): boolean {
-	if (!isUnderReview(roll, row) || roll.phase !== 'underway' || row.rollId !== roll.id)
+	if (!isUnderReview(roll, row) || roll.phase !== 'underway' || row.rollId !== roll.id) {
 		return false;
+	}
 	return roll.kind === 'election' || row.state === 'awaiting_review';
 }

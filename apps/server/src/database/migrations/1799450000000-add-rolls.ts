@@ -191,8 +191,9 @@ async function renewNameKeys(runner: QueryRunner, after: string = LOWEST_ID): Pr
 	]);
 	for (const { id, name, key, number } of rows) {
 		const claim = nameClaim(name);
-		if (claim.number === number && claim.key !== key)
+		if (claim.number === number && claim.key !== key) {
 			await runner.query(SET_NAME_KEY, [id, claim.key]);
+		}
 	}
 	return renewNameKeys(runner, last.id);
 }

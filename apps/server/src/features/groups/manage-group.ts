@@ -48,8 +48,9 @@ export async function makeOrganizer(
 export async function leaveGroup(context: Context, account: Account, id: string): Promise<void> {
 	const requireMayLeave = async (tables: Tables): Promise<void> => {
 		// Leaving would let someone removed join again.
-		if ((await visibleGroup(tables, account, id)).me?.state === 'rejected')
+		if ((await visibleGroup(tables, account, id)).me?.state === 'rejected') {
 			throw new Refusal('wrong_state');
+		}
 	};
 	// Ballots wait on the lock, so nobody else gets to take it.
 	await requireMayLeave(context.store);

@@ -134,8 +134,9 @@ export async function listPeople(
 	await spend(context, tx, QUOTAS.numbersListed(organizer.phone), fresh.length);
 	let paidFor = texting === 'none' ? 0 : fresh.length + earlier.filter(needsText).length;
 	if (texting === 'all') await spend(context, tx, textQuotas(context, organizer), paidFor);
-	else if (paidFor > 0)
+	else if (paidFor > 0) {
 		paidFor = await spendUpTo(context, tx, textQuotas(context, organizer), paidFor);
+	}
 
 	for (const { id, phone, name } of earlier) {
 		const person = people.get(phone ?? '');

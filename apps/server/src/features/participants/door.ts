@@ -52,8 +52,9 @@ async function letIn(
 	const joinerIds = arrivals
 		.filter(({ joins, hasLeft }) => joins && !hasLeft())
 		.map(({ account }) => account.id);
-	if (joinerIds.length === 0)
+	if (joinerIds.length === 0) {
 		return { id: holder.groupId ?? holder.id, kind: holder.groupId ? 'group' : 'election' };
+	}
 
 	const roll = await lockRoll(context, tx, holder.id);
 	if (roll.phase !== 'underway' || roll.inviteCode !== inviteCode) {
