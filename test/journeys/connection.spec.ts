@@ -29,7 +29,7 @@ test('after a cold start without the server, lists, details and results come fro
 			await phone.sees('Offline.', 'You voted');
 			await phone.openElection();
 			await phone.tap('Results');
-			await phone.sees('Offline.', '1 ballot counted');
+			await phone.sees('Offline.', 'Results so far', '1 vote');
 		});
 	}
 	await phone.page.unroute('**/api/**');

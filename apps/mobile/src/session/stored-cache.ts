@@ -3,6 +3,7 @@ import {
 	INVITATION_STATES,
 	PARTICIPANT_STATES,
 	type Election,
+	type Page,
 	type Result,
 } from '@quorate/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
@@ -28,24 +29,34 @@ import { readStored } from './stored';
 // Android cannot read back one stored value of much over 2 MB.
 const MAX_STORED_QUERIES = 100;
 
-function listOf(item: v.GenericSchema, fields: v.ObjectEntries = {}): v.GenericSchema {
-	const page = v.looseObject({
-		items: v.array(item),
-		nextCursor: v.nullable(v.string()),
-		...fields,
-	});
-	return v.object({ pages: v.array(page), pageParams: v.array(v.unknown()) });
+const pageOf = <Item>(item: v.GenericSchema<unknown, Item>): v.GenericSchema<unknown, Page<Item>> =>
+	v.looseObject({ items: v.array(item), nextCursor: v.nullable(v.string()) });
+
+const pagesOf = (page: v.GenericSchema): v.GenericSchema =>
+	v.object({ pages: v.array(page), pageParams: v.array(v.unknown()) });
+
+const listOf = (item: v.GenericSchema): v.GenericSchema => pagesOf(pageOf(item));
+
+/** The first release stored no totals, so the rows that it kept are counted. */
+function totalledListOf(
+	item: v.GenericSchema<unknown, { state: string }>,
+	states: readonly string[],
+): v.GenericSchema {
+	function withTotals(page: Page<{ state: string }>): object {
+		const totals = states.map(
+			(one) => [one, page.items.filter(({ state }) => state === one).length] as const,
+		);
+		return { totals: Object.fromEntries(totals), ...page };
+	}
+	return pagesOf(v.pipe(pageOf(item), v.transform(withTotals)));
 }
 
-const totalsOf = (states: readonly string[]): v.ObjectEntries => ({
-	totals: v.optional(v.object(v.entriesFromList(states, v.optional(v.number(), 0))), {}),
-});
-const INVITATIONS = listOf(CachedInvitation, totalsOf([...INVITATION_STATES, 'sending']));
-const PARTICIPANTS = listOf(CachedParticipant, totalsOf(PARTICIPANT_STATES));
+const INVITATIONS = totalledListOf(CachedInvitation, [...INVITATION_STATES, 'sending']);
+const PARTICIPANTS = totalledListOf(CachedParticipant, PARTICIPANT_STATES);
 
 /** Only these routes' answers reach the phone's storage. */
 const STORED_ROUTES: Readonly<Record<string, v.GenericSchema>> = {
-	'/alerts': listOf(CachedAlert, { unreadCount: v.number() }),
+	'/alerts': listOf(CachedAlert),
 	'/elections': listOf(CachedElection),
 	'/elections/:id': CachedElection,
 	'/elections/:id/invitations': INVITATIONS,
