@@ -177,6 +177,13 @@ describe('the ballot', () => {
 		expect(new Set(mentions).size).toBe(1);
 	});
 
+	test('a screen reader hears the count of marks', async () => {
+		const device = await launch((await server.meeting(1, { type: 'multiple' })).voters[0]);
+		await tap(/^Vote now/);
+		fireEvent.press(await screen.findByRole('checkbox', { name: 'B' }));
+		expect(device.announce).toHaveBeenCalledWith('1 of 2 selected');
+	});
+
 	test('the first to join an open vote is told that nobody else has', async () => {
 		await launch((await server.meeting(1, { type: 'open' })).voters[0]);
 		await tap(/^Vote now/);
