@@ -36,6 +36,20 @@ test('a second tap presses nothing that came under the finger, and quick deliber
 		await phone.sees('4 of 4');
 	});
 
+	await test.step('nor does an X press the Undo that appears over it', async () => {
+		const middle = ({ y, height }) => y + height / 2;
+		await phone.tap('Remove Option 4');
+		await phone.sees(/Fir/);
+		const undoAt = middle(await phone.button('Undo').boundingBox());
+		await phone.tap('Undo');
+		const remove = phone.button('Remove Option 4');
+		await phone.page.mouse.wheel(0, middle(await remove.boundingBox()) - undoAt);
+		await expect.poll(async () => middle(await remove.boundingBox())).toBeCloseTo(undoAt, -1);
+		await phone.tapFast(remove, shown('Undo'));
+		await phone.tap('Undo');
+		await expect(phone.field('Option 4')).toHaveValue('Fir');
+	});
+
 	await test.step('opening the calendar picks no day', async () => {
 		await phone.choose('Pick a closing time');
 		const day = phone.button(/^Closing (day|date)/);

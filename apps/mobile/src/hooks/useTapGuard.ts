@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 /** Sooner than anyone can read a new control, and nearer than its neighbour. */
@@ -40,5 +40,29 @@ export function useTapGuard(
 		if (!tap) return onPress();
 		latest = { tap, control: latest && isDoubleTap(latest.tap, tap) ? latest.control : control };
 		if (latest.control === control) onPress();
+	};
+}
+
+interface LibraryTapGuard {
+	/** Whether the tap is deliberate. */
+	readonly judge: (event: GestureResponderEvent) => boolean;
+	/** Acts unless the tap just judged was a stray one. */
+	readonly unlessStray: (act: () => void) => void;
+}
+
+/** The same guard for a library's buttons, whose callbacks do not carry the tap. */
+export function useLibraryTapGuard(): LibraryTapGuard {
+	const isStray = useRef(false);
+	const allow = useTapGuard(() => (isStray.current = false));
+	return {
+		judge(event) {
+			isStray.current = true;
+			allow(event);
+			return !isStray.current;
+		},
+		unlessStray(act) {
+			if (!isStray.current) act();
+			isStray.current = false;
+		},
 	};
 }

@@ -1,9 +1,9 @@
 import moment from 'moment';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type GestureResponderEvent } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
-import { useTapGuard } from '../../hooks/useTapGuard';
+import { useLibraryTapGuard } from '../../hooks/useTapGuard';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { Sheet } from '../layout/Sheet';
@@ -22,18 +22,10 @@ export function DaySheet({ title, current, onPick, onDismiss }: MomentSheetProps
 	const { t, i18n } = useTranslation();
 	const { tw } = useLook();
 	const today = moment(useServices().connection.now()).startOf('day');
-
-	// The calendar's days are the library's own buttons, so a tap is judged on its way to them.
-	const isStray = useRef(false);
-	const allow = useTapGuard(() => (isStray.current = false));
+	const { judge, unlessStray } = useLibraryTapGuard();
 	function judgeTap(event: GestureResponderEvent): false {
-		isStray.current = true;
-		allow(event);
+		judge(event);
 		return false;
-	}
-	function pick(day = current): void {
-		if (!isStray.current) onPick(day, current.getHours(), current.getMinutes());
-		isStray.current = false;
 	}
 
 	return (
@@ -53,7 +45,9 @@ export function DaySheet({ title, current, onPick, onDismiss }: MomentSheetProps
 							endYear={Math.max(today.year() + 2, current.getFullYear())}
 							validRange={{ startDate: today.toDate() }}
 							date={current}
-							onChange={({ date }) => pick(date)}
+							onChange={({ date }) =>
+								unlessStray(() => onPick(date ?? current, current.getHours(), current.getMinutes()))
+							}
 						/>
 					</View>
 				}
