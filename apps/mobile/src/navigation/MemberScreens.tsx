@@ -3,6 +3,7 @@ import { lazy, type ReactNode } from 'react';
 import { BallotPreviewScreen } from '../screens/ballots/BallotPreviewScreen';
 import { CastBallotScreen } from '../screens/ballots/CastBallotScreen';
 import { ReceiptScreen } from '../screens/ballots/ReceiptScreen';
+import { GroupScreen } from '../screens/groups/GroupScreen';
 import { JoinElectionScreen } from '../screens/join/JoinElectionScreen';
 import { ElectionOverviewScreen } from '../screens/overview/ElectionOverviewScreen';
 import { RoomCodeScreen } from '../screens/overview/RoomCodeScreen';
@@ -37,6 +38,7 @@ export function MemberScreens({ signedIn }: { readonly signedIn: SignedIn }): Re
 				<Stack.Screen name="BallotPreview" component={BallotPreviewScreen} />
 				<Stack.Screen name="Overview" component={ElectionOverviewScreen} />
 				<Stack.Screen name="RoomCode" component={RoomCodeScreen} />
+				<Stack.Screen name="Group" component={GroupScreen} />
 				<Stack.Screen name="Participants" component={ParticipantsScreen} />
 				<Stack.Screen name="Invitations" component={InvitationsScreen} />
 				<Stack.Screen
