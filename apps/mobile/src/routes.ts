@@ -18,7 +18,8 @@ export type OfRoll = OfElection | OfGroup;
 export type InviteTab = 'share' | 'add' | 'list';
 
 /** The phone keeps unsaved input under each name. */
-export type ElectionFormName = 'new' | `${'edit' | 'duplicate'}:${string}`;
+export type ElectionFormName =
+	'new' | `${'edit' | 'duplicate' | 'group' | 'runoff' | 'redo'}:${string}`;
 
 export type StackRoutes = {
 	Phone: undefined;
@@ -30,6 +31,7 @@ export type StackRoutes = {
 	BallotPreview: { content: BallotContent };
 	Overview: OfElection;
 	RoomCode: OfElection;
+	Room: OfRoll;
 	Group: OfGroup;
 	Participants: OfRoll;
 	Invitations: OfRoll & { tab?: InviteTab };

@@ -63,6 +63,7 @@ export function toFields(values: FormValues, now: number): ElectionFields & { id
 		type,
 		resultVisibility,
 		requireReview,
+		groupId: values.group?.id ?? null,
 		...scheduleOf(values, now),
 		timing: {
 			opens: values.opensAt === null ? 'now' : 'picked',

@@ -32,6 +32,7 @@ export const FormValuesSchema = v.object({
 	lengthMs: v.optional(v.number(), DAY),
 	resultVisibility: v.optional(v.picklist(RESULT_VISIBILITIES), 'after_close'),
 	requireReview: v.optional(v.boolean(), false),
+	group: v.nullish(v.object({ id: v.string(), name: v.string() }), null),
 
 	/** Null while the labels decide whether it is a motion. */
 	motionChoice: v.nullish(v.boolean(), null),

@@ -60,7 +60,12 @@ export function useSending(
 	function leaveFor(election: Election): void {
 		isLeaving.current = true;
 		stored.forget();
-		navigation.popTo('Tabs', { screen: 'Home', params: { tab: 'organizing' } });
+		if (election.group) {
+			navigation.popTo('Tabs');
+			navigation.navigate('Group', { groupId: election.group.id });
+		} else {
+			navigation.popTo('Tabs', { screen: 'Home', params: { tab: 'organizing' } });
+		}
 		navigation.navigate('Overview', { electionId: election.id });
 	}
 

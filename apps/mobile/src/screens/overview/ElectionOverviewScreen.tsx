@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ElectionLabels, WITHDRAWN_LOOK } from '../../components/election/ElectionLabels';
 import { ElectionScreen } from '../../components/election/ElectionScreen';
+import { PublishDraftSheet } from '../../components/election/PublishDraftSheet';
 import { TurnoutCard } from '../../components/election/TurnoutCard';
 import { ScreenBody } from '../../components/layout/Screen';
 import { AppText, Heading } from '../../components/ui/AppText';
@@ -19,7 +20,6 @@ import { CHAIR_SHEETS, type Ask } from './chair/sheets';
 import { InviteCodeCard } from './InviteCodeCard';
 import { NextStepBar, OverviewMenu } from './OverviewActions';
 import { OwnStatus } from './OwnStatus';
-import { PublishDraftSheet } from './PublishDraftSheet';
 import { TimeLeft } from './TimeLeft';
 import { Timeline } from './Timeline';
 

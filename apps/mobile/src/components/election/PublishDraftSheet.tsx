@@ -3,12 +3,12 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { usePublishDraft } from '../../api/drafts';
-import { PublishSheet } from '../../components/election/PublishSheet';
-import { Callout } from '../../components/ui/Callout';
 import { useFlash } from '../../hooks/useFlash';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStoredInput } from '../../hooks/useStoredInput';
 import { useStack } from '../../routes';
+import { Callout } from '../ui/Callout';
+import { PublishSheet } from './PublishSheet';
 
 const AnyFormSchema = v.object({});
 
