@@ -42,6 +42,8 @@ test('a ballot that gets no answer times out, and Retry brings its receipt', asy
 }) => {
 	const { voters, path } = await server.meeting(1);
 	const phone = await openPhone(voters[0]);
+	await phone.page.route('**/changes', (route) => route.abort());
+	await phone.restart();
 	await phone.tap(/^Vote now/);
 	await phone.page.route(`**${path}`, (route) => route.abort());
 	await phone.page.route('**/ballots', (route) => route.fetch(), { times: 1 });

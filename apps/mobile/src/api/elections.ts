@@ -13,6 +13,7 @@ import { pollEvery } from '../session/polling';
 import { electionPath, findElection, POLL_MS } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import type { SignedIn } from '../session/session';
+import { RARE_POLL_MS, rollIdsOf, useFollowing } from './following';
 import { fileElections } from './home-lists';
 
 export { electionPath };
@@ -36,14 +37,17 @@ export function electionQuery(
 
 export function useElection(id: string): UseQueryResult<Election> {
 	const signedIn = useSignedIn();
+	const known = findElection(signedIn.queryClient, id);
+	const isFollowed = useFollowing(rollIdsOf(known ? [known] : []));
 	return useQuery<Election>({
 		...electionQuery(signedIn, id),
-		initialData: () => findElection(signedIn.queryClient, id),
+		initialData: known,
 		initialDataUpdatedAt: 0,
 		subscribed: useIsFocused(),
 		refetchInterval: pollEvery(({ state: { data } }) => {
 			if (data && hasEnded(data.status)) return false;
-			return data?.canManage ? ORGANIZER_POLL_MS : POLL_MS;
+			if (data?.canManage) return ORGANIZER_POLL_MS;
+			return isFollowed && data?.me?.state === 'admitted' ? RARE_POLL_MS : POLL_MS;
 		}),
 	});
 }

@@ -11,6 +11,7 @@ import { useEffect } from 'react';
 import { electionPath, HOME_PATH, POLL_MS } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import type { SignedIn } from '../session/session';
+import { RARE_POLL_MS, rollIdsOf, useFollowing } from './following';
 import { pagedQuery, usePaged, type Paged } from './paged';
 
 type List = InfiniteData<Page<Election>>;
@@ -92,11 +93,13 @@ function reconcile(
 
 export function useElectionList(tab: HomeTab): Paged<Election> {
 	const signedIn = useSignedIn();
+	const shown = signedIn.queryClient.getQueryData<List>(listKey(tab))?.pages[0]?.items;
+	const isFollowed = useFollowing(rollIdsOf(shown ?? [])) && shown !== undefined;
 	const list = usePaged<Election>(
 		HOME_PATH,
 		{ tab },
 		{
-			refetchInterval: POLL_MS,
+			refetchInterval: isFollowed ? RARE_POLL_MS : POLL_MS,
 			onPage: (page, askedAt) => reconcile(signedIn, tab, page, askedAt),
 		},
 	);

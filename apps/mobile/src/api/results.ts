@@ -17,6 +17,8 @@ import { electionPath } from './elections';
 // Each phone's own, so that a hall does not ask all at once.
 const STAGGER_MS = Math.random() * 2 * SECOND;
 
+export const resultPath = (id: string): string => `${electionPath(id)}/results`;
+
 /** How long until the server will count again. */
 function snapshotLifeMs({ computedAt }: Result, now: number): number {
 	const left = toMillis(computedAt) + TIMING.liveResultsMs - now;
@@ -30,7 +32,7 @@ export function useResult(
 ): UseQueryResult<Result | null> {
 	const { api, queryClient } = useSignedIn();
 	const { connection } = useServices();
-	const url = `${electionPath(id)}/results`;
+	const url = resultPath(id);
 	const isClosed = status === 'closed';
 	return useQuery<Result | null>({
 		queryKey: [url],

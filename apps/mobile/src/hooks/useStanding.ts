@@ -15,7 +15,7 @@ export interface Standing {
 	/** Opens by the clock. Only the server closes it, since the chair may have added time. */
 	readonly status: ElectionStatus;
 	readonly isOrganizer: boolean;
-	/** The organizer or an admitted voter, who may see the invite code and the results. */
+	/** An organizer, an admitted voter or a member of its group, who may see the results. */
 	readonly isInsider: boolean;
 	readonly canVote: boolean;
 	/** How many people this person could admit now. */
@@ -39,7 +39,7 @@ export function useStanding(election: Election): Standing {
 	return {
 		status,
 		isOrganizer: election.canManage,
-		isInsider: election.inviteCode !== null,
+		isInsider: election.inviteCode !== null || election.me?.state === 'admitted',
 		canVote: votingObstacle(status, election.me) === null,
 		waitingCount: isUnderway(status) ? (election.awaitingReview ?? 0) : 0,
 	};

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useAlerts } from '../api/alerts';
+import { useFollowChair } from '../api/changes';
+import { useIsForeground } from '../hooks/useIsForeground';
 import type { TabRoutes } from '../routes';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { MyElectionsScreen } from '../screens/home/MyElectionsScreen';
@@ -13,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs(): ReactNode {
 	const alerts = useAlerts();
+	useFollowChair(useIsForeground());
 	useArrival(alerts);
 	useReadOnVisit(alerts);
 	return (

@@ -27,7 +27,8 @@ export class Connection {
 		const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
 		// An answer without the header is a proxy's or a Wi-Fi login page's, whatever its status.
 		if (!response || !serverTime) {
-			this.reachable.set(false);
+			// A held request can be called off, or cut by a proxy, with the server still there.
+			if (!request.signal) this.reachable.set(false);
 			throw new ApiFailure();
 		}
 		const failure = response.status >= 400 ? new ApiFailure(response) : null;

@@ -1,0 +1,63 @@
+import { HOUR, MINUTE } from '@quorate/core';
+import { expect, test } from './fixtures';
+
+async function memberOfClub(server) {
+	const [chair, member] = [await server.member('Chair'), await server.member()];
+	const group = await chair.ok('POST /groups', { name: 'Choir', listedOnly: false });
+	await member.join(group);
+	await member.ok('POST /alerts/read');
+	const publish = (fields) =>
+		chair.publish(server.electionInput({ groupId: group.id, isMotion: true, ...fields }));
+	return { chair, member, publish };
+}
+
+test('a phone follows the chair without asking again', async ({ server, openPhone }) => {
+	const { chair, member, publish } = await memberOfClub(server);
+	const phone = await openPhone(member);
+	await phone.sees('Nothing to vote on');
+	// From here on, whatever the phone asks about an election goes unanswered.
+	await phone.page.route(
+		/\/api\/elections/,
+		(route) => route.request().method() !== 'GET' && route.fallback(),
+	);
+
+	const { id } = await publish({
+		opensAt: server.fromNow(30 * MINUTE),
+		closesAt: server.fromNow(HOUR),
+	});
+	await phone.openElection();
+	await phone.sees('Opens in');
+	await chair.ok(`POST /elections/${id}/schedule`, { opensAt: server.fromNow(0) });
+	await phone.sees(/Closes in 5\d minutes/);
+	await chair.ok(`POST /elections/${id}/schedule`, { closesAt: server.fromNow(2.5 * HOUR) });
+	await phone.sees('Closes in 2 hours');
+	await phone.tap('Vote now');
+	await phone.choose('Yes');
+	await phone.cast();
+	await phone.tap('Done', 'See results');
+	await phone.sees('Results are hidden');
+	await chair.ok(`POST /elections/${id}/close`);
+	await phone.sees('Carried');
+	await phone.sees(/1 for, 0 against/);
+});
+
+test('behind a proxy that holds no request, a phone polls and is not offline', async ({
+	server,
+	openPhone,
+}) => {
+	const { member, publish } = await memberOfClub(server);
+	const phone = await openPhone(member);
+	await phone.sees('Nothing to vote on');
+	await phone.page.clock.install();
+	await phone.page.route('**/changes', (route) => route.fulfill({ status: 504 }));
+	const refused = phone.page.waitForResponse('**/changes');
+	await phone.restart();
+	await refused;
+
+	await publish();
+	await expect(async () => {
+		await phone.page.clock.fastForward(11_000);
+		await expect(phone.text('Adopt the budget')).toBeVisible({ timeout: 2000 });
+	}).toPass();
+	await phone.doesNotSee('Offline');
+});
