@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { failureText } from '../../api/failure-text';
 import { ButtonRow } from '../../components/layout/ActionBar';
 import type { Roll } from '../../components/roll/WithRoll';
 import { Caption } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { GroupedCode } from '../../components/ui/GroupedCode';
+import { QrCode } from '../../components/ui/QrCode';
 import { useCopy } from '../../hooks/useCopy';
-import { useFlash } from '../../hooks/useFlash';
-import { useServices } from '../../session/services';
+import { useShare } from '../../hooks/useShare';
 
 export function ShareCard({
 	roll,
@@ -20,17 +19,12 @@ export function ShareCard({
 	readonly onShared?: () => void;
 }): ReactNode {
 	const { t } = useTranslation();
-	const { device } = useServices();
 	const copy = useCopy();
-	const flash = useFlash();
 	const { title, inviteCode: code, inviteLink: link } = roll;
+	const message = code && link ? t('invitations.shareMessage', { link, code, title }) : '';
+	const share = useShare(() => message, onShared);
 	if (!code || !link) return null;
 
-	const share = (): void =>
-		void device.share(t('invitations.shareMessage', { link, code, title })).then(
-			(shared) => shared && onShared?.(),
-			(error: unknown) => flash(failureText(error)),
-		);
 	const copyCode = (): void => {
 		copy(code, t('invitations.copied'));
 		onShared?.();
@@ -38,6 +32,7 @@ export function ShareCard({
 
 	return (
 		<Card>
+			<QrCode link={link} size={200} />
 			<View>
 				<Caption centered>{t('overview.inviteCode')}</Caption>
 				<GroupedCode code={code} />
@@ -47,7 +42,7 @@ export function ShareCard({
 			</View>
 			<ButtonRow>
 				<Button grow icon="copy" label={t('invitations.copy')} onPress={copyCode} />
-				<Button grow icon="share-nodes" label={t('invitations.share')} onPress={share} />
+				<Button grow icon="share-nodes" label={t('invitations.share')} {...share} />
 			</ButtonRow>
 		</Card>
 	);
