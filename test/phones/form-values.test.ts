@@ -8,7 +8,7 @@ import {
 } from '@quorate/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import '../../apps/mobile/src/i18n/setup';
+import '../../apps/mobile/src/i18n/member-words';
 import { errorsOf, toFields } from '../../apps/mobile/src/screens/editor/form-fields';
 import { QUORUM_KINDS } from '../../apps/mobile/src/screens/editor/form-values';
 import { optionRow, withAbstentionAt } from '../../apps/mobile/src/screens/editor/option-rows';

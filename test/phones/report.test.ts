@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '@quorate/core';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { admittedText, reportText } from '../../apps/mobile/src/i18n/report-text';
 import { ruleSentence } from '../../apps/mobile/src/i18n/rule-text';
-import '../../apps/mobile/src/i18n/setup';
+import '../../apps/mobile/src/i18n/member-words';
 import { timeFormat } from '../../apps/mobile/src/i18n/time-format';
 import { newPhone, options, times } from '../support/people';
 import { startTestServer } from '../support/test-server';

@@ -1,5 +1,6 @@
 import { hasSelfie } from '@quorate/core';
 import { lazy, type ReactNode } from 'react';
+import '../i18n/member-words';
 import { BallotPreviewScreen } from '../screens/ballots/BallotPreviewScreen';
 import { CastBallotScreen } from '../screens/ballots/CastBallotScreen';
 import { ReceiptScreen } from '../screens/ballots/ReceiptScreen';

@@ -5,7 +5,6 @@ import {
 	searchKey,
 	type CountryCode,
 } from '@quorate/core';
-import countryNames from 'i18n-iso-countries';
 import englishNames from 'i18n-iso-countries/langs/en.json';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,17 +16,15 @@ import { Icon } from '../../components/ui/Icon';
 import { Tappable } from '../../components/ui/Tappable';
 import { useLook } from '../../theme/useLook';
 
-countryNames.registerLocale(englishNames);
-
-// These have a calling code, but no entry of their own in ISO 3166.
-const OTHER_NAMES: Partial<Record<CountryCode, string>> = {
+const NAMES: Record<CountryCode, string | string[]> = {
+	...englishNames.countries,
+	// These have a calling code, but no entry of their own in ISO 3166.
 	AC: 'Ascension Island',
 	TA: 'Tristan da Cunha',
 };
 
 function describe(id: CountryCode): PickerItem {
-	const [label = OTHER_NAMES[id] ?? id, ...aliases] =
-		countryNames.getName(id, 'en', { select: 'all' }) ?? [];
+	const [label = id, ...aliases] = [NAMES[id]].flat();
 	const detail = `+${getCountryCallingCode(id)}`;
 	return { id, label, detail, aliases: leadsCallingCode(id) ? [...aliases, detail] : aliases };
 }

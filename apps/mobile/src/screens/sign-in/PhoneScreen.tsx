@@ -5,8 +5,7 @@ import {
 	parsePhone,
 	type CountryCode,
 } from '@quorate/core';
-import { useFormik } from 'formik';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../api/sign-in';
 import { ActionBar } from '../../components/layout/ActionBar';
@@ -48,22 +47,19 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 		services.session.ending.subscribe,
 		services.session.ending.get,
 	);
-	const form = useFormik<Values>({
-		initialValues: initialValues(services),
-		validate: ({ typed, country }) =>
-			parsePhone(typed, country)
-				? {}
-				: { typed: t(typed.trim() ? 'problem.phoneInvalid' : 'signIn.phoneEmpty') },
-		onSubmit({ typed, country }) {
-			const phone = parsePhone(typed, country);
-			if (phone && !request.isPending) {
-				request.mutate(phone, { onSuccess: () => navigation.navigate('Code') });
-			}
-		},
-	});
-	const { typed, country } = form.values;
-	const failure = request.variables === parsePhone(typed, country) ? request.error : null;
+	const [{ typed, country }, setValues] = useState(() => initialValues(services));
+	const [hasTried, setTried] = useState(false);
+	const phone = parsePhone(typed, country);
+	const mistake = t(typed.trim() ? 'problem.phoneInvalid' : 'signIn.phoneEmpty');
+	const failure = request.variables === phone ? request.error : null;
 	const refusal = failedWith(failure, 'invalid') ? failure.fields.phone : undefined;
+
+	function submit(): void {
+		setTried(true);
+		if (phone && !request.isPending) {
+			request.mutate(phone, { onSuccess: () => navigation.navigate('Code') });
+		}
+	}
 
 	return (
 		<Screen top="none">
@@ -80,13 +76,16 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 						text={t(`signIn.ending.${ending}.text`)}
 					/>
 				)}
-				<CountryField country={country} onChange={form.handleChange('country')} />
+				<CountryField
+					country={country}
+					onChange={(picked) => setValues({ typed, country: picked })}
+				/>
 				<TextField
 					label={t('signIn.phone')}
 					value={typed}
-					onChangeText={form.handleChange('typed')}
-					onSubmitEditing={() => form.handleSubmit()}
-					error={form.submitCount > 0 ? (form.errors.typed ?? refusal) : undefined}
+					onChangeText={(text) => setValues({ typed: text, country })}
+					onSubmitEditing={submit}
+					error={hasTried && !phone ? mistake : refusal}
 					inputMode="tel"
 					autoComplete="tel"
 				/>
@@ -97,7 +96,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 					kind="filled"
 					label={t('signIn.sendCode')}
 					busy={request.isPending}
-					onPress={form.handleSubmit}
+					onPress={submit}
 				/>
 			</ActionBar>
 		</Screen>

@@ -1,0 +1,34 @@
+import i18next from 'i18next';
+import { alerts } from './en/alerts';
+import { ballots } from './en/ballots';
+import { editor } from './en/editor';
+import { elections } from './en/elections';
+import { home } from './en/home';
+import { invitations } from './en/invitations';
+import { join } from './en/join';
+import { overview } from './en/overview';
+import { participants } from './en/participants';
+import { results } from './en/results';
+import { signInWords } from './setup';
+
+const english = {
+	...signInWords,
+	...alerts,
+	...ballots,
+	...editor,
+	...elections,
+	...home,
+	...invitations,
+	...join,
+	...overview,
+	...participants,
+	...results,
+};
+
+declare module 'i18next' {
+	interface CustomTypeOptions {
+		resources: { translation: typeof english };
+	}
+}
+
+i18next.addResourceBundle('en', 'translation', english);
