@@ -26,6 +26,11 @@ export function chromiumOptions(): LaunchOptions {
 	};
 }
 
+/** What a browser holds for someone who is signed in. */
+export function storedSignIn({ user, ...tokens }: SignIn): Record<string, string> {
+	return { [VAULT_KEY]: JSON.stringify(tokens), [`${STORAGE_PREFIX}user`]: JSON.stringify(user) };
+}
+
 /** Makes a tab, before it first loads the preview, a phone that is signed in and has switches on. */
 export async function preparePhone(
 	page: Page,
@@ -33,11 +38,7 @@ export async function preparePhone(
 	switches: readonly string[] = [],
 ): Promise<void> {
 	const stored = Object.fromEntries(switches.map((name) => [SWITCH_PREFIX + name, 'true']));
-	if (signIn) {
-		const { user, ...tokens } = signIn;
-		stored[VAULT_KEY] = JSON.stringify(tokens);
-		stored[`${STORAGE_PREFIX}user`] = JSON.stringify(user);
-	}
+	if (signIn) Object.assign(stored, storedSignIn(signIn));
 	await page.addInitScript((entries) => {
 		if (location.protocol === 'http:' && !sessionStorage.prepared) {
 			Object.assign(sessionStorage, entries, { prepared: 'true' });

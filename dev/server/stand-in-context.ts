@@ -27,6 +27,8 @@ export function standInContext(
 		mail: new CapturingMail(),
 		clock: new MovableClock(),
 		log: createLog(logTo),
+		// Unbuilt, so it gives the page without the app. The preview shows the app.
+		webAppFolder: 'apps/web',
 		settings: {
 			PUBLIC_URL: 'https://vote.example.org',
 			TRUST_PROXY: 0,

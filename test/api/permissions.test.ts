@@ -22,6 +22,9 @@ const ROLES = [
 // prettier-ignore
 const ANSWERS = {
 	'GET /health':                      [200, 200, 200, 200, 200, 200, 200],
+	'GET /.well-known/assetlinks.json': [404, 404, 404, 404, 404, 404, 404],
+	'GET /.well-known/apple-app-site-association': [404, 404, 404, 404, 404, 404, 404],
+	'GET /':                            [200, 200, 200, 200, 200, 200, 200],
 	'GET /i/:code':                     [200, 200, 200, 200, 200, 200, 200],
 	'POST /auth/phone':                 [204, 204, 204, 204, 204, 204, 204],
 	'POST /auth/verify':                [400, 400, 400, 400, 400, 400, 400],

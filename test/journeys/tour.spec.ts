@@ -190,7 +190,4 @@ test('joining, long text, loading and failing are accessible', async ({ server, 
 	await inspect(phone, 'home-loading', 'To vote');
 	fail();
 	await inspect(phone, 'home-failed', 'This could not be loaded');
-
-	await phone.page.goto(`${server.url}/i/${election.inviteCode}`);
-	await inspect(phone, 'invite-page', election.inviteCode);
 });

@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 
 export default function buildServer() {
-	execSync('npm run build', { stdio: 'pipe' });
+	// The web app is left to the journeys, which are the only tests that open it.
+	execSync('npm run build --workspace @quorate/server', { stdio: 'pipe' });
 }

@@ -11,10 +11,10 @@ import { electionRoutes } from './features/elections/routes';
 import { followingRoutes } from './features/following/routes';
 import { Watcher } from './features/following/watcher';
 import { groupRoutes } from './features/groups/routes';
-import { invitePageRoutes } from './features/invitations/page-routes';
 import { invitationRoutes } from './features/invitations/routes';
 import { participantRoutes } from './features/participants/routes';
 import { resultRoutes } from './features/results/routes';
+import { webAppRoutes } from './features/web-app/routes';
 import { answerErrors } from './http/answer-errors';
 import { boundInput } from './http/bound-input';
 import { shedPolls } from './http/overload';
@@ -52,7 +52,7 @@ export function createApp(context: Context, { scheduler, outbox, watcher }: Back
 	app.use(groupRoutes(context));
 	app.use(accountRoutes(context));
 	app.use(invitationRoutes(context, outbox));
-	app.use(invitePageRoutes(context));
+	app.use(webAppRoutes(context));
 	app.get('/health', async (_req, res) => {
 		await context.store.ping().catch(() => {
 			throw new Refusal('unavailable');

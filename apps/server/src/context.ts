@@ -17,6 +17,8 @@ export interface Context {
 	readonly clock: Clock;
 	readonly keys: Keys;
 	readonly log: Logger;
+	/** Holds the web app's `index.html` and `assets`. */
+	readonly webAppFolder: string;
 	readonly settings: Pick<
 		Settings,
 		| 'PUBLIC_URL'
@@ -25,5 +27,8 @@ export interface Context {
 		| 'SMS_COUNTRIES'
 		| 'IOS_APP_URL'
 		| 'ANDROID_APP_URL'
+		| 'IOS_APP_ID'
+		| 'ANDROID_APP_ID'
+		| 'ANDROID_CERT_SHA256'
 	>;
 }

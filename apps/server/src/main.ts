@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { deriveKeys } from './crypto/keys';
 import { openDatabase } from './database/data-source';
 import { loadEnvFile } from './env-file';
@@ -21,6 +22,7 @@ async function serveUntilSignalled(): Promise<void> {
 		keys,
 		log,
 		store: database.store,
+		webAppFolder: fileURLToPath(new URL('../../web/dist', import.meta.url)),
 		clock: { now: (): Date => new Date() },
 		sms: gatewaySender(settings.SMS_GATEWAY_URL, settings.SMS_SUCCESS_PATTERN),
 		mail:

@@ -28,7 +28,7 @@ const pattern = v.pipe(
 	}),
 );
 
-const countries = v.pipe(
+const capitalList = v.pipe(
 	v.string(),
 	v.transform((list) =>
 		list
@@ -36,8 +36,21 @@ const countries = v.pipe(
 			.split(/[\s,]+/)
 			.filter(Boolean),
 	),
+);
+
+const countries = v.pipe(
+	capitalList,
 	v.array(v.picklist(getCountries(), 'must be a two-letter country code, such as GB')),
 	v.nonEmpty('must name a country'),
+);
+
+const shapedLike = (shape: RegExp, example: string): v.GenericSchema<string> =>
+	v.pipe(v.string(), v.regex(shape, `must look like ${example}`));
+
+const fingerprints = v.pipe(
+	capitalList,
+	v.array(shapedLike(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, '14:6D:E9:…, with 32 pairs')),
+	v.nonEmpty('must hold a fingerprint'),
 );
 
 const SettingsSchema = v.object(
@@ -67,6 +80,9 @@ const SettingsSchema = v.object(
 		PORT: v.optional(wholeNumber(0, 65535), '4000'),
 		IOS_APP_URL: v.optional(webUrl),
 		ANDROID_APP_URL: v.optional(webUrl),
+		IOS_APP_ID: v.optional(shapedLike(/^[A-Z0-9]{10}(\.[\w-]+)+$/, 'ABCDE12345.app.quorate')),
+		ANDROID_APP_ID: v.optional(shapedLike(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'app.quorate')),
+		ANDROID_CERT_SHA256: v.optional(fingerprints),
 	},
 	'is required',
 );
@@ -76,7 +92,10 @@ export type Settings = v.InferOutput<typeof SettingsSchema>;
 /** A reason not to start that the operator can fix. Its message names the setting. */
 export class SettingsError extends Error {}
 
-const MAIL_SETTINGS = ['SMTP_URL', 'MAIL_FROM', 'OPERATOR_EMAIL'];
+const ALL_OR_NONE = {
+	mail: ['SMTP_URL', 'MAIL_FROM', 'OPERATOR_EMAIL'],
+	'Android link': ['ANDROID_APP_ID', 'ANDROID_CERT_SHA256'],
+};
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
 	// A setting left blank in an env file counts as not set.
@@ -84,10 +103,11 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
 	const parsed = v.safeParse(SettingsSchema, given, { abortPipeEarly: true });
 	const faults = (parsed.issues ?? []).map((issue) => `${v.getDotPath(issue)} ${issue.message}.`);
 
-	const missingForMail = MAIL_SETTINGS.filter((name) => !(name in given));
-	if (missingForMail.length < MAIL_SETTINGS.length) {
+	for (const [purpose, names] of Object.entries(ALL_OR_NONE)) {
+		const missing = names.filter((name) => !(name in given));
+		if (missing.length === names.length) continue;
 		faults.push(
-			...missingForMail.map((name) => `${name} is required with the other mail settings.`),
+			...missing.map((name) => `${name} is required with the other ${purpose} settings.`),
 		);
 	}
 	if (!parsed.success || faults.length > 0) throw new SettingsError(faults.join('\n'));

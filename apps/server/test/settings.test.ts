@@ -33,6 +33,8 @@ test.each([
 	['SMS_SUCCESS_PATTERN', '('],
 	['SMS_DAILY_LIMIT', '20,000'],
 	['IOS_APP_URL', 'javascript:alert(1)'],
+	['IOS_APP_ID', 'app.quorate'],
+	['ANDROID_APP_ID', 'quorate'],
 ])('%s=%s is refused by name', (name, value) => {
 	expect(() => readSettings({ ...REQUIRED, [name]: value })).toThrow(`${name} must`);
 });
@@ -41,6 +43,17 @@ test('SMS_COUNTRIES is a list of ISO codes', () => {
 	const read = (SMS_COUNTRIES) => readSettings({ ...REQUIRED, SMS_COUNTRIES }).SMS_COUNTRIES;
 	expect(read('gb, IE')).toEqual(['GB', 'IE']);
 	expect(() => read('UK')).toThrow(/^SMS_COUNTRIES.* such as GB/);
+});
+
+test('Android links take the package and one or more fingerprints', () => {
+	const read = (ANDROID_CERT_SHA256) =>
+		readSettings({ ...REQUIRED, ANDROID_APP_ID: 'app.quorate', ANDROID_CERT_SHA256 });
+	const print = (pair) => Array(32).fill(pair).join(':');
+	expect(read(`${print('0a')}, ${print('FF')}`).ANDROID_CERT_SHA256).toEqual(
+		['0A', 'FF'].map(print),
+	);
+	expect(() => read(print('0A').slice(3))).toThrow(/^ANDROID_CERT_SHA256.* 32 pairs/);
+	expect(() => read('')).toThrow('ANDROID_CERT_SHA256 is required');
 });
 
 test('mail takes all three settings or none', () => {

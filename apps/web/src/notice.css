@@ -7,7 +7,9 @@
 	overflow-y: auto;
 	color: var(--ink);
 	font:
-		1rem/1.5 system-ui,
+		1rem/1.5 -apple-system,
+		BlinkMacSystemFont,
+		'Segoe UI',
 		Roboto,
 		sans-serif;
 	text-align: center;
