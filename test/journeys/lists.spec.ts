@@ -3,6 +3,7 @@ import { expect, test } from './fixtures';
 import { inspect } from './inspect';
 
 const FIELD = 'Names and numbers';
+const ONE_INVITATION = /\/invitations\/[\w-]{36}$/;
 
 async function invitePeople(openPhone, chair, tab) {
 	const phone = await openPhone(chair);
@@ -122,7 +123,7 @@ test('removing, texting and retrying show as done when their replies are lost', 
 	await chair.ok(`POST ${path}/list`, { people });
 	const phone = await invitePeople(openPhone, chair, 'List');
 
-	await phone.loseReply(/\/invitations\/[\w-]{36}$/);
+	await phone.loseReply(ONE_INVITATION);
 	await phone.tap('Remove Ada', 'Remove');
 	await phone.sees('Removed');
 
@@ -136,6 +137,26 @@ test('removing, texting and retrying show as done when their replies are lost', 
 	await phone.tap('Retry Cy');
 	await phone.doesNotSee(/Retry|cannot be reached/);
 	expect(invitationsTo(server, numbers)).toEqual([0, 1, 1]);
+});
+
+test('a refused number holds up no other, and an unconfirmed text is not called sent', async ({
+	server,
+	openPhone,
+}) => {
+	const { chair, election } = await server.meeting();
+	const [number, bo] = [newPhone(), await server.member('Bo')];
+	server.settings.SMS_COUNTRIES = ['GB'];
+	server.sms.hangsFor = (to) => to === number;
+	const phone = await invitePeople(openPhone, chair, 'Add people');
+	await phone.type(FIELD, `Uwe +4915123456701\nAda ${number}\nBo ${bo.phone}\nSam +12015550123`);
+	await phone.tap('Add and text');
+	await phone.sees('2 people added', '2 numbers were refused', 'that country', 'Not confirmed');
+
+	await phone.page.route(ONE_INVITATION, (route) => bo.join(election).then(() => route.continue()));
+	await phone.tap('Remove Bo', 'Remove');
+	await phone.sees('has joined in the meantime');
+	await phone.tab('Add people');
+	await expect(phone.field(FIELD)).toHaveValue(/^Uwe.*\nSam/);
 });
 
 test('Admit holds to the selfie that was seen, and can name a listed person', async ({
@@ -192,6 +213,8 @@ test("a group's code is found in a message, and its members are managed", async 
 	await newcomer.loseReply('**/join');
 	await newcomer.tap('Accept');
 	await expect.poll(async () => (await chair.ok(`GET ${path}`)).awaitingReview).toBe(1);
+	// Cy joined without review, and can be admitted without a selfie.
+	await chair.ok(`PATCH ${path}`, { requireReview: true });
 
 	const phone = await openPhone(chair);
 	await phone.tab('Organizing');

@@ -83,7 +83,8 @@ export function useAddingPeople(roll: RollKey, onAdded: () => void): AddingPeopl
 				: { ...none, refused: [], withTexts, done: 0, skipped: problems.length };
 		while (soFar.done < people.length) {
 			setProgress(soFar);
-			const batch = people.slice(soFar.done, soFar.done + PEOPLE_PER_REQUEST);
+			// From the end, since the list shows the latest batch first.
+			const batch = people.slice(0, people.length - soFar.done).slice(-PEOPLE_PER_REQUEST);
 			soFar = sum(soFar, await addPeople(api, roll, batch, withTexts), batch.length);
 		}
 		setTyped([...linesToKeep(problems, country), ...soFar.refused.map(asLine)].join('\n'));

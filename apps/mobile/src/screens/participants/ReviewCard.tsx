@@ -1,4 +1,9 @@
-import type { Participant, ParticipantState, ReviewDecision } from '@quorate/core';
+import {
+	FORMER_MEMBER,
+	type Participant,
+	type ParticipantState,
+	type ReviewDecision,
+} from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,8 +49,9 @@ export function ReviewCard({ roll, participant, hasLeft, askWho }: Props): React
 	const isOpen = roll.phase === 'underway' && !review.data && (!hasLeft || review.isPending);
 	const { style: keptHeight, onLayout } = useKeptHeight(isOpen);
 
-	// A former member has no selfie left to be admitted on.
-	const canAdmit = isOpen && (selfieUrl !== null || !roll.requireReview);
+	// No selfie alone says nothing: it also stays hidden for those who joined before review was on.
+	const isFormerMember = selfieUrl === null && name === FORMER_MEMBER;
+	const canAdmit = isOpen && !isFormerMember;
 	const canReject = isOpen && state === 'awaiting_review';
 	const outcome =
 		hasLeft && !review.data
