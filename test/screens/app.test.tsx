@@ -222,3 +222,18 @@ test('a verdict is announced, and the names to share run past one page', async (
 	await tap('Share names of those admitted');
 	await waitFor(() => expect(device.share.mock.lastCall[0].match(/^Voter/gm)).toHaveLength(51));
 });
+
+test('a keystroke among 20 options renders only its own field', async () => {
+	await launch(await server.member());
+	await sees('Nothing to vote on');
+	await tap('Create election');
+	await type('Option 1', Array.from({ length: 20 }, (_, index) => `Name ${index}`).join('\n'));
+	await screen.findByLabelText('Option 20');
+	const fields = () => screen.getAllByLabelText(/^(Title|Option \d+)$/).map(({ props }) => props);
+
+	const before = fields();
+	await type('Option 7', 'Name 6a');
+	await screen.findByDisplayValue('Name 6a');
+	const rendered = fields().filter((props) => !before.includes(props));
+	expect(rendered.map(({ value }) => value)).toEqual(['Name 6a']);
+});
