@@ -21,7 +21,8 @@ export function FormNotice({ form }: { readonly form: ElectionFormState }): Reac
 	const { t } = useTranslation();
 	const { sending, isConfirming, wasRestored } = form;
 	if (sending.conflict) return <ConflictNotice saved={sending.conflict} form={form} />;
-	if (!isConfirming && (sending.error || sending.progress))
+	if (!isConfirming && (sending.error || sending.progress)) {
 		return <SendingNotice sending={sending} />;
+	}
 	return wasRestored && <Callout icon="clock-rotate-left" text={t('editor.restored')} />;
 }
