@@ -237,5 +237,6 @@ test("a group's code is found in a message, and its members are managed", async 
 		admitted: 2,
 		organizers: [{ userId: chair.id }],
 	});
-	await newcomer.doesNotSee('cannot be reached');
+	await newcomer.doesNotSee(/Join a group|cannot be reached/);
+	await newcomer.sees('Rowing club');
 });
