@@ -30,6 +30,7 @@ export * from './results/instant-runoff';
 export * from './results/places';
 export * from './results/plurality';
 export * from './results/reading';
+export * from './results/runoff';
 export * from './results/trust-rank';
 export * from './results/types';
 export * from './results/verdict';

@@ -1,5 +1,5 @@
 import { toMillis, type Instant } from '../time';
-import type { ElectionStatus, ResultVisibility } from './types';
+import type { Election, ElectionStatus, ResultVisibility } from './types';
 
 export interface Schedule<Time extends Instant = Instant> {
 	readonly opensAt: Time;
@@ -30,6 +30,14 @@ export function hasEnded(status: ElectionStatus): status is 'closed' | 'cancelle
 
 export function showsResults(status: ElectionStatus, visibility: ResultVisibility): boolean {
 	return status === 'closed' || (status === 'open' && visibility === 'live');
+}
+
+/** A hidden count is destroyed with the vote's withdrawal. */
+export function hasCount(
+	status: ElectionStatus,
+	{ withdrawal, resultVisibility }: Pick<Election, 'withdrawal' | 'resultVisibility'>,
+): boolean {
+	return withdrawal ? resultVisibility === 'live' : showsResults(status, resultVisibility);
 }
 
 export type ElectionAction = 'open' | 'close' | 'cancel';
