@@ -1,10 +1,11 @@
-import type { Election, ElectionInput } from '@quorate/core';
+import type { Election, ElectionInput, ListedPerson } from '@quorate/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ApiClient } from '../session/api-client';
 import { failedWith } from '../session/failure';
 import { IN_MEMORY_ONLY } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
+import { addAll, halfSavedRevision, removeAllBut } from './draft-list';
 import { cacheElection, electionPath, useElectionChange, type ElectionChange } from './elections';
 import type { Attempt } from './save-attempt';
 
@@ -22,30 +23,61 @@ async function orAsItStands(
 	}
 }
 
-function publish(api: ApiClient, { id, revision }: Election): Promise<Election> {
-	return orAsItStands(api, id, api.post(`${electionPath(id)}/open`, { ifRevision: revision }));
+export interface Publishing {
+	/** Whether to text the invitation to those on the list. */
+	readonly textList: boolean;
 }
 
-interface SaveRequest extends Attempt {
+function publish(api: ApiClient, draft: Election, publishing: Publishing): Promise<Election> {
+	const body = { ...publishing, ifRevision: draft.revision };
+	return orAsItStands(api, draft.id, api.post(`${electionPath(draft.id)}/open`, body));
+}
+
+interface SaveRequest {
 	readonly fields: ElectionInput & { readonly id: string };
+	readonly revision: string;
 	/** The revisions that it may overwrite. */
 	readonly replaces: readonly string[];
+	readonly publishing?: Publishing;
+	readonly list: {
+		readonly people: readonly ListedPerson[];
+		/** Whether they take the place of whoever an earlier try listed. */
+		readonly isWhole: boolean;
+		readonly onProgress: (percent: number) => void;
+	};
 }
 
 async function save(
 	api: ApiClient,
-	{ fields, revision, replaces, publishes }: SaveRequest,
+	{ fields, revision, replaces, publishing, list }: SaveRequest,
 ): Promise<Election> {
+	const { id } = fields;
+	const halfSaved = halfSavedRevision(id);
+	const hasPeople = list.people.length > 0;
 	// An id that is taken gives the stored election, unchanged.
-	let election = await api.post<Election>('/elections', { ...fields, revision });
-	const isDraftAt = (revisions: readonly string[]): boolean =>
+	let election = await api.post<Election>('/elections', {
+		...fields,
+		revision: hasPeople ? halfSaved : revision,
+	});
+	const isDraftAt = (...revisions: readonly string[]): boolean =>
 		election.status === 'draft' && revisions.includes(election.revision);
+	const saveAs = (named: string): Promise<Election> => {
+		const changes = { ...fields, revision: named, ifRevision: election.revision };
+		return orAsItStands(api, id, api.patch(electionPath(id), changes));
+	};
 
-	if (election.revision !== revision && isDraftAt(replaces)) {
-		const changes = { ...fields, revision, ifRevision: election.revision };
-		election = await orAsItStands(api, fields.id, api.patch(electionPath(fields.id), changes));
+	const hasLeftovers = list.isWhole && !election.group && election.turnout.notJoined > 0;
+	const changesList = hasPeople || hasLeftovers;
+	if (election.revision !== revision && isDraftAt(...replaces)) {
+		election = await saveAs(changesList ? halfSaved : revision);
 	}
-	return publishes && isDraftAt([revision]) ? publish(api, election) : election;
+	if ((changesList || list.isWhole) && isDraftAt(halfSaved)) {
+		// Moving into a group empties the list by itself.
+		if (hasLeftovers && !fields.groupId) await removeAllBut(api, id, list.people);
+		await addAll(api, id, list.people, list.onProgress);
+		election = await saveAs(revision);
+	}
+	return publishing && isDraftAt(revision) ? publish(api, election, publishing) : election;
 }
 
 /** Gives the election as the server has it afterwards. Its revision says whose save that is. */
@@ -54,8 +86,8 @@ export function useSaveElection(): ElectionChange<SaveRequest> {
 }
 
 /** Publishes a draft only as it was seen, and gives the election as the server has it afterwards. */
-export function usePublishDraft(): ElectionChange<Election> {
-	return useElectionChange(publish);
+export function usePublishDraft(draft: Election): ElectionChange<Publishing> {
+	return useElectionChange((api, publishing: Publishing) => publish(api, draft, publishing));
 }
 
 /** What the server has after an attempt that got no answer: null for nothing, undefined until it says. */

@@ -2,6 +2,7 @@ import { closingProblem, scheduleOnPublishing, type Election } from '@quorate/co
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { halfSavedRevision } from '../../api/draft-list';
 import { usePublishDraft } from '../../api/drafts';
 import { useFlash } from '../../hooks/useFlash';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -22,8 +23,8 @@ export function PublishDraftSheet({ draft, onDismiss }: Props): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useStack();
 	const flash = useFlash();
-	const request = usePublishDraft();
 	const [seen] = useState(draft);
+	const request = usePublishDraft(seen);
 	const form = `edit:${draft.id}` as const;
 	const unsavedEdit = useStoredInput(form, AnyFormSchema);
 	const problem = useServerTime(
@@ -46,11 +47,19 @@ export function PublishDraftSheet({ draft, onDismiss }: Props): ReactNode {
 		navigation.navigate('Editor', { form, draft });
 	}
 
+	if (seen.revision === halfSavedRevision(seen.id)) {
+		return (
+			<PublishSheet election={seen} hasList={false} onDismiss={onDismiss}>
+				<Callout tone="error" title={t('publish.halfSavedTitle')} text={t('publish.halfSaved')} />
+			</PublishSheet>
+		);
+	}
 	return (
 		<PublishSheet
 			election={seen}
 			request={request}
-			onConfirm={() => request.mutate(seen)}
+			hasList={draft.turnout.notJoined > 0}
+			onConfirm={request.mutate}
 			onDismiss={onDismiss}
 			{...(problem && { problem, confirmLabel: t('publish.changeTimes'), onConfirm: edit })}
 		>

@@ -5,13 +5,16 @@ import {
 	type ElectionFields,
 	type Problem,
 } from '@quorate/core';
-import type { ComponentProps, ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Publishing } from '../../api/drafts';
 import { useServerTime } from '../../hooks/useServerTime';
 import { ruleSentence } from '../../i18n/rule-text';
+import { votersText, type Admission } from '../../i18n/voters-text';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
+import { ChoiceCard } from '../ui/ChoiceCard';
 import { Fact } from '../ui/Fact';
 import { TYPE_ICONS } from './ElectionLabels';
 import { ScheduleSentence } from './ScheduleSentence';
@@ -21,16 +24,27 @@ const MAX_LISTED_LENGTH = 80;
 
 interface Props extends Pick<
 	ComponentProps<typeof ConfirmSheet>,
-	'request' | 'failure' | 'onConfirm' | 'onDismiss' | 'children'
+	'request' | 'failure' | 'onDismiss' | 'children'
 > {
-	readonly election: Election | ElectionFields;
+	readonly election: (Election | ElectionFields) & Admission;
+	readonly hasList: boolean;
+	readonly onConfirm?: (publishing: Publishing) => void;
 	/** Why its times cannot be published. */
 	readonly problem?: Problem;
 	readonly confirmLabel?: string;
 }
 
-export function PublishSheet({ election, problem, children, ...sheet }: Props): ReactNode {
+export function PublishSheet({
+	election,
+	hasList,
+	problem,
+	onConfirm,
+	children,
+	...sheet
+}: Props): ReactNode {
 	const { t } = useTranslation();
+	const [wantsTexts, setWantsTexts] = useState(true);
+	const offersTexts = hasList && !election.group && !problem;
 	const opensLate = useServerTime(
 		(now) => election.timing.opens === 'picked' && toMillis(election.opensAt) < now,
 	);
@@ -46,22 +60,28 @@ export function PublishSheet({ election, problem, children, ...sheet }: Props): 
 			title={t('publish.title')}
 			confirmLabel={t('publish.confirm')}
 			dismissLabel={t('publish.notYet')}
+			onConfirm={onConfirm && (() => onConfirm({ textList: offersTexts && wantsTexts }))}
 			{...sheet}
 		>
 			{problem ? <Callout tone="error" text={t(`problem.${problem}`)} /> : children}
 			<AppText bold>{election.title}</AppText>
+			{offersTexts && (
+				<ChoiceCard
+					id="textList"
+					role="checkbox"
+					label={t('publish.textList')}
+					checked={wantsTexts}
+					onChoose={() => setWantsTexts(!wantsTexts)}
+				/>
+			)}
 			<Fact large icon={TYPE_ICONS[election.type]} text={ballot} />
 			<Fact large icon="book" text={ruleSentence(election)} />
 			{!problem && (
 				<ScheduleSentence large scheduleAt={(now) => scheduleOnPublishing(election, now)} />
 			)}
 			{opensLate && !problem && <Callout text={t('publish.opensLate')} />}
+			<Fact large icon="users" text={votersText(election)} />
 			<Fact large icon="lock" text={t('publish.locks')} />
-			<Fact
-				large
-				icon="users"
-				text={t(election.requireReview ? 'editor.requireReviewHint' : 'overview.reviewOff')}
-			/>
 		</ConfirmSheet>
 	);
 }

@@ -32,7 +32,7 @@ export function ChipChoice({ label, chips, hint, grid }: Props): ReactNode {
 						onPress={() => !chip.checked && chip.onPress()}
 						style={tw.style(
 							'min-h-12 items-center justify-center rounded-lg',
-							grid ? 'min-w-[16.6%]' : 'border border-line bg-card px-3.5',
+							grid ? 'min-w-[16.6%]' : 'max-w-full border border-line bg-card px-3.5 py-1',
 							chip.checked && 'border-primary bg-primary',
 						)}
 					>

@@ -6,9 +6,13 @@ export const overview = {
 		dueToClose: 'Due to close, unless time was added',
 		withdrawnTitle: 'Withdrawn, so nothing was decided',
 		draftText: 'Only you can see this draft. Publish it to get its invite code.',
+		groupDraftText:
+			'Only the group’s organizers can see this draft. Publish it to put it to the members.',
 		cancelledText: 'This election was cancelled before voting opened.',
 		waitingText:
 			'The organizer checks your selfie before you can vote. This screen updates by itself.',
+		unlistedText:
+			'The organizer has to admit you before you can vote. This screen updates by itself.',
 		neverAdmittedText: 'The election ended before you were admitted.',
 		rejectedText:
 			'The organizer did not admit you to this election. Speak to them if this is a mistake.',
@@ -40,8 +44,6 @@ export const overview = {
 			live: 'Results are live while voting is open.',
 			after_close: 'Results show after voting closes.',
 		},
-		reviewOn: 'The organizer reviews each voter’s selfie.',
-		reviewOff: 'Anyone with the code can vote.',
 		inviteCode: 'Invite code',
 		showCodeHint: 'Tap to show it to the room',
 		roomSteps: 'Open Quorate, tap “Enter invite code” and type',
@@ -52,6 +54,34 @@ export const overview = {
 		whoJoined: 'Who joined',
 		reviewPeople: 'Review participants',
 		duplicate: 'Duplicate',
+		list_zero: 'Nobody on the list yet',
+		list_one: '{{count}} person on the list',
+		list_other: '{{count}} people on the list',
+	},
+	voters: {
+		anyone: 'Anyone with the code can vote.',
+		list: 'People on the list can vote once they join. Anyone else waits to be admitted.',
+		review: 'The organizer reviews each voter’s selfie.',
+		group: 'Members of {{name}} can vote.',
+	},
+	followUp: {
+		next: 'Next vote, same people',
+		redo: 'Redo this vote',
+		runoff: 'Start a runoff',
+		runoffTitle: 'Runoff: {{title}}',
+	},
+	samePeople: {
+		title: 'Keep these people together',
+		text: 'They become a group, and get each of its votes without a new code. They are told so, and can leave.',
+		name: 'Group name',
+		suggestedName: '{{name}}’s group',
+		admitLatecomers: 'Latecomers need admitting',
+		latecomers: {
+			list: 'Anyone new waits for you, unless they are on your list.',
+			review: 'Anyone new waits until you have seen their selfie.',
+			anyone: 'Anyone with the code can join and vote.',
+		},
+		confirm: 'Continue',
 	},
 	chair: {
 		openNow: {
@@ -80,6 +110,19 @@ export const overview = {
 			notLater: 'Pick a time after {{time}}',
 			done: 'Voting stays open until {{time}}',
 		},
+		remind: {
+			action: 'Remind those who have not voted',
+			title: 'Text a reminder?',
+			text_one:
+				'It goes to at most {{count}} person, and you are not told who. You can send one every 12 hours.',
+			text_other:
+				'It goes to at most {{count}} people, and you are not told who. You can send one every 12 hours.',
+			confirm: 'Send reminder',
+			done: 'The reminder is on its way',
+			tooSoonTitle: 'No more reminders for now',
+			tooSoon:
+				'One went out in the last 12 hours, or today’s texts would not cover it. Try again in {{wait}}.',
+		},
 		close: {
 			action: 'Close early',
 			title: 'Close voting now?',
@@ -89,7 +132,7 @@ export const overview = {
 			confirm: 'Close voting',
 		},
 		withdraw: {
-			action: 'Withdraw',
+			action: 'Withdraw and redo',
 			title: 'Withdraw this vote?',
 			text: {
 				after_close:

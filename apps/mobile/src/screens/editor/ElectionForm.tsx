@@ -1,19 +1,22 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PublishSheet } from '../../components/election/PublishSheet';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Fact } from '../../components/ui/Fact';
 import type { StoredInput } from '../../hooks/useStoredInput';
 import { ruleSentence } from '../../i18n/rule-text';
+import { votersText } from '../../i18n/voters-text';
 import { useStack } from '../../routes';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { DiscardButton } from './DiscardButton';
-import { fieldsSoFar } from './form-fields';
+import { fieldsSoFar, sharesInForce } from './form-fields';
 import type { FormValues } from './form-values';
-import { FormNotice, SendingNotice } from './FormNotice';
+import { FormNotice, ListProgress, SendingNotice } from './FormNotice';
 import { OptionsSection } from './OptionsSection';
 import { PicksSection } from './PicksSection';
 import { QuestionSection } from './QuestionSection';
@@ -23,6 +26,7 @@ import { SettingsSection } from './SettingsSection';
 import { TypeSection } from './TypeSection';
 import { useElectionForm } from './useElectionForm';
 import { useErrorAnchors } from './useErrorAnchors';
+import { VotersSection } from './VotersSection';
 
 interface Props {
 	readonly editsDraft: boolean;
@@ -37,7 +41,8 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 	const { connection } = useServices();
 	const navigation = useStack();
 	const form = useElectionForm(start, stored);
-	const { values, errors, change, sending, isConfirming } = form;
+	const { values, errors, change, sending, isConfirming, reading } = form;
+	const [startedInGroup] = useState(values.group !== null);
 	const setback = sending.conflict ?? sending.error;
 	const { scroll, content, anchor } = useErrorAnchors(errors, form.refusals);
 	const section = { errors, change, anchor };
@@ -60,6 +65,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 			<ScreenBody ref={scroll}>
 				<View ref={content} collapsable={false} style={tw`gap-6`}>
 					<FormNotice form={form} />
+					{startedInGroup && <Fact icon="users" text={votersText(values)} />}
 					<QuestionSection {...section} title={values.title} description={values.description} />
 					<TypeSection {...section} type={values.type} />
 					{values.type === 'open' ? (
@@ -80,8 +86,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 						isMotion={fields.isMotion}
 						type={values.type}
 						needed={values.needed}
-						base={values.base}
-						quorumKind={values.quorumKind}
+						{...sharesInForce(values)}
 						quorumSize={values.quorumSize}
 						knowsEligible={values.knowsEligible}
 					/>
@@ -91,15 +96,20 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 						closesAt={values.closesAt}
 						lengthMs={values.lengthMs}
 					/>
-					<SettingsSection
+					<SettingsSection {...section} resultVisibility={values.resultVisibility} />
+					<VotersSection
 						{...section}
-						resultVisibility={values.resultVisibility}
+						group={values.group}
+						listedOnly={values.listedOnly}
 						requireReview={values.requireReview}
+						list={values.list}
+						alreadyListed={values.alreadyListed}
+						reading={reading}
 					/>
 					<Button icon="eye" label={t('editor.preview')} onPress={preview} />
 				</View>
 			</ScreenBody>
-			<ActionBar>
+			<ActionBar above={isConfirming ? null : <ListProgress sending={sending} />}>
 				<Button
 					grow
 					label={t('editor.saveDraft')}
@@ -110,12 +120,20 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 			</ActionBar>
 			{isConfirming && (
 				<PublishSheet
-					election={fields}
+					election={{ ...fields, group: values.group, listedOnly: values.listedOnly }}
+					hasList={reading.people.length + values.alreadyListed > 0}
 					request={sending}
 					failure={<SendingNotice sending={sending} />}
 					onConfirm={form.publish}
 					onDismiss={form.stopConfirming}
-				/>
+				>
+					{reading.problems.length > 0 && (
+						<Callout
+							tone="warning"
+							text={t('publish.skipped', { count: reading.problems.length })}
+						/>
+					)}
+				</PublishSheet>
 			)}
 		</Screen>
 	);

@@ -61,6 +61,7 @@ function QuorumFields({ quorumKind, quorumSize, knowsEligible, errors, change }:
 		<>
 			<ChipChoice
 				label={t('editor.quorum')}
+				hint={knowsEligible ? undefined : t('editor.sharesNeedList')}
 				chips={kinds.map((value) => ({
 					label: t(`editor.quorumKind.${value}`),
 					checked: value === quorumKind,

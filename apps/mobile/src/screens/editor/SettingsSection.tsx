@@ -2,16 +2,14 @@ import { RESULT_VISIBILITIES } from '@quorate/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipChoice } from '../../components/ui/ChipChoice';
-import { ChoiceCard } from '../../components/ui/ChoiceCard';
 import { Fact } from '../../components/ui/Fact';
 import { FormSection } from './FormSection';
 import type { SectionProps } from './section-props';
 
 export const SettingsSection = memo(function SettingsSection({
 	resultVisibility,
-	requireReview,
 	change,
-}: SectionProps<'resultVisibility' | 'requireReview'>): ReactNode {
+}: SectionProps<'resultVisibility'>): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<FormSection title={t('editor.settings')}>
@@ -28,14 +26,6 @@ export const SettingsSection = memo(function SettingsSection({
 			) : (
 				<Fact icon="eye-slash" text={t('editor.hiddenNote')} />
 			)}
-			<ChoiceCard
-				id="requireReview"
-				role="checkbox"
-				label={t('editor.requireReview')}
-				detail={t('editor.requireReviewHint')}
-				checked={requireReview}
-				onChoose={() => change({ requireReview: !requireReview })}
-			/>
 		</FormSection>
 	);
 });

@@ -31,8 +31,20 @@ function upToOptionCount(count: number, { options }: FormValues): number {
 	return Math.min(count, Math.max(1, filledRows(options).length));
 }
 
-function quorumOf({ quorumKind, quorumSize }: FormValues): Quorum | null {
-	const digits = plainCharacters(quorumSize).trim();
+/** A share of the eligible lapses while neither a list nor a group says who they are. */
+export function sharesInForce(values: FormValues): Pick<FormValues, 'base' | 'quorumKind'> {
+	const { base, quorumKind, knowsEligible } = values;
+	return {
+		base: knowsEligible || base !== 'eligible' ? base : 'votes',
+		quorumKind: knowsEligible || quorumKind === 'ballots' ? quorumKind : 'none',
+	};
+}
+
+export const listInForce = ({ group, listedOnly, list }: FormValues): string =>
+	listedOnly && !group ? list : '';
+
+function quorumOf(values: FormValues): Quorum | null {
+	const digits = plainCharacters(values.quorumSize).trim();
 	// "1.000" is a thousand to some and one to others.
 	const size = /^\d+$/.test(digits) ? Number(digits) : 0;
 	const quorums = {
@@ -41,29 +53,30 @@ function quorumOf({ quorumKind, quorumSize }: FormValues): Quorum | null {
 		percent: { percent: size },
 		majority: { majority: true },
 	} as const;
-	return quorums[quorumKind];
+	return quorums[sharesInForce(values).quorumKind];
 }
 
 function rulesOf(values: FormValues): Rules {
 	const needed = takesShare(values) ? values.needed : 'most';
 	return {
 		needed,
-		of: needed !== 'most' || isMotion(values) ? values.base : 'votes',
+		of: needed !== 'most' || isMotion(values) ? sharesInForce(values).base : 'votes',
 		seats: values.type === 'multiple' ? upToOptionCount(values.seats, values) : 1,
 		quorum: quorumOf(values),
 	};
 }
 
 export function toFields(values: FormValues, now: number): ElectionFields & { id: string } {
-	const { id, title, description, type, resultVisibility, requireReview } = values;
+	const { id, title, description, type, resultVisibility, group } = values;
 	return {
 		id,
 		title,
 		description,
 		type,
 		resultVisibility,
-		requireReview,
-		groupId: values.group?.id ?? null,
+		groupId: group?.id ?? null,
+		listedOnly: values.listedOnly && !group,
+		requireReview: values.requireReview && !group,
 		...scheduleOf(values, now),
 		timing: {
 			opens: values.opensAt === null ? 'now' : 'picked',
@@ -89,7 +102,9 @@ export function fieldsSoFar(values: FormValues, now: number): ElectionFields {
 }
 
 export function isSameElection(one: FormValues, other: FormValues): boolean {
-	return JSON.stringify(toFields(one, 0)) === JSON.stringify(toFields(other, 0));
+	const sent = (values: FormValues): string =>
+		JSON.stringify([toFields(values, 0), listInForce(values)]);
+	return sent(one) === sent(other);
 }
 
 /** Moves messages from the API's paths, which count only filled options, to the form's rows. */

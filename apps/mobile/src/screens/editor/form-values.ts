@@ -33,6 +33,11 @@ export const FormValuesSchema = v.object({
 	resultVisibility: v.optional(v.picklist(RESULT_VISIBILITIES), 'after_close'),
 	requireReview: v.optional(v.boolean(), false),
 	group: v.nullish(v.object({ id: v.string(), name: v.string() }), null),
+	listedOnly: v.optional(v.boolean(), false),
+	/** The people to list, as pasted. */
+	list: v.optional(v.string(), ''),
+	/** How many the draft being edited has on its list. */
+	alreadyListed: v.optional(v.number(), 0),
 
 	/** Null while the labels decide whether it is a motion. */
 	motionChoice: v.nullish(v.boolean(), null),

@@ -37,14 +37,19 @@ export function newValues(start: Partial<Election> = {}): FormValues {
 		needed: start.isMotion && rules?.needed === 'majority' ? 'most' : rules?.needed,
 		base: rules?.of,
 		seats: rules?.seats,
-		knowsEligible: rules?.of === 'eligible',
+		knowsEligible: rules?.of === 'eligible' || Boolean(start.group ?? start.listedOnly),
 		...quorumValues(rules?.quorum),
 	});
 }
 
 /** What makes a form an edit of this draft. */
-export function editing(draft: Election): Pick<FormValues, 'id' | 'replaces' | 'savedOpensAt'> {
-	return { id: draft.id, replaces: [draft.revision], savedOpensAt: toMillis(draft.opensAt) };
+export function editing(draft: Election): Partial<FormValues> {
+	return {
+		id: draft.id,
+		replaces: [draft.revision],
+		savedOpensAt: toMillis(draft.opensAt),
+		alreadyListed: draft.group ? 0 : draft.turnout.notJoined,
+	};
 }
 
 export function draftValues(draft: Election): FormValues {

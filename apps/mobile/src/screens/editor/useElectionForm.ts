@@ -1,13 +1,16 @@
-import type { Election } from '@quorate/core';
+import { countryOfPhone, readPeopleList, type Election, type ListedPerson } from '@quorate/core';
 import { useFormik } from 'formik';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
+import type { Publishing } from '../../api/drafts';
+import { usePeopleList, type ListReading } from '../../hooks/usePeopleList';
 import type { StoredInput } from '../../hooks/useStoredInput';
 import { failedWith } from '../../session/failure';
-import { useServices } from '../../session/services';
-import { errorsOf, isSameElection, toFormErrors } from './form-fields';
+import { useServices, useSignedIn } from '../../session/services';
+import { errorsOf, isSameElection, listInForce, toFormErrors } from './form-fields';
 import type { ChangeValues, FormErrors, FormValues } from './form-values';
-import { useSending, type Sending } from './useSending';
+import { useSending, type Sending, type SendOptions } from './useSending';
 
 export interface ElectionFormState {
 	readonly values: FormValues;
@@ -18,13 +21,14 @@ export interface ElectionFormState {
 	readonly refusals: number;
 	readonly isConfirming: boolean;
 	readonly sending: Sending;
+	readonly reading: ListReading;
 	readonly change: ChangeValues;
 	readonly saveDraft: () => void;
 	readonly saveOver: (draft: Election) => void;
 	readonly saveSeparately: () => void;
 	readonly askToPublish: () => void;
 	readonly stopConfirming: () => void;
-	readonly publish: () => void;
+	readonly publish: (publishing: Publishing) => void;
 }
 
 function withChanges(values: FormValues, changes: Partial<FormValues>): FormValues {
@@ -36,7 +40,9 @@ export function useElectionForm(
 	start: () => FormValues,
 	stored: StoredInput<FormValues>,
 ): ElectionFormState {
+	const { t } = useTranslation();
 	const { connection } = useServices();
+	const country = countryOfPhone(useSignedIn().user.phone);
 	const [initialValues] = useState(() => stored.restored ?? start());
 	const [wasRestored] = useState(stored.restored !== null);
 	// An edit opens on its error, such as a closing time that has come too near.
@@ -51,7 +57,7 @@ export function useElectionForm(
 		initialErrors,
 		validate: (current) => errorsOf(current, connection.now()),
 		validateOnChange: refusals > 0,
-		onSubmit: (current) => save(current, false),
+		onSubmit: (current) => save(current),
 	});
 	const change = useCallback<ChangeValues>(
 		(update) =>
@@ -62,6 +68,20 @@ export function useElectionForm(
 	);
 	const hasInput = dirty || wasRestored;
 	const sending = useSending(values, hasInput, change, stored);
+	const reading = usePeopleList(listInForce(values));
+
+	// A tap can come before the reading has caught up with a paste.
+	const people = (): readonly ListedPerson[] =>
+		(reading.isCurrent ? reading : readPeopleList(listInForce(values), country)).people;
+
+	function errorsOnPublishing(): FormErrors {
+		const { listedOnly, group, alreadyListed } = values;
+		const listsNobody = listedOnly && !group && alreadyListed + people().length === 0;
+		return {
+			...errorsOf(values, connection.now()),
+			...(listsNobody && { list: t('editor.voters.nobody') }),
+		};
+	}
 
 	function isRefused(found: FormErrors = errorsOf(values, connection.now())): boolean {
 		if (Object.keys(found).length === 0) return false;
@@ -72,9 +92,9 @@ export function useElectionForm(
 		return true;
 	}
 
-	function save(form: FormValues, publishes: boolean, overwrites?: Election): void {
+	function save(form: FormValues, options: SendOptions = {}): void {
 		if (sending.isPending || isRefused()) return;
-		sending.send(form, publishes, overwrites).then(
+		sending.send(form, people(), options).then(
 			() => setConfirming(false),
 			(error) => failedWith(error, 'invalid') && isRefused(toFormErrors(form, error.fields)),
 		);
@@ -88,14 +108,15 @@ export function useElectionForm(
 		refusals,
 		isConfirming,
 		sending,
+		reading,
 		change,
-		saveDraft: () => save(values, false),
-		saveOver: (draft) => save(values, false, draft),
-		saveSeparately: () => save({ ...values, id: uuid(), replaces: [], attempt: null }, false),
-		publish: () => save(values, true),
+		saveDraft: () => save(values),
+		saveOver: (draft) => save(values, { overwrites: draft }),
+		saveSeparately: () => save({ ...values, id: uuid(), replaces: [], attempt: null }),
+		publish: (publishing) => save(values, { publishing }),
 		stopConfirming: () => setConfirming(false),
 		askToPublish() {
-			if (sending.isPending || isRefused()) return;
+			if (sending.isPending || isRefused(errorsOnPublishing())) return;
 			sending.clearError();
 			setConfirming(true);
 		},

@@ -1,9 +1,10 @@
-import type { Election } from '@quorate/core';
+import type { Election, ListedPerson } from '@quorate/core';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { useElectionAfter, useSaveElection } from '../../api/drafts';
+import { halfSavedRevision, PeopleRefused } from '../../api/draft-list';
+import { useElectionAfter, useSaveElection, type Publishing } from '../../api/drafts';
 import type { Attempt } from '../../api/save-attempt';
 import { useFlash } from '../../hooks/useFlash';
 import type { StoredInput } from '../../hooks/useStoredInput';
@@ -13,6 +14,12 @@ import { isSameElection, toFields } from './form-fields';
 import type { ChangeValues, FormValues } from './form-values';
 import { editing } from './starting-values';
 
+export interface SendOptions {
+	/** Left out to save a draft. */
+	readonly publishing?: Publishing;
+	readonly overwrites?: Election;
+}
+
 export interface Sending {
 	readonly isPending: boolean;
 	readonly error: unknown;
@@ -20,9 +27,15 @@ export interface Sending {
 	readonly conflict: Election | null;
 	/** How far the last try is known to have got. */
 	readonly progress: 'unconfirmed' | 'unsaved' | 'onlySaved' | null;
+	/** Set while a long list is on its way. */
+	readonly listPercent: number | null;
 	readonly clearError: () => void;
 	/** Rejects as the request does. */
-	readonly send: (form: FormValues, publishes: boolean, overwrites?: Election) => Promise<void>;
+	readonly send: (
+		form: FormValues,
+		people: readonly ListedPerson[],
+		options: SendOptions,
+	) => Promise<void>;
 	/** Forgets the form, and shows the election. */
 	readonly leaveFor: (election: Election) => void;
 }
@@ -45,6 +58,9 @@ export function useSending(
 	const request = useSaveElection();
 	const [isPending, setPending] = useState(false);
 	const [conflict, setConflict] = useState<Election | null>(null);
+	const [listPercent, setListPercent] = useState<number | null>(null);
+	// The organizer has been told of these, so the next try goes on without them.
+	const refusedPhones = useRef(new Set<string>());
 	const latest = useRef(values);
 	const isLeaving = useRef(false);
 
@@ -90,11 +106,16 @@ export function useSending(
 		if (arrived) onArrived(arrived);
 	}, [arrived]);
 
-	async function send(form: FormValues, publishes: boolean, overwrites?: Election): Promise<void> {
-		const attempt = { revision: form.attempt?.revision ?? uuid(), publishes };
+	async function send(
+		form: FormValues,
+		people: readonly ListedPerson[],
+		{ publishing, overwrites }: SendOptions,
+	): Promise<void> {
+		const attempt = { revision: form.attempt?.revision ?? uuid(), publishes: Boolean(publishing) };
 		// An edit goes on to replace its own tries. A new form may have become the next election.
 		const isEdit = form.replaces.length > 0;
-		const replaces = isEdit ? [...new Set([...form.replaces, attempt.revision])] : [];
+		const tries = [attempt.revision, ...(people.length > 0 ? [halfSavedRevision(form.id)] : [])];
+		const replaces = isEdit ? [...new Set([...form.replaces, ...tries])] : [];
 		const sent = { ...form, attempt, replaces };
 		setPending(true);
 		setConflict(null);
@@ -102,15 +123,26 @@ export function useSending(
 		try {
 			await stored.keep(sent);
 			const election = await request.mutateAsync({
-				...attempt,
+				revision: attempt.revision,
+				publishing,
 				fields: toFields(sent, connection.now()),
 				replaces: overwrites ? [overwrites.revision] : replaces,
+				list: {
+					people: people.filter(({ phone }) => !refusedPhones.current.has(phone)),
+					isWhole: !isEdit,
+					onProgress: setListPercent,
+				},
 			});
 			change({ attempt: null });
 			if (!hasSucceeded(attempt, election)) setConflict(election);
 			else if (isSameElection(latest.current, sent)) finish(election);
 			else goOnEditing(election);
+		} catch (error) {
+			const refused = error instanceof PeopleRefused ? error.people : [];
+			for (const { phone } of refused) refusedPhones.current.add(phone);
+			throw error;
 		} finally {
+			setListPercent(null);
 			setPending(false);
 		}
 	}
@@ -124,6 +156,7 @@ export function useSending(
 	return {
 		isPending,
 		conflict,
+		listPercent,
 		send,
 		leaveFor,
 		error: request.error,

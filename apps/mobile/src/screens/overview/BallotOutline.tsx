@@ -9,6 +9,7 @@ import { AppText, Heading } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Fact } from '../../components/ui/Fact';
 import { ballotInstruction } from '../../i18n/ballot-text';
+import { votersText } from '../../i18n/voters-text';
 import { useLook } from '../../theme/useLook';
 
 export function BallotOutline({ election }: { readonly election: Election }): ReactNode {
@@ -30,10 +31,7 @@ export function BallotOutline({ election }: { readonly election: Election }): Re
 			<Fact icon={TYPE_ICONS[election.type]} text={`${ballotInstruction(election)}.`} />
 			<RuleFact election={election} eligible={election.turnout.eligible} />
 			<Fact icon="chart-simple" text={t(`overview.resultsRule.${election.resultVisibility}`)} />
-			<Fact
-				icon="users"
-				text={t(election.requireReview ? 'overview.reviewOn' : 'overview.reviewOff')}
-			/>
+			<Fact icon="users" text={votersText(election)} />
 		</Card>
 	);
 }

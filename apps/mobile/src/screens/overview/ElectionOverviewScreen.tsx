@@ -6,6 +6,7 @@ import { ElectionLabels, WITHDRAWN_LOOK } from '../../components/election/Electi
 import { ElectionScreen } from '../../components/election/ElectionScreen';
 import { PublishDraftSheet } from '../../components/election/PublishDraftSheet';
 import { TurnoutCard } from '../../components/election/TurnoutCard';
+import { useFollowUp } from '../../components/election/useFollowUp';
 import { ScreenBody } from '../../components/layout/Screen';
 import { AppText, Heading } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -17,6 +18,7 @@ import { useStack, type ScreenProps } from '../../routes';
 import { useLook } from '../../theme/useLook';
 import { BallotOutline } from './BallotOutline';
 import { CHAIR_SHEETS, type Ask } from './chair/sheets';
+import { WithdrawSheet } from './chair/WithdrawSheet';
 import { InviteCodeCard } from './InviteCodeCard';
 import { NextStepBar, OverviewMenu } from './OverviewActions';
 import { OwnStatus } from './OwnStatus';
@@ -31,8 +33,11 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 	const [asking, ask] = useState<Ask | null>(null);
 	const { status, isOrganizer, waitingCount } = standing;
 	const { id: electionId, inviteCode, withdrawal } = election;
-	const AskedSheet = asking && asking !== 'publish' && CHAIR_SHEETS[asking];
-	const menu = <OverviewMenu election={election} standing={standing} ask={ask} />;
+	const AskedSheet =
+		asking && asking !== 'publish' && asking !== 'withdraw' && CHAIR_SHEETS[asking];
+	const followUp = useFollowUp(election);
+	const actions = { election, standing, followUp, ask };
+	const menu = <OverviewMenu {...actions} />;
 	const inviteCard = isUnderway(status) && inviteCode !== null && (
 		<InviteCodeCard electionId={electionId} code={inviteCode} />
 	);
@@ -77,8 +82,16 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 				{status === 'draft' && menu}
 				{!isOrganizer && inviteCard}
 			</ScreenBody>
-			<NextStepBar election={election} standing={standing} ask={ask} />
+			<NextStepBar {...actions} />
 			{asking === 'publish' && <PublishDraftSheet draft={election} onDismiss={() => ask(null)} />}
+			{asking === 'withdraw' && (
+				<WithdrawSheet
+					election={election}
+					onDone={followUp.redo.onPress}
+					onDismiss={() => ask(null)}
+				/>
+			)}
+			{followUp.sheet}
 			{AskedSheet && <AskedSheet election={election} onDismiss={() => ask(null)} />}
 		</>
 	);

@@ -14,7 +14,10 @@ export function OwnStatus({
 }): ReactNode {
 	const { t } = useTranslation();
 	const fate = useBallotFate(election);
-	if (status === 'draft') return <Callout icon="eye-slash" text={t('overview.draftText')} />;
+	if (status === 'draft') {
+		const text = t(election.group ? 'overview.groupDraftText' : 'overview.draftText');
+		return <Callout icon="eye-slash" text={text} />;
+	}
 	if (status === 'cancelled') {
 		return <Callout tone="muted" icon="ban" text={t('overview.cancelledText')} />;
 	}
@@ -57,7 +60,7 @@ export function OwnStatus({
 					tone="warning"
 					icon="hourglass-half"
 					title={t('summary.awaitingReview')}
-					text={t('overview.waitingText')}
+					text={t(election.requireReview ? 'overview.waitingText' : 'overview.unlistedText')}
 				/>
 			);
 		case 'admitted':

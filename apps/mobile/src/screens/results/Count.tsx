@@ -6,6 +6,7 @@ import { TurnoutCard } from '../../components/election/TurnoutCard';
 import { VerdictCard } from '../../components/election/VerdictCard';
 import { Callout } from '../../components/ui/Callout';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { FollowUpButton } from './FollowUpButton';
 import { OptionTally } from './OptionTally';
 import { RoundTallies } from './RoundTallies';
 import { TrustTable } from './TrustTable';
@@ -45,6 +46,7 @@ export function Count({ election, result }: Props): ReactNode {
 	return (
 		<>
 			{(final || election.withdrawal) && <VerdictCard election={election} result={result} />}
+			{final && election.canManage && <FollowUpButton election={election} />}
 			{!final && <InterimNotice election={election} result={result} />}
 			{unreadable > 0 && (
 				<Callout tone="warning" text={t('results.unreadable', { count: unreadable })} />

@@ -1,4 +1,4 @@
-import { showsResults, type Election, type ElectionStatus } from '@quorate/core';
+import { hasCount, type Election, type ElectionStatus } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResult } from '../../api/results';
@@ -68,16 +68,13 @@ function Results({
 }): ReactNode {
 	const { t } = useTranslation();
 	const { status } = useStanding(election);
-	const { resultVisibility, withdrawal } = election;
-	const hasCount = withdrawal
-		? resultVisibility === 'live'
-		: showsResults(status, resultVisibility);
-	const query = useResult(election, hasCount);
+	const isCounted = hasCount(status, election);
+	const query = useResult(election, isCounted);
 	const result = query.data ?? null;
-	const hasReport = election.status === 'closed' && (!hasCount || result?.final);
+	const hasReport = election.status === 'closed' && (!isCounted || result?.final);
 
 	function content(): ReactNode {
-		if (!hasCount) return <NoCount election={election} status={status} />;
+		if (!isCounted) return <NoCount election={election} status={status} />;
 		if (result) return <Count election={election} result={result} />;
 		if (query.data === undefined || query.error) {
 			return <PendingContent query={query} shape="bars" />;

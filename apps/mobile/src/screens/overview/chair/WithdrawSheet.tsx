@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useChairAction } from '../../../api/chair';
 import { AppText } from '../../../components/ui/AppText';
 import { TextField } from '../../../components/ui/TextField';
-import { useStack } from '../../../routes';
 import { ChairSheet, type ChairSheetProps } from './ChairSheet';
 
-export function WithdrawSheet(props: ChairSheetProps): ReactNode {
+export function WithdrawSheet(props: ChairSheetProps & { readonly onDone: () => void }): ReactNode {
 	const { t } = useTranslation();
-	const navigation = useStack();
 	const { id, resultVisibility, withdrawal } = props.election;
 	const request = useChairAction(id, 'withdraw');
 	const form = useFormik({
@@ -32,7 +30,6 @@ export function WithdrawSheet(props: ChairSheetProps): ReactNode {
 			request={request}
 			onConfirm={() => form.handleSubmit()}
 			isDone={withdrawal !== null}
-			onDone={() => navigation.navigate('Results', { electionId: id })}
 		>
 			<TextField
 				label={t('chair.withdraw.reason')}

@@ -3,16 +3,16 @@ import { CancelSheet } from './CancelSheet';
 import { ChangeTimesSheet } from './ChangeTimesSheet';
 import { CloseSheet } from './CloseSheet';
 import { OpenNowSheet } from './OpenNowSheet';
-import { WithdrawSheet } from './WithdrawSheet';
+import { RemindSheet } from './RemindSheet';
 
 export const CHAIR_SHEETS = {
 	openNow: OpenNowSheet,
 	changeTimes: ChangeTimesSheet,
 	cancel: CancelSheet,
 	addTime: AddTimeSheet,
+	remind: RemindSheet,
 	close: CloseSheet,
-	withdraw: WithdrawSheet,
 };
 
 /** What the overview can ask its organizer to confirm. */
-export type Ask = keyof typeof CHAIR_SHEETS | 'publish';
+export type Ask = keyof typeof CHAIR_SHEETS | 'publish' | 'withdraw';

@@ -1,0 +1,79 @@
+import { codePointCount, DEFAULT_RULES, LIMITS, runoffAfter, type Election } from '@quorate/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useResult } from '../../api/results';
+import { useStack, type ElectionFormName } from '../../routes';
+import type { IconName } from '../ui/Icon';
+import { SamePeopleSheet, type NamedGroup } from './SamePeopleSheet';
+
+interface Plan {
+	/** Left out for a blank vote, which shares the form of the group's "New vote". */
+	readonly form?: ElectionFormName;
+	readonly start: Partial<Election>;
+}
+
+interface Action {
+	readonly icon: IconName;
+	readonly label: string;
+	readonly onPress: () => void;
+}
+
+export interface FollowUp {
+	readonly next: Action;
+	readonly redo: Action;
+	/** False unless the verdict calls for one. */
+	readonly runoff: Action | false;
+	/** For the screen to render. */
+	readonly sheet: ReactNode;
+}
+
+/** An organizer's ways to put another vote to the same people, who become a group if they are none. */
+export function useFollowUp(election: Election): FollowUp {
+	const { t } = useTranslation();
+	const navigation = useStack();
+	const [waiting, setWaiting] = useState<Plan | null>(null);
+	const { id, status, canManage, withdrawal, opensAt, closesAt, rules } = election;
+	const result = useResult(election, canManage && status === 'closed' && !withdrawal).data;
+	const runoff = canManage && result ? runoffAfter(election, result) : null;
+
+	function openForm({ form, start }: Plan, group: NamedGroup): void {
+		setWaiting(null);
+		navigation.navigate('Editor', {
+			form: form ?? `group:${group.id}`,
+			start: { ...start, group },
+		});
+	}
+
+	const begin = (plan: Plan) => (): void =>
+		election.group ? openForm(plan, election.group) : setWaiting(plan);
+
+	const prefixed = t('followUp.runoffTitle', { title: election.title });
+	const title = codePointCount(prefixed) > LIMITS.title.max ? election.title : prefixed;
+	return {
+		next: {
+			icon: 'forward',
+			label: t('followUp.next'),
+			// A meeting's quorum and pace outlast each of its votes.
+			onPress: begin({
+				start: { opensAt, closesAt, rules: { ...DEFAULT_RULES, quorum: rules.quorum } },
+			}),
+		},
+		redo: {
+			icon: 'rotate-right',
+			label: t('followUp.redo'),
+			onPress: begin({ form: `redo:${id}`, start: election }),
+		},
+		runoff: runoff !== null && {
+			icon: 'scale-balanced',
+			label: t('followUp.runoff'),
+			onPress: begin({ form: `runoff:${id}`, start: { ...election, ...runoff, title } }),
+		},
+		sheet: waiting && (
+			<SamePeopleSheet
+				election={election}
+				onGroup={(group) => openForm(waiting, group)}
+				onDismiss={() => setWaiting(null)}
+			/>
+		),
+	};
+}
