@@ -8,6 +8,7 @@ import type {
 
 export type TabRoutes = {
 	Home: { tab: HomeTab } | undefined;
+	Groups: undefined;
 	Alerts: undefined;
 	Profile: undefined;
 };
@@ -32,7 +33,9 @@ export type StackRoutes = {
 	Overview: OfElection;
 	RoomCode: OfElection;
 	Room: OfRoll;
+	NewGroup: undefined;
 	Group: OfGroup;
+	GroupSettings: OfGroup;
 	Participants: OfRoll;
 	Invitations: OfRoll & { tab?: InviteTab };
 	Join: { code: string } | undefined;

@@ -14,7 +14,7 @@ import { electionPath, findElection, POLL_MS } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import type { SignedIn } from '../session/session';
 import { RARE_POLL_MS, rollIdsOf, useFollowing } from './following';
-import { fileElections } from './home-lists';
+import { fileElections } from './listings';
 
 export { electionPath };
 

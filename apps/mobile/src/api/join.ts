@@ -9,22 +9,21 @@ import { failedWith } from '../session/failure';
 import { IN_MEMORY_ONLY } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import { cacheElection } from './elections';
-import { cacheGroup } from './groups';
+import { cacheGroup, expireElections } from './groups';
+import { dropInvitation } from './pending-invitations';
+import { ONCE_MORE_IF_LOST } from './retrying';
 
 export function useJoin(): UseMutationResult<Joinable, Error, string> {
 	const { api, queryClient } = useSignedIn();
 	return useMutation({
 		mutationFn: (code: string) => api.post<Joinable>('/join', { code }),
-		// Joining twice is joining once, so a second try tells what became of a lost reply.
-		retry: (failures, error) => failures === 0 && failedWith(error, 'unreachable'),
-		retryDelay: 0,
+		...ONCE_MORE_IF_LOST,
 		async onSuccess(joined) {
+			dropInvitation(queryClient, joined.id);
 			if (joined.kind === 'election') return cacheElection(queryClient, joined);
 			await cacheGroup(queryClient, joined);
 			// A new member enters the group's votes, and one of them may be on screen.
-			await queryClient.invalidateQueries({
-				predicate: ({ queryKey }) => String(queryKey[0]).includes('/elections'),
-			});
+			await expireElections(queryClient);
 		},
 	});
 }

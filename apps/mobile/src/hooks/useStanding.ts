@@ -31,11 +31,13 @@ function useClosingCheck({ id, status, closesAt }: Election): void {
 	}, [signedIn, id, closesAt, isDue]);
 }
 
+export function shownStatus({ status, opensAt }: Election, now: number): Standing['status'] {
+	return status === 'scheduled' && now >= toMillis(opensAt) ? 'open' : status;
+}
+
 export function useStanding(election: Election): Standing {
 	useClosingCheck(election);
-	const status = useServerTime((now) =>
-		election.status === 'scheduled' && now >= toMillis(election.opensAt) ? 'open' : election.status,
-	);
+	const status = useServerTime((now) => shownStatus(election, now));
 	return {
 		status,
 		isOrganizer: election.canManage,

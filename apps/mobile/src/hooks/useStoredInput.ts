@@ -7,7 +7,7 @@ import { readStored } from '../session/stored';
 
 const KEY_PREFIX = 'form:';
 
-type FormName = ElectionFormName | `invite:${string}`;
+type FormName = ElectionFormName | `invite:${string}` | 'new-group';
 
 export interface StoredInput<Input> {
 	/** What the form held when it was last left unsaved. */

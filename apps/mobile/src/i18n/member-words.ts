@@ -3,6 +3,7 @@ import { alerts } from './en/alerts';
 import { ballots } from './en/ballots';
 import { editor } from './en/editor';
 import { elections } from './en/elections';
+import { groups } from './en/groups';
 import { home } from './en/home';
 import { invitations } from './en/invitations';
 import { join } from './en/join';
@@ -17,6 +18,7 @@ const english = {
 	...ballots,
 	...editor,
 	...elections,
+	...groups,
 	...home,
 	...invitations,
 	...join,

@@ -106,6 +106,16 @@ export function reportText(election: Election, result: Result | null, format: Ti
 	]);
 }
 
+/** Several votes' reports, with a line between them. */
+export function reportsText(
+	outcomes: readonly { readonly election: Election; readonly result: Result | null }[],
+	format: TimeFormat,
+): string {
+	return outcomes
+		.map(({ election, result }) => reportText(election, result, format))
+		.join('\n\n----------\n\n');
+}
+
 /** Who was admitted, in alphabetical order. It cannot say who voted. */
 export function admittedText(
 	election: Election,

@@ -1,10 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAlerts } from '../api/alerts';
 import { useFollowChair } from '../api/changes';
 import { useIsForeground } from '../hooks/useIsForeground';
 import type { TabRoutes } from '../routes';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { MyGroupsScreen } from '../screens/groups/MyGroupsScreen';
+import { UnfinishedGroup } from '../screens/groups/UnfinishedGroup';
 import { MyElectionsScreen } from '../screens/home/MyElectionsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { TabBar } from './TabBar';
@@ -18,14 +21,19 @@ export function MainTabs(): ReactNode {
 	useFollowChair(useIsForeground());
 	useArrival(alerts);
 	useReadOnVisit(alerts);
+	const isFocused = useIsFocused();
 	return (
-		<Tabs.Navigator
-			screenOptions={{ headerShown: false }}
-			tabBar={(props) => <TabBar {...props} unreadAlerts={alerts.unreadCount} />}
-		>
-			<Tabs.Screen name="Home" component={MyElectionsScreen} />
-			<Tabs.Screen name="Alerts" component={AlertsScreen} />
-			<Tabs.Screen name="Profile" component={ProfileScreen} />
-		</Tabs.Navigator>
+		<>
+			{isFocused && <UnfinishedGroup />}
+			<Tabs.Navigator
+				screenOptions={{ headerShown: false }}
+				tabBar={(props) => <TabBar {...props} unreadAlerts={alerts.unreadCount} />}
+			>
+				<Tabs.Screen name="Home" component={MyElectionsScreen} />
+				<Tabs.Screen name="Groups" component={MyGroupsScreen} />
+				<Tabs.Screen name="Alerts" component={AlertsScreen} />
+				<Tabs.Screen name="Profile" component={ProfileScreen} />
+			</Tabs.Navigator>
+		</>
 	);
 }

@@ -20,6 +20,12 @@ import { Stack, STACK_PROPS } from './stack';
 const ElectionEditorScreen = lazy(async () => ({
 	default: (await import('../screens/editor/ElectionEditorScreen')).ElectionEditorScreen,
 }));
+const NewGroupScreen = lazy(async () => ({
+	default: (await import('../screens/groups/NewGroupScreen')).NewGroupScreen,
+}));
+const GroupSettingsScreen = lazy(async () => ({
+	default: (await import('../screens/groups/GroupSettingsScreen')).GroupSettingsScreen,
+}));
 const InvitationsScreen = lazy(async () => ({
 	default: (await import('../screens/invitations/InvitationsScreen')).InvitationsScreen,
 }));
@@ -39,7 +45,9 @@ export function MemberScreens({ signedIn }: { readonly signedIn: SignedIn }): Re
 				<Stack.Screen name="BallotPreview" component={BallotPreviewScreen} />
 				<Stack.Screen name="Overview" component={ElectionOverviewScreen} />
 				<Stack.Screen name="RoomCode" component={RoomCodeScreen} />
+				<Stack.Screen name="NewGroup" component={NewGroupScreen} />
 				<Stack.Screen name="Group" component={GroupScreen} />
+				<Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
 				<Stack.Screen name="Participants" component={ParticipantsScreen} />
 				<Stack.Screen name="Invitations" component={InvitationsScreen} />
 				<Stack.Screen

@@ -9,7 +9,12 @@ import { Tappable } from '../components/ui/Tappable';
 import type { TabRoutes } from '../routes';
 import { useLook } from '../theme/useLook';
 
-const ICONS: Record<keyof TabRoutes, IconName> = { Home: 'house', Alerts: 'bell', Profile: 'user' };
+const ICONS: Record<keyof TabRoutes, IconName> = {
+	Home: 'house',
+	Groups: 'people-group',
+	Alerts: 'bell',
+	Profile: 'user',
+};
 
 export function TabBar({
 	state,

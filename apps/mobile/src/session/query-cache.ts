@@ -1,11 +1,16 @@
 import { SECOND, type Election, type Page } from '@quorate/core';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { pollEvery } from './polling';
 
 export const POLL_MS = 10 * SECOND;
 export const HOME_PATH = '/elections';
+export const GROUPS_PATH = '/groups';
 
 export const electionPath = (id: string): string => `${HOME_PATH}/${id}`;
+
+/** Home's lists and each group's. */
+export const listsElections = ({ queryKey }: { readonly queryKey: QueryKey }): boolean =>
+	String(queryKey[0]).endsWith(HOME_PATH);
 
 /** For queries that must never reach the phone's storage. */
 export const IN_MEMORY_ONLY = { meta: { inMemoryOnly: true }, gcTime: 0 };
@@ -26,13 +31,13 @@ export function createQueryClient(): QueryClient {
 	});
 }
 
-/** An election as the phone last saw it, on its own or in one of Home's lists. */
+/** An election as the phone last saw it, on its own or in a list. */
 export function findElection(queryClient: QueryClient, id: string): Election | undefined {
 	return (
 		queryClient.getQueryData<Election>([electionPath(id)]) ??
 		queryClient
 			.getQueryCache()
-			.findAll({ queryKey: [HOME_PATH] })
+			.findAll({ predicate: listsElections })
 			.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
 			.flatMap(({ state }) => (state.data as InfiniteData<Page<Election>> | undefined)?.pages ?? [])
 			.flatMap((page) => page.items)

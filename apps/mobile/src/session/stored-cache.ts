@@ -23,7 +23,7 @@ import {
 	CachedPendingInvitation,
 	CachedResult,
 } from './cached-shapes';
-import { createQueryClient, findElection, HOME_PATH } from './query-cache';
+import { createQueryClient, findElection, GROUPS_PATH, listsElections } from './query-cache';
 import { readStored } from './stored';
 
 // Android cannot read back one stored value of much over 2 MB.
@@ -121,8 +121,11 @@ function firstPageOnly(data: unknown): unknown {
 function serialize({ clientState }: PersistedClient): string {
 	const queries = clientState.queries
 		.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-		// Home's lists are the way to everything else, however old they are.
-		.filter(({ queryKey }, age) => age < MAX_STORED_QUERIES || queryKey[0] === HOME_PATH)
+		// These lists are the way to everything else, however old they are.
+		.filter(
+			(query, age) =>
+				age < MAX_STORED_QUERIES || listsElections(query) || query.queryKey[0] === GROUPS_PATH,
+		)
 		.map(({ queryKey, state: { data, dataUpdatedAt } }) => ({
 			queryKey,
 			state: { data: firstPageOnly(data), dataUpdatedAt },

@@ -22,3 +22,10 @@ export function placeOnTab(election: Election, tab: HomeTab): number {
 			return FAR - toMillis(election.closedAt ?? election.closesAt);
 	}
 }
+
+/** A group lists the votes under way by their opening, its drafts as they were written, then the latest ended. */
+export function placeInGroup(election: Election): number {
+	const { status, createdAt, openedAt, opensAt } = election;
+	if (hasEnded(status)) return placeOnTab(election, 'finished');
+	return status === 'draft' ? FAR / 4 + toMillis(createdAt) : toMillis(openedAt ?? opensAt);
+}

@@ -10,18 +10,21 @@ import { AppText } from '../ui/AppText';
 import { Fact } from '../ui/Fact';
 import { ElectionLabels, WITHDRAWN_LOOK } from './ElectionLabels';
 
-/** An election's status, type, title and times, at a glance. */
+/** An election's status, type, title, group and times, at a glance. */
 export function ElectionSummary({
 	election,
 	status,
+	inGroup,
 }: {
 	readonly election: Election;
 	readonly status: ElectionStatus;
+	/** It stands on its group's screen. */
+	readonly inGroup?: boolean;
 }): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { dayAndClock } = useTimeFormat();
-	const { withdrawal, closedAt } = election;
+	const { withdrawal, closedAt, group } = election;
 	const ending = hasEnded(status) ? status : 'closes';
 	return (
 		<View style={tw`gap-2`}>
@@ -29,6 +32,7 @@ export function ElectionSummary({
 			<AppText size="section" bold>
 				{election.title}
 			</AppText>
+			{group && !inGroup && <Fact icon="people-group" text={group.name} />}
 			{status === 'scheduled' && (
 				<Fact icon="calendar" text={t('summary.opens', { time: dayAndClock(election.opensAt) })} />
 			)}

@@ -43,12 +43,15 @@ function shortcut({
 
 export const ElectionTile = memo(function ElectionTile({
 	election,
+	inGroup,
 }: {
 	readonly election: Election;
+	/** It stands on its group's screen, which gives the name and tells who is waiting. */
+	readonly inGroup?: boolean;
 }): ReactNode {
 	const { tw } = useLook();
 	const navigation = useStack();
-	const standing = useStanding(election);
+	const standing = { ...useStanding(election), ...(inGroup && { waitingCount: 0 }) };
 	const { status, waitingCount } = standing;
 	const fate = useBallotFate(election);
 	const action = shortcut(standing);
@@ -56,7 +59,7 @@ export const ElectionTile = memo(function ElectionTile({
 	return (
 		<Card style={tw`gap-0 p-0`}>
 			<Tappable onPress={() => navigation.navigate('Overview', params)} style={tw`rounded-xl p-4`}>
-				<ElectionSummary election={election} status={status} />
+				<ElectionSummary election={election} status={status} inGroup={inGroup} />
 			</Tappable>
 			{status !== 'cancelled' && (
 				<View

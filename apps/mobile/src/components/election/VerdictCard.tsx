@@ -22,6 +22,9 @@ const LOOKS: Record<VerdictOutcome, PillLook> = {
 	no_votes: { tone: 'muted', icon: 'box-open' },
 };
 
+export const verdictLook = (result: Result | null): PillLook =>
+	result?.verdict ? LOOKS[result.verdict.outcome] : WITHDRAWN_LOOK;
+
 interface Props {
 	readonly election: Election;
 	/** The final result, which a withdrawn vote may lack. */
@@ -33,7 +36,7 @@ export function VerdictCard({ election, result }: Props): ReactNode {
 	const { tw } = useLook();
 	const words = verdictWords(election, result);
 	const { headline, figures, note } = words;
-	const { tone, icon } = result?.verdict ? LOOKS[result.verdict.outcome] : WITHDRAWN_LOOK;
+	const { tone, icon } = verdictLook(result);
 	useAnnouncement(verdictSentence(words));
 	return (
 		<View role="status" style={tw`gap-1.5 rounded-xl bg-${tone}Tint px-4 py-5`}>

@@ -1,11 +1,12 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { Paged } from '../../api/paged';
 import { useSteadyRows, type SteadyRow } from '../../hooks/useSteadyRows';
 import { useLook } from '../../theme/useLook';
 import { Button } from '../ui/Button';
 import { ActionBar, ButtonRow } from './ActionBar';
+import { LoadMoreButton, usePagingProps } from './Paging';
 import { PendingContent, type ContentShape } from './PendingContent';
 import { useScrollProps } from './Screen';
 
@@ -40,7 +41,7 @@ export function PagedList<Item>({
 	actions,
 }: Props<Item>): ReactNode {
 	const { t } = useTranslation();
-	const { tw, colors } = useLook();
+	const { tw } = useLook();
 	const view = useRef<FlatList<SteadyRow<Item>>>(null);
 	const { rows, hasNewFirst, hold, release } = useSteadyRows(
 		{ items, query },
@@ -48,21 +49,11 @@ export function PagedList<Item>({
 		isGrowing,
 		filter,
 	);
-	// Not the query's own flag, which would show the spinner at every poll.
-	const [isPulled, setPulled] = useState(false);
 	const [height, setHeight] = useState(Infinity);
 	const [barHeight, setBarHeight] = useState(0);
 	const hasRoomForBar = barHeight <= height / 2;
 	const buttons = actions?.(query.data !== undefined && rows.length === 0);
 
-	function refresh(): void {
-		release();
-		setPulled(true);
-		void query.refetch().finally(() => setPulled(false));
-	}
-	function loadMore(): void {
-		if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-	}
 	function showLatest(): void {
 		release();
 		view.current?.scrollToOffset({ offset: 0 });
@@ -90,26 +81,11 @@ export function PagedList<Item>({
 				ListEmptyComponent={query.data ? empty : <PendingContent query={query} shape={shape} />}
 				ListFooterComponent={
 					<View style={tw`gap-3`}>
-						{query.hasNextPage && (
-							<Button
-								kind="plain"
-								label={t('common.loadMore')}
-								busy={query.isFetchingNextPage}
-								onPress={loadMore}
-							/>
-						)}
+						<LoadMoreButton query={query} />
 						{!hasRoomForBar && <ButtonRow>{buttons}</ButtonRow>}
 					</View>
 				}
-				onEndReached={loadMore}
-				refreshControl={
-					<RefreshControl
-						refreshing={isPulled}
-						onRefresh={refresh}
-						tintColor={colors.muted}
-						colors={[colors.primary]}
-					/>
-				}
+				{...usePagingProps(query, release)}
 			/>
 			{hasRoomForBar && buttons && (
 				<View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>

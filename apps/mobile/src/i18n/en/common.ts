@@ -23,6 +23,7 @@ export const common = {
 	},
 	tabs: {
 		Home: 'Home',
+		Groups: 'Groups',
 		Alerts: 'Alerts',
 		Profile: 'Profile',
 		unread: '{{name}}, {{count}} unread',

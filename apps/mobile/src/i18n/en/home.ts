@@ -3,6 +3,14 @@ export const home = {
 		tab: { to_vote: 'To vote', organizing: 'Organizing', finished: 'Finished' },
 		create: 'Create election',
 		enterCode: 'Enter invite code',
+		invitation: {
+			toVote: 'Invitation to vote',
+			toGroup: 'Invitation to a group',
+			view: 'View invitation',
+			dismiss: 'Dismiss',
+			dismissed: 'Dismissed. It is still under Alerts.',
+			over: 'No longer pending',
+		},
 		empty: {
 			to_vote: {
 				title: 'Nothing to vote on',

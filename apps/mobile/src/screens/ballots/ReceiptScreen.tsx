@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { useBallotFate } from '../../api/ballots';
 import { ElectionScreen } from '../../components/election/ElectionScreen';
+import { NextVoteButton } from '../../components/election/NextVoteButton';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { ScreenBody } from '../../components/layout/Screen';
@@ -12,17 +13,18 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { GroupedCode } from '../../components/ui/GroupedCode';
 import { useCopy } from '../../hooks/useCopy';
+import { useNextVote } from '../../hooks/useNextVote';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import type { ScreenProps } from '../../routes';
+import { useStack, type ScreenProps } from '../../routes';
 import { useLook } from '../../theme/useLook';
 
-interface OutcomeProps extends PropsWithChildren {
+interface Props extends PropsWithChildren {
 	readonly election: Election;
 	/** The ballot that was on screen is not the one that counts. */
 	readonly votedBefore: boolean | undefined;
 }
 
-function Outcome({ election, votedBefore, children }: OutcomeProps): ReactNode {
+function Outcome({ election, votedBefore, children }: Props): ReactNode {
 	const { t } = useTranslation();
 	const known = useBallotFate(election);
 	const fate = known === 'cast' && votedBefore ? 'earlier' : known;
@@ -41,51 +43,54 @@ function Outcome({ election, votedBefore, children }: OutcomeProps): ReactNode {
 	);
 }
 
-export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): ReactNode {
+function Receipt({ election, votedBefore }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { dayAndClock } = useTimeFormat();
+	const navigation = useStack();
 	const copy = useCopy();
-	const { electionId, votedBefore } = route.params;
-
+	const nextVote = useNextVote(election);
+	const { id: electionId, title, me } = election;
+	if (!me?.receipt) return null;
+	const { receiptCode, castAt } = me.receipt;
 	return (
-		<ElectionScreen title={t('receipt.title')} electionId={electionId}>
-			{(election) => {
-				const { title, me } = election;
-				if (!me?.receipt) return null;
-				const { receiptCode, castAt } = me.receipt;
-				return (
-					<>
-						<ScreenBody>
-							<Outcome election={election} votedBefore={votedBefore}>
-								<Card style={tw`gap-1`}>
-									<AppText bold centered>
-										{title}
-									</AppText>
-									<Divider style={tw`my-2`} />
-									<Caption centered>{t('receipt.code')}</Caption>
-									<GroupedCode code={receiptCode} />
-									<Caption centered>{dayAndClock(castAt)}</Caption>
-								</Card>
-							</Outcome>
-						</ScreenBody>
-						<ActionBar>
-							<Button
-								grow
-								icon="copy"
-								label={t('receipt.copy')}
-								onPress={() => copy(receiptCode, t('receipt.copied'))}
-							/>
-							<Button
-								grow
-								kind="filled"
-								label={t('common.done')}
-								onPress={() => navigation.popTo('Overview', { electionId })}
-							/>
-						</ActionBar>
-					</>
-				);
-			}}
+		<>
+			<ScreenBody>
+				<Outcome election={election} votedBefore={votedBefore}>
+					<Card style={tw`gap-1`}>
+						<AppText bold centered>
+							{title}
+						</AppText>
+						<Divider style={tw`my-2`} />
+						<Caption centered>{t('receipt.code')}</Caption>
+						<GroupedCode code={receiptCode} />
+						<Caption centered>{dayAndClock(castAt)}</Caption>
+					</Card>
+				</Outcome>
+			</ScreenBody>
+			<ActionBar above={nextVote && <NextVoteButton vote={nextVote} />}>
+				<Button
+					grow
+					icon="copy"
+					label={t('receipt.copy')}
+					onPress={() => copy(receiptCode, t('receipt.copied'))}
+				/>
+				<Button
+					grow
+					kind={nextVote ? 'outline' : 'filled'}
+					label={t('common.done')}
+					onPress={() => navigation.popTo('Overview', { electionId })}
+				/>
+			</ActionBar>
+		</>
+	);
+}
+
+export function ReceiptScreen({ route: { params } }: ScreenProps<'Receipt'>): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<ElectionScreen title={t('receipt.title')} electionId={params.electionId}>
+			{(election) => <Receipt election={election} votedBefore={params.votedBefore} />}
 		</ElectionScreen>
 	);
 }

@@ -1,8 +1,15 @@
-import { hasSelfie, HOME_TABS, type HomeTab } from '@quorate/core';
-import type { ReactNode } from 'react';
+import {
+	hasSelfie,
+	HOME_TABS,
+	type Election,
+	type HomeTab,
+	type PendingInvitation,
+} from '@quorate/core';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useElectionList } from '../../api/home-lists';
+import { usePendingInvitations } from '../../api/pending-invitations';
 import { ElectionTile, UnlistedElectionTile } from '../../components/election/ElectionTile';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
@@ -12,6 +19,7 @@ import { Callout } from '../../components/ui/Callout';
 import type { IconName } from '../../components/ui/Icon';
 import { Segments } from '../../components/ui/Segments';
 import { useStack, type TabProps } from '../../routes';
+import { InvitationTile } from './InvitationTile';
 import { UnsavedForms, useUnsavedForms } from './UnsavedForms';
 
 const EMPTY_ICONS: Record<HomeTab, IconName> = {
@@ -20,11 +28,21 @@ const EMPTY_ICONS: Record<HomeTab, IconName> = {
 	finished: 'chart-simple',
 };
 
+function tileOf(item: Election | PendingInvitation, hasLeft: boolean): ReactElement {
+	if (!('status' in item)) return <InvitationTile invitation={item} isPending={!hasLeft} />;
+	return hasLeft ? <UnlistedElectionTile election={item} /> : <ElectionTile election={item} />;
+}
+
 export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): ReactNode {
 	const { t } = useTranslation();
 	const stack = useStack();
 	const tab = route.params?.tab ?? 'to_vote';
-	const list = useElectionList(tab);
+	const { items: elections, query } = useElectionList(tab);
+	const { items: invitations } = usePendingInvitations(tab === 'to_vote');
+	const items = useMemo(
+		() => (tab === 'to_vote' ? [...invitations, ...elections] : elections),
+		[tab, invitations, elections],
+	);
 	const forms = useUnsavedForms();
 	const isBlocked = !hasSelfie(useMe().identityStatus);
 
@@ -50,17 +68,11 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 				labelOf={(value) => t(`home.tab.${value}`)}
 				onSelect={(value) => navigation.setParams({ tab: value })}
 			/>
-			<PagedList
+			<PagedList<Election | PendingInvitation>
 				key={tab}
-				list={list}
+				list={{ items, query }}
 				shape="cards"
-				row={(election, hasLeft) =>
-					hasLeft ? (
-						<UnlistedElectionTile election={election} />
-					) : (
-						<ElectionTile election={election} />
-					)
-				}
+				row={tileOf}
 				header={isBlocked ? blockedNotice : unsavedForms}
 				empty={
 					unsavedForms ? (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ElectionSummary } from '../../components/election/ElectionSummary';
+import { GroupFacts } from '../../components/roll/GroupFacts';
 import { AppText, Heading } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
 import { Card } from '../../components/ui/Card';
@@ -22,15 +23,13 @@ function ElectionFacts({ election }: { readonly election: Election }): ReactNode
 	);
 }
 
-function GroupFacts({ group }: { readonly group: Group }): ReactNode {
+function GroupPreview({ group }: { readonly group: Group }): ReactNode {
 	const { t } = useTranslation();
-	const organizers = group.organizers.map(({ displayName }) => displayName).join(', ');
 	return (
 		<>
 			<Pill tone="primary" icon="people-group" label={t('join.group.label')} />
 			<Heading>{group.name}</Heading>
-			<Fact icon="users" text={t('join.group.members', { count: group.admitted })} />
-			<Fact icon="gavel" text={t('summary.organizer', { name: organizers })} />
+			<GroupFacts group={group} />
 			<Fact icon="check-to-slot" text={t('join.group.note')} />
 		</>
 	);
@@ -68,7 +67,11 @@ export function JoinPreview({ joinable }: { readonly joinable: Joinable }): Reac
 	return (
 		<>
 			<Card style={tw`gap-2`}>
-				{kind === 'group' ? <GroupFacts group={joinable} /> : <ElectionFacts election={joinable} />}
+				{kind === 'group' ? (
+					<GroupPreview group={joinable} />
+				) : (
+					<ElectionFacts election={joinable} />
+				)}
 			</Card>
 			{me ? (
 				<Callout

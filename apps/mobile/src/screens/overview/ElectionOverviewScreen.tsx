@@ -5,16 +5,17 @@ import { View } from 'react-native';
 import { ElectionLabels, WITHDRAWN_LOOK } from '../../components/election/ElectionLabels';
 import { ElectionScreen } from '../../components/election/ElectionScreen';
 import { PublishDraftSheet } from '../../components/election/PublishDraftSheet';
+import { GroupLink } from '../../components/election/GroupLink';
 import { TurnoutCard } from '../../components/election/TurnoutCard';
 import { useFollowUp } from '../../components/election/useFollowUp';
 import { ScreenBody } from '../../components/layout/Screen';
+import { WaitingCallout } from '../../components/roll/WaitingCallout';
 import { AppText, Heading } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { Fact } from '../../components/ui/Fact';
 import { useStanding } from '../../hooks/useStanding';
 import { reasonText } from '../../i18n/verdict-text';
-import { useStack, type ScreenProps } from '../../routes';
+import type { ScreenProps } from '../../routes';
 import { useLook } from '../../theme/useLook';
 import { BallotOutline } from './BallotOutline';
 import { CHAIR_SHEETS, type Ask } from './chair/sheets';
@@ -28,11 +29,10 @@ import { Timeline } from './Timeline';
 function Overview({ election }: { readonly election: Election }): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const navigation = useStack();
 	const standing = useStanding(election);
 	const [asking, ask] = useState<Ask | null>(null);
 	const { status, isOrganizer, waitingCount } = standing;
-	const { id: electionId, inviteCode, withdrawal } = election;
+	const { id: electionId, inviteCode, withdrawal, group } = election;
 	const AskedSheet =
 		asking && asking !== 'publish' && asking !== 'withdraw' && CHAIR_SHEETS[asking];
 	const followUp = useFollowUp(election);
@@ -48,6 +48,7 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 				<View style={tw`gap-2 pb-1`}>
 					<ElectionLabels election={election} status={status} />
 					<Heading size="title">{election.title}</Heading>
+					<GroupLink group={group} />
 					<Fact icon="gavel" text={t('summary.organizer', { name: election.organizerName })} />
 					{isUnderway(status) && (
 						<TimeLeft election={election} isOpen={status === 'open'} ask={ask} />
@@ -62,16 +63,10 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 				)}
 				<OwnStatus election={election} status={status} />
 				{waitingCount > 0 && (
-					<Callout
-						tone="warning"
-						icon="hourglass-half"
-						title={t('summary.waiting', { count: waitingCount })}
-					>
-						<Button
-							label={t('summary.review')}
-							onPress={() => navigation.navigate('Participants', { electionId })}
-						/>
-					</Callout>
+					<WaitingCallout
+						of={group ? { groupId: group.id } : { electionId }}
+						count={waitingCount}
+					/>
 				)}
 				{isOrganizer && inviteCard}
 				{election.description !== '' && <AppText style={tw`py-1`}>{election.description}</AppText>}

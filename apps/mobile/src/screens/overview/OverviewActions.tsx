@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useJoin } from '../../api/join';
 import { WITHDRAWN_LOOK } from '../../components/election/ElectionLabels';
 import type { FollowUp } from '../../components/election/useFollowUp';
+import { NextVoteButton } from '../../components/election/NextVoteButton';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { FailureCallout } from '../../components/ui/Callout';
 import { Menu } from '../../components/ui/Menu';
 import { useShare } from '../../hooks/useShare';
+import { useNextVote } from '../../hooks/useNextVote';
 import type { Standing } from '../../hooks/useStanding';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { reportText } from '../../i18n/report-text';
@@ -28,6 +30,7 @@ export function NextStepBar({ election, standing, followUp, ask }: Props): React
 	const { t } = useTranslation();
 	const navigation = useStack();
 	const join = useJoin();
+	const nextVote = useNextVote(election);
 	const { status, isOrganizer, isInsider, canVote } = standing;
 	const { me, inviteCode } = election;
 	const params = { electionId: election.id };
@@ -81,11 +84,16 @@ export function NextStepBar({ election, standing, followUp, ask }: Props): React
 	}
 
 	const [main, side] = [mainStep(), sideStep()];
+	const onward = (status === 'closed' || me?.hasVoted) && nextVote && (
+		<NextVoteButton vote={nextVote} />
+	);
 	return (
 		(main ?? side) && (
-			<ActionBar above={!me && <FailureCallout error={join.error} />}>
+			<ActionBar above={onward || (!me && <FailureCallout error={join.error} />)}>
 				{side && <Button grow {...side} />}
-				{main && <Button grow kind="filled" busy={join.isPending} {...main} />}
+				{main && (
+					<Button grow kind={onward ? 'outline' : 'filled'} busy={join.isPending} {...main} />
+				)}
 			</ActionBar>
 		)
 	);

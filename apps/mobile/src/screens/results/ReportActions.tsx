@@ -2,8 +2,10 @@ import type { Election, Result } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdmittedNames } from '../../api/results';
+import { NextVoteButton } from '../../components/election/NextVoteButton';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Button } from '../../components/ui/Button';
+import { useNextVote } from '../../hooks/useNextVote';
 import { useShare } from '../../hooks/useShare';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { admittedText, reportText } from '../../i18n/report-text';
@@ -13,19 +15,27 @@ interface Props {
 	readonly result: Result | null;
 }
 
-export function ShareReportBar({ election, result }: Props): ReactNode {
+export function ResultsBar({
+	election,
+	result,
+	hasReport,
+}: Props & { readonly hasReport?: boolean }): ReactNode {
 	const { t } = useTranslation();
 	const format = useTimeFormat();
 	const share = useShare(() => reportText(election, result, format));
+	const nextVote = useNextVote(election);
+	if (!hasReport && !nextVote) return null;
 	return (
-		<ActionBar>
-			<Button
-				grow
-				kind={election.canManage ? 'filled' : 'outline'}
-				icon="share-nodes"
-				label={t('report.share')}
-				{...share}
-			/>
+		<ActionBar above={nextVote && <NextVoteButton vote={nextVote} />}>
+			{hasReport && (
+				<Button
+					grow
+					kind={election.canManage && !nextVote ? 'filled' : 'outline'}
+					icon="share-nodes"
+					label={t('report.share')}
+					{...share}
+				/>
+			)}
 		</ActionBar>
 	);
 }

@@ -16,7 +16,7 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import type { ScreenProps } from '../../routes';
 import { ClosedOnBallotNotice } from './ClosedOnBallotNotice';
 import { Count } from './Count';
-import { ShareNamesButton, ShareReportBar } from './ReportActions';
+import { ResultsBar, ShareNamesButton } from './ReportActions';
 
 function NoCount({
 	election,
@@ -96,7 +96,7 @@ function Results({
 				{content()}
 				{hasReport && election.canManage && <ShareNamesButton election={election} />}
 			</ScreenBody>
-			{hasReport && <ShareReportBar election={election} result={result} />}
+			<ResultsBar election={election} result={result} hasReport={hasReport} />
 		</>
 	);
 }

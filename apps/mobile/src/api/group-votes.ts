@@ -1,0 +1,65 @@
+import { SECOND, type Election, type Result } from '@quorate/core';
+import { ApiFailure } from '../session/failure';
+import { POLL_MS } from '../session/query-cache';
+import { useSignedIn } from '../session/services';
+import type { SignedIn } from '../session/session';
+import { RARE_POLL_MS, useFollowing } from './following';
+import { groupListing, reconcile } from './listings';
+import { usePaged, type Paged } from './paged';
+import { resultPath } from './results';
+
+/** Asks nothing without a group. A `glance` makes do with what following has brought. */
+export function useGroupVotes(
+	groupId: string | undefined,
+	{ glance = false } = {},
+): Paged<Election> {
+	const { queryClient } = useSignedIn();
+	const isFollowed = useFollowing(groupId ? [groupId] : []);
+	const listing = groupListing(groupId ?? '');
+	return usePaged<Election>(listing.path, listing.params, {
+		enabled: groupId !== undefined,
+		staleTime: glance && isFollowed ? Infinity : 0,
+		refetchInterval: ({ state }) => (isFollowed && !state.error ? RARE_POLL_MS : POLL_MS),
+		onPage: (page, askedAt) => reconcile(queryClient, listing, page, askedAt),
+	});
+}
+
+/** Null for a withdrawn vote that was never counted. Waits a little for a count that is running. */
+async function finalResult(
+	{ api, queryClient }: SignedIn,
+	{ id, withdrawal, resultVisibility }: Election,
+): Promise<Result | null> {
+	if (withdrawal && resultVisibility !== 'live') return null;
+	return queryClient.fetchQuery<Result | null>({
+		queryKey: [resultPath(id)],
+		async queryFn() {
+			const { status, data } = await api.send<Result>({ url: resultPath(id) });
+			if (status === 202 || !data.final) throw new Error('The count is still running.');
+			return data;
+		},
+		staleTime: ({ state }) => (state.data?.final ? Infinity : 0),
+		retry: (failures, error) => failures < 10 && !(error instanceof ApiFailure),
+		retryDelay: SECOND,
+	});
+}
+
+/** Gives the closed votes among those `wanted` with their results, the earliest first. */
+export function useOutcomes(
+	{ query }: Paged<Election>,
+	wanted: (election: Election) => boolean,
+): () => Promise<{ election: Election; result: Result | null }[]> {
+	const signedIn = useSignedIn();
+	return async () => {
+		let loaded = query;
+		const votes = (): Election[] => loaded.data?.pages.flatMap(({ items }) => items) ?? [];
+		while (loaded.hasNextPage && votes().slice(-1).some(wanted)) {
+			loaded = await loaded.fetchNextPage({ throwOnError: true });
+		}
+		return Promise.all(
+			votes()
+				.filter((election) => election.status === 'closed' && wanted(election))
+				.reverse()
+				.map(async (election) => ({ election, result: await finalResult(signedIn, election) })),
+		);
+	};
+}
