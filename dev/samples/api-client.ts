@@ -89,7 +89,7 @@ export class Person extends Caller {
 		return this.ok(`POST /elections/${id}/open`);
 	}
 
-	join({ inviteCode }: Election): Promise<Election> {
+	join({ inviteCode }: Pick<Election, 'inviteCode'>): Promise<Election> {
 		return this.ok('POST /join', { code: inviteCode });
 	}
 

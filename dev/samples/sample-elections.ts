@@ -4,6 +4,7 @@ export interface SampleElection extends Omit<ElectionInput, 'opensAt' | 'closesA
 	readonly opensIn: number;
 	readonly lasts: number;
 	readonly ending?: 'draft' | 'close' | 'cancel' | 'withdraw';
+	readonly endsAfter?: number;
 	/** For a withdrawal. */
 	readonly reason?: string;
 	readonly addedTime?: number;
@@ -11,9 +12,13 @@ export interface SampleElection extends Omit<ElectionInput, 'opensAt' | 'closesA
 	readonly ballots?: readonly (readonly number[])[];
 }
 
-const listed = (...labels: string[]): ElectionInput['options'] =>
+export const listed = (...labels: string[]): ElectionInput['options'] =>
 	labels.map((label) => ({ label, isAbstain: label === 'Abstain' }));
-const MOTION = { type: 'single', isMotion: true, options: listed('Yes', 'No', 'Abstain') } as const;
+export const MOTION = {
+	type: 'single',
+	isMotion: true,
+	options: listed('Yes', 'No', 'Abstain'),
+} as const;
 
 /** A rowing club's season, with an election in every state and the usual verdicts. */
 export const SAMPLE_ELECTIONS: readonly SampleElection[] = [

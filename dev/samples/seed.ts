@@ -1,9 +1,10 @@
-import { HOUR, toIso } from '@quorate/core';
+import { HOUR, toIso, type Group } from '@quorate/core';
 import type { Scheduler } from '../../apps/server/src/domain/lifecycle/scheduler';
 import type { StandInContext } from '../server/stand-in-context';
 import { signInByText, type Person } from './api-client';
 import { CHAIR, NEWCOMER, samplePhone, VOTER } from './sample-accounts';
 import { SAMPLE_ELECTIONS, type SampleElection } from './sample-elections';
+import { GROUP_NAME, GROUP_VOTES, YET_TO_JOIN } from './sample-group';
 
 const MEMBERS = [
 	'Dara',
@@ -30,7 +31,7 @@ async function hold(
 	{ chair, voter, others }: Club,
 	sample: SampleElection,
 ): Promise<void> {
-	const { opensIn, lasts, ending, reason, addedTime, ballots = [], ...fields } = sample;
+	const { opensIn, lasts, ending, endsAfter, reason, addedTime, ballots = [], ...fields } = sample;
 	const opensAt = Date.now() + opensIn;
 	clock.freezeAt(Math.min(opensAt, Date.now()));
 	const input = { ...fields, opensAt: toIso(opensAt), closesAt: toIso(opensAt + lasts) };
@@ -59,8 +60,21 @@ async function hold(
 		clock.advance(HOUR);
 		await chair.ok(`POST ${path}/schedule`, { closesAt: toIso(opensAt + lasts + addedTime) });
 	}
-	if (ending !== 'cancel') clock.advance(2.5 * HOUR);
+	if (ending !== 'cancel') clock.advance(endsAfter ?? 2.5 * HOUR);
 	await chair.ok(`POST ${path}/${ending}`, { reason });
+}
+
+/** A group of the club's members, with a guest who is not on its list and waits. */
+async function found({ chair, voter, others }: Club, guests: readonly Person[]): Promise<Group> {
+	const group = await chair.ok<Group>('POST /groups', { name: GROUP_NAME });
+	const members = [voter, ...others];
+	const people = members.map(({ phone, signIn }) => ({ phone, name: signIn.user.displayName }));
+	await chair.ok(`POST /groups/${group.id}/list`, {
+		people: [...people, ...YET_TO_JOIN],
+		text: false,
+	});
+	for (const person of [chair, ...members, ...guests]) await person.join(group);
+	return group;
 }
 
 /** Makes the samples through the API, unless an earlier run has. */
@@ -82,10 +96,19 @@ export async function seedSamples(
 	};
 	// Paused, so that each job runs at its sample's time.
 	await scheduler.stop();
-	for (const sample of SAMPLE_ELECTIONS) {
-		await hold(context, club, sample);
-		await scheduler.runDue();
-	}
+	const holdAll = async (
+		people: Club,
+		samples: readonly SampleElection[],
+		groupId?: string,
+	): Promise<void> => {
+		for (const sample of samples) {
+			await hold(context, people, { ...sample, groupId });
+			await scheduler.runDue();
+		}
+	};
+	const gardeners = { ...club, others: club.others.slice(0, -1) };
+	await holdAll(gardeners, GROUP_VOTES, (await found(gardeners, club.others.slice(-1))).id);
+	await holdAll(club, SAMPLE_ELECTIONS);
 	clock.freezeAt(Date.now());
 	clock.resume();
 	scheduler.start();
