@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { lazy, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { lazy, useDeferredValue, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FlashProvider } from '../components/layout/FlashProvider';
 import { Mark } from '../components/ui/Mark';
@@ -67,7 +67,9 @@ export function RootNavigator(): ReactNode {
 	const { session } = useServices();
 	const { tw } = useLook();
 	const signedIn = useSyncExternalStore(session.current.subscribe, session.current.get);
-	if (signedIn !== undefined) return <Screens signedIn={signedIn} />;
+	// The mark is drawn first, so that it stays up while a browser fetches the screens.
+	const hasDrawn = useDeferredValue(true, false);
+	if (hasDrawn && signedIn !== undefined) return <Screens signedIn={signedIn} />;
 	return (
 		<View style={tw`flex-1 items-center justify-center`}>
 			<Mark size={96} color="primary" />

@@ -56,7 +56,7 @@ export function useBrowserTab(userId: string | undefined): ContainerProps | null
 	if (!tab) return null;
 
 	const report = (): void => {
-		const state = ref.getRootState() as NavigationState | undefined;
+		const state = ref.getRootState();
 		if (!state) return;
 		hasShown.current = true;
 		const invite = session.heldInvite.get();
