@@ -10,6 +10,14 @@ const isInFrame = window.parent !== window;
 const isWide = window.matchMedia('(min-width: 800px)').matches;
 
 applySwitches();
+if (isInFrame) {
+	// A screen that takes the whole window takes the frame with it.
+	const root = document.documentElement;
+	const mirror = new MutationObserver(
+		() => (parent.document.documentElement.className = root.className),
+	);
+	mirror.observe(root, { attributeFilter: ['class'] });
+}
 
 // A frame gives the app a phone-sized window of its own, which sheets and pickers measure.
 createRoot(document.body.appendChild(document.createElement('div'))).render(

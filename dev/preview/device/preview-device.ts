@@ -1,6 +1,5 @@
 import type { Device, Network } from '../../../apps/mobile/src/device/device';
 import { browserDevice } from '../../../apps/web/src/device/browser-device';
-import { windowFiller } from '../../../apps/web/src/device/screen';
 import { SAMPLE_ACCOUNTS, samplePhone } from '../../samples/sample-accounts';
 import { previewCamera } from './preview-camera';
 import { isOn, watchSwitch } from './switches';
@@ -35,7 +34,6 @@ export const previewDevice: Device = {
 	share: async (message) => confirm(`A phone opens its share sheet here, with:\n\n${message}`),
 	// A phone speaks without putting the words on the screen a second time.
 	announce: () => {},
-	fillWindow: windowFiller(window.parent),
 	openSettings: async () =>
 		alert('A phone opens its settings here. Turn “Camera denied” off and reload.'),
 };

@@ -4,7 +4,7 @@ import { browserTab } from './browser-tab';
 import { faceCheck } from './face-check';
 import { fileCamera } from './file-camera';
 import { liveCamera, openFrontCamera } from './live-camera';
-import { keepAwake, windowFiller } from './screen';
+import { fillWindow, keepAwake } from './screen';
 import { copy, share } from './sharing';
 import { storageIn, vaultIn } from './storage';
 
@@ -43,6 +43,6 @@ export function browserDevice(area: Storage): Device {
 		announce,
 		haptic: () => {},
 		keepAwake,
-		fillWindow: windowFiller(window),
+		fillWindow,
 	};
 }

@@ -1,4 +1,3 @@
-import type { Device } from '@quorate/mobile/src/device/device';
 import { whileHeld } from '@quorate/mobile/src/device/held';
 
 export const keepAwake = whileHeld(() => {
@@ -17,10 +16,8 @@ export const keepAwake = whileHeld(() => {
 	};
 });
 
-export function windowFiller({ document }: Window): Device['fillWindow'] {
+export const fillWindow = whileHeld(() => {
 	const { classList } = document.documentElement;
-	return whileHeld(() => {
-		classList.add('whole-window');
-		return () => classList.remove('whole-window');
-	});
-}
+	classList.add('whole-window');
+	return () => classList.remove('whole-window');
+});
