@@ -1,4 +1,4 @@
-import { hasEnded, SECOND, type Election } from '@quorate/core';
+import { hasEnded, type Election } from '@quorate/core';
 import { useIsFocused } from '@react-navigation/native';
 import {
 	useMutation,
@@ -10,16 +10,13 @@ import {
 } from '@tanstack/react-query';
 import type { ApiClient } from '../session/api-client';
 import { pollEvery } from '../session/polling';
-import { electionPath, findElection, POLL_MS } from '../session/query-cache';
+import { electionPath, findElection, ORGANIZER_POLL_MS, POLL_MS } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import type { SignedIn } from '../session/session';
 import { RARE_POLL_MS, rollIdsOf, useFollowing } from './following';
 import { fileElections } from './listings';
 
 export { electionPath };
-
-// There is one organizer to a hall of voters, and they act on what they see.
-const ORGANIZER_POLL_MS = 3 * SECOND;
 
 export function electionQuery(
 	{ api, queryClient }: SignedIn,

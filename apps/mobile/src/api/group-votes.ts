@@ -1,4 +1,4 @@
-import { SECOND, type Election, type Result } from '@quorate/core';
+import { hasCount, SECOND, type Election, type Result } from '@quorate/core';
 import { ApiFailure } from '../session/failure';
 import { POLL_MS } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
@@ -19,7 +19,8 @@ export function useGroupVotes(
 	return usePaged<Election>(listing.path, listing.params, {
 		enabled: groupId !== undefined,
 		staleTime: glance && isFollowed ? Infinity : 0,
-		refetchInterval: ({ state }) => (isFollowed && !state.error ? RARE_POLL_MS : POLL_MS),
+		refetchInterval: ({ state }) =>
+			isFollowed && (glance || state.dataUpdatedAt) ? RARE_POLL_MS : POLL_MS,
 		onPage: (page, askedAt) => reconcile(queryClient, listing, page, askedAt),
 	});
 }
@@ -27,13 +28,14 @@ export function useGroupVotes(
 /** Null for a withdrawn vote that was never counted. Waits a little for a count that is running. */
 async function finalResult(
 	{ api, queryClient }: SignedIn,
-	{ id, withdrawal, resultVisibility }: Election,
+	election: Election,
 ): Promise<Result | null> {
-	if (withdrawal && resultVisibility !== 'live') return null;
+	if (!hasCount('closed', election)) return null;
+	const url = resultPath(election.id);
 	return queryClient.fetchQuery<Result | null>({
-		queryKey: [resultPath(id)],
+		queryKey: [url],
 		async queryFn() {
-			const { status, data } = await api.send<Result>({ url: resultPath(id) });
+			const { status, data } = await api.send<Result>({ url });
 			if (status === 202 || !data.final) throw new Error('The count is still running.');
 			return data;
 		},

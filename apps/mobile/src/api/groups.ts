@@ -11,7 +11,13 @@ import {
 } from '@tanstack/react-query';
 import type { ApiClient } from '../session/api-client';
 import { pollEvery } from '../session/polling';
-import { GROUPS_PATH, HOME_PATH, IN_MEMORY_ONLY, POLL_MS } from '../session/query-cache';
+import {
+	GROUPS_PATH,
+	HOME_PATH,
+	IN_MEMORY_ONLY,
+	ORGANIZER_POLL_MS,
+	POLL_MS,
+} from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import { RARE_POLL_MS, useFollowing } from './following';
 import { usePaged, type Paged } from './paged';
@@ -61,9 +67,10 @@ export function useGroup(id: string): UseQueryResult<Group> {
 		initialDataUpdatedAt: 0,
 		subscribed: useIsFocused(),
 		// Following tells of votes, and not of who joins or is admitted.
-		refetchInterval: pollEvery(({ state: { data } }) =>
-			isFollowed && data?.me?.state === 'admitted' && !data.canManage ? RARE_POLL_MS : POLL_MS,
-		),
+		refetchInterval: pollEvery(({ state: { data } }) => {
+			if (data?.canManage) return ORGANIZER_POLL_MS;
+			return isFollowed && data?.me?.state === 'admitted' ? RARE_POLL_MS : POLL_MS;
+		}),
 	});
 }
 

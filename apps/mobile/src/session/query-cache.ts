@@ -3,6 +3,8 @@ import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-q
 import { pollEvery } from './polling';
 
 export const POLL_MS = 10 * SECOND;
+// There is one organizer to a hall of voters, and they act on what they see.
+export const ORGANIZER_POLL_MS = 3 * SECOND;
 export const HOME_PATH = '/elections';
 export const GROUPS_PATH = '/groups';
 

@@ -41,6 +41,7 @@ function Tools({ group }: Props): ReactNode {
 	const { tw } = useLook();
 	const navigation = useStack();
 	const [isLeaving, setLeaving] = useState(false);
+	const tools = toolsOf(group);
 	const params = { groupId: group.id };
 	const uses: Record<Tool, () => void> = {
 		members: () => navigation.navigate('Participants', params),
@@ -52,30 +53,39 @@ function Tools({ group }: Props): ReactNode {
 	};
 	return (
 		<ButtonRow>
-			{toolsOf(group).map((tool) => (
-				<Tappable
-					key={tool}
-					aria-label={t(`group.${tool}`)}
-					onPress={uses[tool]}
-					style={tw`min-w-14 grow items-center gap-1 rounded-xl border border-line bg-card px-1 pb-1.5 pt-2.5`}
-				>
-					<Icon name={TOOL_ICONS[tool]} color="primary" />
-					<Caption bold color="primary">
-						{t(`group.${tool}`)}
-					</Caption>
-				</Tappable>
-			))}
+			{tools.map((tool) =>
+				tools.length === 1 ? (
+					<Button
+						key={tool}
+						kind="plain"
+						icon={TOOL_ICONS[tool]}
+						label={t(`group.${tool}`)}
+						onPress={uses[tool]}
+					/>
+				) : (
+					<Tappable
+						key={tool}
+						aria-label={t(`group.${tool}`)}
+						onPress={uses[tool]}
+						style={tw`min-w-[22%] grow items-center gap-1 rounded-xl border border-line bg-card px-1 pb-1.5 pt-2.5`}
+					>
+						<Icon name={TOOL_ICONS[tool]} color="primary" />
+						<Caption bold color="primary">
+							{t(`group.${tool}`)}
+						</Caption>
+					</Tappable>
+				),
+			)}
 			{isLeaving && <LeaveGroupSheet group={group} onDismiss={() => setLeaving(false)} />}
 		</ButtonRow>
 	);
 }
 
-/** What keeps this person from the group's votes, or else what waits for its organizer. */
-function Notice({ group }: Props): ReactNode {
+/** What keeps this person from voting in the group. */
+function Obstacle({ group }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { day } = useTimeFormat();
-	const navigation = useStack();
-	const { id: groupId, closedAt, me, awaitingReview, admitted, notJoined } = group;
+	const { closedAt, me } = group;
 	if (me?.state === 'rejected') {
 		return (
 			<Callout
@@ -100,8 +110,16 @@ function Notice({ group }: Props): ReactNode {
 			/>
 		);
 	}
+	return null;
+}
+
+/** What waits for its organizer. */
+function Chore({ group }: Props): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useStack();
+	const { id: groupId, me, awaitingReview, admitted, notJoined } = group;
 	if (awaitingReview) return <WaitingCallout of={{ groupId }} count={awaitingReview} />;
-	if (!group.canManage || admitted + notJoined > (me ? 1 : 0)) return null;
+	if (admitted + notJoined > (me ? 1 : 0)) return null;
 	return (
 		<Callout icon="user-plus" title={t('group.addMembersTitle')} text={t('group.addMembersText')}>
 			<Button
@@ -120,8 +138,9 @@ export function GroupHeader({ group }: Props): ReactNode {
 				<Heading size="title">{group.name}</Heading>
 				<GroupFacts group={group} />
 			</View>
+			<Obstacle group={group} />
 			<Tools group={group} />
-			<Notice group={group} />
+			{group.canManage && !group.closedAt && <Chore group={group} />}
 		</>
 	);
 }

@@ -37,12 +37,18 @@ function GroupVotes({ group }: { readonly group: Group }): ReactNode {
 				ListHeaderComponent={
 					<View style={tw`gap-3`}>
 						<GroupHeader group={group} />
-						{!query.data && <PendingContent query={query} shape="cards" />}
 						{query.data && !closedAt && <VotesAhead group={group} votes={items} />}
 						{days.length > 0 && <Heading style={tw`-mb-2 mt-3`}>{t('group.decided')}</Heading>}
 					</View>
 				}
-				ListFooterComponent={<LoadMoreButton query={query} />}
+				ListFooterComponent={
+					// Until its first load, the list holds only the votes that the phone met elsewhere.
+					query.dataUpdatedAt ? (
+						<LoadMoreButton query={query} />
+					) : (
+						<PendingContent query={query} shape="card" />
+					)
+				}
 				{...usePagingProps(query)}
 			/>
 			{canManage && !closedAt && (

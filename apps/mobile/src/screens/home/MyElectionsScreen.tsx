@@ -5,7 +5,7 @@ import {
 	type HomeTab,
 	type PendingInvitation,
 } from '@quorate/core';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useElectionList } from '../../api/home-lists';
@@ -38,7 +38,11 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 	const stack = useStack();
 	const tab = route.params?.tab ?? 'to_vote';
 	const { items: elections, query } = useElectionList(tab);
-	const { items: invitations } = usePendingInvitations(tab === 'to_vote');
+	const { items: invitations, query: asked } = usePendingInvitations(tab === 'to_vote');
+	// Those of the first load go on top, also when the elections were quicker.
+	const [startsInvited, setStartsInvited] = useState<boolean>();
+	if (startsInvited === undefined && asked.isFetchedAfterMount)
+		{setStartsInvited(invitations.length > 0);}
 	const items = useMemo(
 		() => (tab === 'to_vote' ? [...invitations, ...elections] : elections),
 		[tab, invitations, elections],
@@ -72,6 +76,7 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 				key={tab}
 				list={{ items, query }}
 				shape="cards"
+				filter={startsInvited ? 'invited' : undefined}
 				row={tileOf}
 				header={isBlocked ? blockedNotice : unsavedForms}
 				empty={
