@@ -1,5 +1,6 @@
-import { HOME_TABS, HOUR, isOnTab, placeOnTab, SECOND } from '@quorate/core';
+import { HOME_TABS, HOUR, isOnTab, placeInGroup, placeOnTab, SECOND } from '@quorate/core';
 import { expect, test } from 'vitest';
+import { newGroup } from '../support/rolls';
 import { allPages, serverForFile } from './suite';
 
 const server = await serverForFile();
@@ -42,4 +43,23 @@ test('the server lists each tab as the app files it offline', async () => {
 		expect(filed.length).toBeGreaterThan(3);
 		expect((await allPages(me, `/elections?tab=${tab}`)).flat()).toEqual(filed);
 	}
+});
+
+test("the server lists a group's votes as the app files them offline", async () => {
+	const group = await newGroup(server);
+	const votes = [];
+	for (const actions of [[], ['open'], ['open', 'close'], ['cancel']]) {
+		for (const hours of [2, 0, 1, -1]) {
+			server.clock.advance(SECOND);
+			const vote = await group.draft({ opensAt: server.fromNow(hours * HOUR) });
+			for (const action of actions) await group.chair.call(`POST ${vote.path}/${action}`);
+			votes.push(vote);
+		}
+	}
+
+	const known = await Promise.all(votes.map((vote) => vote.read()));
+	expect(new Set(known.map(({ status }) => status)).size).toBe(5);
+	expect((await allPages(group.chair, `${group.path}/elections`)).flat()).toEqual(
+		known.sort((a, b) => placeInGroup(a) - placeInGroup(b)),
+	);
 });

@@ -12,11 +12,7 @@ test('an SMS invitee with no account gets from the text to their receipt', async
 	await chairs.tab('Organizing');
 	await chairs.openElection();
 	await chairs.tap('Invite people');
-	const shared = chairs.page
-		.waitForEvent('dialog')
-		.then((sheet) => sheet.accept().then(() => sheet.message()));
-	await chairs.tap('Share link');
-	expect(await shared).toContain(election.inviteLink);
+	expect(await chairs.shared('Share link')).toContain(election.inviteLink);
 	await chairs.tap('Send by text message', 'Choose from contacts');
 	await chairs.sees('You can type or paste numbers instead');
 	await chairs.type('Names and numbers', number.replace('+44', '0'));

@@ -117,6 +117,15 @@ export class Phone {
 		});
 	}
 
+	/** The text that a button hands to the share sheet. */
+	async shared(button) {
+		const text = this.page
+			.waitForEvent('dialog')
+			.then((sheet) => sheet.accept().then(() => sheet.message()));
+		await this.tap(button);
+		return text;
+	}
+
 	async requestCode(number) {
 		await this.type('Phone number', number.replace('+44', '0'));
 		await this.tap('Send code');

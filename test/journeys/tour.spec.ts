@@ -1,7 +1,7 @@
 import { CHAIR, VOTER } from '../../dev/samples/sample-accounts';
 import { seedSamples } from '../../dev/samples/seed';
 import { newPhone, options } from '../support/people';
-import { test } from './fixtures';
+import { expect, test } from './fixtures';
 import { inspect } from './inspect';
 
 async function samplePhone({ server, openPhone }, { phone: number }) {
@@ -132,6 +132,13 @@ test('results and the profile are accessible', async ({ server, openPhone }) => 
 
 test("an organizer's screens are accessible", async ({ server, openPhone }) => {
 	const phone = await samplePhone({ server, openPhone }, CHAIR);
+	await phone.tab('Groups');
+	await phone.tap(/^Elm Street/);
+	await inspect(phone, 'group', 'Build a second rainwater tank', 'Coming up', 'Agenda');
+	expect((await phone.shared(/^Share the day/)).match(/^Result: /gm)).toHaveLength(4);
+	await phone.text('Approve the minutes').scrollIntoViewIfNeeded();
+	await inspect(phone, 'group-decided', 'Farah wins', 'Not carried: 5 of 9');
+	await phone.tap('Back');
 	await phone.tab('Home');
 	await phone.tab('Organizing');
 	await inspect(phone, 'home-organizing', 'Not published');

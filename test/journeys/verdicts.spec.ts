@@ -5,14 +5,6 @@ import { inspect } from './inspect';
 
 const rows = (phone) => phone.page.getByRole('listitem');
 
-async function sharedBy(phone, button) {
-	const text = new Promise((resolve) =>
-		phone.page.once('dialog', (sheet) => sheet.accept().then(() => resolve(sheet.message()))),
-	);
-	await phone.tap(button);
-	return text;
-}
-
 async function cast({ election, voters }, ballots) {
 	for (const [index, picks] of ballots.entries()) await voters[index].vote(election, picks);
 }
@@ -45,8 +37,8 @@ test('a motion short of two-thirds is not carried, and goes into the minutes', a
 	await inspect(phone, 'results-not-carried', 'Not carried', '3 of 5, 4 needed');
 	await expect(rows(phone)).toHaveText(['Yes3 votes60%4 needed', 'No2 votes40%']);
 	await phone.sees('6 of 6 voted. 2 more are on the list.');
-	expect(await sharedBy(phone, 'Share report')).toMatch(/Result: Not carried: 3 of 5, 4 needed.$/);
-	expect(await sharedBy(phone, /^Share names/)).toMatch(/Admitted: 6\n.*\n(\nVoter \d){6}$/);
+	expect(await phone.shared('Share report')).toMatch(/Result: Not carried: 3 of 5, 4 needed.$/);
+	expect(await phone.shared(/^Share names/)).toMatch(/Admitted: 6\n.*\n(\nVoter \d){6}$/);
 });
 
 test('only those whom the verdict names are marked', async ({ server, openPhone }) => {
