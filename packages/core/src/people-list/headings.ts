@@ -16,7 +16,7 @@ const WORDS: Record<Heading, string> = {
 		'(?:FIRST|GIVEN|FORE) ?NAMES?|^FIRST$|VORNAME|PRENOM|FORNAVN|FORNAMN|VOORNAAM|ETUNIMI|IMIE|ИМЯ|名',
 	family:
 		'(?:LAST|FAMILY|SUR) ?NAME|^LAST$|NACHNAME|FAMILIENNAME|E[FT]TERNA[VM]N|ACHTERNAAM|SUKUNIMI|APELL?IDOS?|COGNOME|SOBRENOME|NAZWISKO|ФАМИЛИЯ|姓',
-	name: '(?:FULL|DISPLAY)?NAMES?|NAVN|NAMN|NAAM|NIMI|NOME?|NOMBRES?|^(?:MEMBER|VOTER)$|ФИО|ΟΝΟΜΑ|(?:ال)?اسم|שם|氏名|名前|姓名|이름',
+	name: '(?:FULL|DISPLAY)?NAMES?|NAVN|NAMN|NAAM|NIMI|NOME?|NOMBRES?|^(?:MEMBER|VOTER|PERSON|WHO)$|ФИО|ΟΝΟΜΑ|(?:ال)?اسم|שם|氏名|名前|姓名|이름',
 };
 
 const PATTERNS = Object.entries(WORDS).map(
@@ -24,13 +24,18 @@ const PATTERNS = Object.entries(WORDS).map(
 );
 const LONGEST_HEADING = 80;
 
-/** What a column with this text on top holds, or null if the words are not known. */
-export function headingOf(text: string): Heading | null {
-	if (text.length > LONGEST_HEADING) return null;
-	const words = text
+/** A heading's words, without its case, punctuation and numbering. */
+export function headingKey(text: string): string {
+	return text
 		.split(/[\s\d_/:()?*-]+/)
 		.map(searchKey)
 		.join(' ')
 		.trim();
+}
+
+/** What a column with this text on top holds, or null if the words are not known. */
+export function headingOf(text: string): Heading | null {
+	if (text.length > LONGEST_HEADING) return null;
+	const words = headingKey(text);
 	return PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }

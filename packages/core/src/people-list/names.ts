@@ -5,6 +5,9 @@ import type { Piece } from './types';
 const LONGEST_PIECE = 300;
 const LABEL =
 	/^[(/-]*(?:(?:tel|phone|mob|mobile?|cell|home|work|office|fax|whatsapp|e-?mail|number|no|ext|x|or|and|oder|und|og|eller)\d*[.:)]*|(?:[mthw]|handy):)$/i;
+// A title or an address in a column of its own.
+const BEFORE_NAME =
+	/^(?:(?:mrs?|ms|miss|mx|dr|prof|rev|herr|frau|mme)\.?|(?:flat|apt\.?|unit|plot|lot|room) \w{1,4}|\d+[a-z]|[a-z]-?\d+)$/i;
 
 function withoutLabels(text: string): string {
 	const words = text.split(/\s+/);
@@ -26,7 +29,9 @@ export function namesIn(pieces: readonly Piece[]): string[] {
 
 /** The first name among the pieces. Two single words in a row are a given and a family name. */
 export function nameIn(pieces: readonly Piece[]): string | null {
-	const [first = null, second = ''] = namesIn(pieces);
+	const names = namesIn(pieces);
+	const start = names.findIndex((name) => !BEFORE_NAME.test(name));
+	const [first = null, second = ''] = names.slice(Math.max(start, 0));
 	const both = `${first} ${second}`;
 	return /^[^\s\d]+ [^\s\d]+$/.test(both) ? both : first;
 }

@@ -14,7 +14,7 @@ const MOMENT = new RegExp(
 const ID =
 	/(?:#|\b(?:ID|[Ii]d)\b[ .:#]{0,3}|\b(?!TEL|MOB|O)[A-Z]{1,3}-?(?=\d{4}))\d+|\b\d{2,3}\.\d{3}\.\d{3}-\d\d?\b/g;
 const SPACED_DATE = new RegExp(`(^|[^\\d) ] )${DAY} [01]?\\d ${YEAR}\\b`, 'g');
-const LIST_MARK = /^\s*\d{1,5}[.):](?= |\+|\p{L})/u;
+const LIST_MARK = /^[\s>]*\d{1,5}[.):](?= |\+|\p{L})/u;
 const DIGIT_RUN = /\d[.,]\d+E\+?\d\d?\b|(?:\(?\+ ?)?\(?\d(?:[ ()./-]{0,4}\d)*/gi;
 const BETWEEN_WORDS = /[\t\n;|،、]| {3}/;
 

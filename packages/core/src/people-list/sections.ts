@@ -1,12 +1,14 @@
 import { entriesOfLine } from './loose-lines';
 import { nameIn } from './names';
 import { bestNumber, numbersIn, wordsIn } from './pieces';
+import { tableSpans, type Span } from './side-by-side';
 import { entriesOfRow, headerOf, mostCommon, tableOf, type Header, type Table } from './tables';
 import type { Entry, ReadRow } from './types';
 
 /** The rows under one header, or those before any. */
 interface Section {
 	readonly header: Header | null;
+	readonly span: Span;
 	readonly rows: ReadRow[];
 }
 
@@ -15,14 +17,25 @@ const nameOf = (rows: readonly ReadRow[]): string | null =>
 	rows.map(({ cells }) => nameIn(cells.flat())).find((name) => name !== null) ?? null;
 
 export function sectionsOf(rows: readonly ReadRow[]): Section[] {
-	const sections: Section[] = [{ header: null, rows: [] }];
+	let current: Section[] = [{ header: null, span: [0], rows: [] }];
+	const sections = [...current];
 	let isAmongPeople = false;
 	for (const row of rows) {
 		const header = hasNumber(row) ? null : headerOf(row, isAmongPeople);
 		// Whatever stands above the first header is a title.
 		if (header && !isAmongPeople) sections.length = 0;
-		if (header) sections.push({ header, rows: [] });
-		else sections.at(-1)?.rows.push(row);
+		if (header) {
+			current = tableSpans(row, header).map((span) => ({
+				header: header.slice(...span),
+				span,
+				rows: [],
+			}));
+			sections.push(...current);
+		} else {
+			for (const section of current) {
+				section.rows.push({ ...row, cells: row.cells.slice(...section.span) });
+			}
+		}
 		isAmongPeople ||= hasNumber(row) || headerOf(row, true) !== null;
 	}
 	return sections;
