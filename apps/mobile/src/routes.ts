@@ -31,7 +31,6 @@ export type StackRoutes = {
 	Editor: { form: ElectionFormName; draft?: Election; start?: Partial<Election> } | undefined;
 	BallotPreview: { content: BallotContent };
 	Overview: OfElection;
-	RoomCode: OfElection;
 	Room: OfRoll;
 	NewGroup: undefined;
 	Group: OfGroup;

@@ -10,6 +10,7 @@ import { join } from './en/join';
 import { overview } from './en/overview';
 import { participants } from './en/participants';
 import { results } from './en/results';
+import { room } from './en/room';
 import { signInWords } from './setup';
 
 const english = {
@@ -25,6 +26,7 @@ const english = {
 	...overview,
 	...participants,
 	...results,
+	...room,
 };
 
 declare module 'i18next' {

@@ -5,3 +5,9 @@ import { t } from 'i18next';
 export function turnoutText({ voted, admitted, notJoined }: Turnout): string {
 	return t('summary.turnout', { voted, admitted, count: notJoined });
 }
+
+export function quorumText(needed: number, { voted }: Turnout): string {
+	return voted < needed
+		? t('summary.quorumShort', { count: needed - voted })
+		: t('summary.quorumReached', { needed });
+}

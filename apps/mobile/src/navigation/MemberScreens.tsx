@@ -7,7 +7,6 @@ import { ReceiptScreen } from '../screens/ballots/ReceiptScreen';
 import { GroupScreen } from '../screens/groups/GroupScreen';
 import { JoinElectionScreen } from '../screens/join/JoinElectionScreen';
 import { ElectionOverviewScreen } from '../screens/overview/ElectionOverviewScreen';
-import { RoomCodeScreen } from '../screens/overview/RoomCodeScreen';
 import { VoteResultsScreen } from '../screens/results/VoteResultsScreen';
 import { SelfieScreen } from '../screens/selfie/SelfieScreen';
 import { useServices } from '../session/services';
@@ -25,6 +24,9 @@ const NewGroupScreen = lazy(async () => ({
 }));
 const GroupSettingsScreen = lazy(async () => ({
 	default: (await import('../screens/groups/GroupSettingsScreen')).GroupSettingsScreen,
+}));
+const RoomScreen = lazy(async () => ({
+	default: (await import('../screens/room/RoomScreen')).RoomScreen,
 }));
 const InvitationsScreen = lazy(async () => ({
 	default: (await import('../screens/invitations/InvitationsScreen')).InvitationsScreen,
@@ -44,7 +46,7 @@ export function MemberScreens({ signedIn }: { readonly signedIn: SignedIn }): Re
 				<Stack.Screen name="Editor" component={ElectionEditorScreen} />
 				<Stack.Screen name="BallotPreview" component={BallotPreviewScreen} />
 				<Stack.Screen name="Overview" component={ElectionOverviewScreen} />
-				<Stack.Screen name="RoomCode" component={RoomCodeScreen} />
+				<Stack.Screen name="Room" component={RoomScreen} />
 				<Stack.Screen name="NewGroup" component={NewGroupScreen} />
 				<Stack.Screen name="Group" component={GroupScreen} />
 				<Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />

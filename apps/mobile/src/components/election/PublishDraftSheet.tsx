@@ -49,7 +49,7 @@ export function PublishDraftSheet({ draft, onDismiss }: Props): ReactNode {
 
 	if (seen.revision === halfSavedRevision(seen.id)) {
 		return (
-			<PublishSheet election={seen} hasList={false} onDismiss={onDismiss}>
+			<PublishSheet election={seen} listSize={0} onDismiss={onDismiss}>
 				<Callout tone="error" title={t('publish.halfSavedTitle')} text={t('publish.halfSaved')} />
 			</PublishSheet>
 		);
@@ -58,7 +58,7 @@ export function PublishDraftSheet({ draft, onDismiss }: Props): ReactNode {
 		<PublishSheet
 			election={seen}
 			request={request}
-			hasList={draft.turnout.notJoined > 0}
+			listSize={draft.turnout.notJoined}
 			onConfirm={request.mutate}
 			onDismiss={onDismiss}
 			{...(problem && { problem, confirmLabel: t('publish.changeTimes'), onConfirm: edit })}

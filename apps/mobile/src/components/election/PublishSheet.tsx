@@ -27,7 +27,8 @@ interface Props extends Pick<
 	'request' | 'failure' | 'onDismiss' | 'children'
 > {
 	readonly election: (Election | ElectionFields) & Admission;
-	readonly hasList: boolean;
+	/** At most this many are on its list. */
+	readonly listSize: number;
 	readonly onConfirm?: (publishing: Publishing) => void;
 	/** Why its times cannot be published. */
 	readonly problem?: Problem;
@@ -36,7 +37,7 @@ interface Props extends Pick<
 
 export function PublishSheet({
 	election,
-	hasList,
+	listSize,
 	problem,
 	onConfirm,
 	children,
@@ -44,7 +45,7 @@ export function PublishSheet({
 }: Props): ReactNode {
 	const { t } = useTranslation();
 	const [wantsTexts, setWantsTexts] = useState(true);
-	const offersTexts = hasList && !election.group && !problem;
+	const offersTexts = listSize > 0 && !election.group && !problem;
 	const opensLate = useServerTime(
 		(now) => election.timing.opens === 'picked' && toMillis(election.opensAt) < now,
 	);
@@ -70,6 +71,7 @@ export function PublishSheet({
 					id="textList"
 					role="checkbox"
 					label={t('publish.textList')}
+					detail={t('publish.texts', { count: listSize })}
 					checked={wantsTexts}
 					onChoose={() => setWantsTexts(!wantsTexts)}
 				/>

@@ -164,6 +164,8 @@ export const editor = {
 		confirm: 'Publish now',
 		notYet: 'Not yet',
 		textList: 'Text the invitation to my list',
+		texts_one: '{{count}} text',
+		texts_other: 'Up to {{count}} texts',
 		skipped_one: '{{count}} line of your list could not be read, and is left out.',
 		skipped_other: '{{count}} lines of your list could not be read, and are left out.',
 		halfSavedTitle: 'Its list was not saved whole',

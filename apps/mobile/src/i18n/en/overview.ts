@@ -46,7 +46,6 @@ export const overview = {
 		},
 		inviteCode: 'Invite code',
 		showCodeHint: 'Tap to show it to the room',
-		roomSteps: 'Open Quorate, tap “Enter invite code” and type',
 		edit: 'Edit',
 		joinAsVoter: 'Join as a voter',
 		joined: 'You have joined as a voter',

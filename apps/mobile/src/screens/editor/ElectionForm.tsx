@@ -121,7 +121,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 			{isConfirming && (
 				<PublishSheet
 					election={{ ...fields, group: values.group, listedOnly: values.listedOnly }}
-					hasList={reading.people.length + values.alreadyListed > 0}
+					listSize={reading.people.length + values.alreadyListed}
 					request={sending}
 					failure={<SendingNotice sending={sending} />}
 					onConfirm={form.publish}

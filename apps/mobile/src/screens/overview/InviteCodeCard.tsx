@@ -22,7 +22,7 @@ export function InviteCodeCard({
 	return (
 		<Card>
 			<Tappable
-				onPress={() => navigation.navigate('RoomCode', { electionId })}
+				onPress={() => navigation.navigate('Room', { electionId })}
 				style={tw`items-center rounded-lg`}
 			>
 				<Caption>{t('overview.inviteCode')}</Caption>

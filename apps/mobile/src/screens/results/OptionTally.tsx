@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { barTone, fateOf } from '../../components/election/fate';
 import { AppText, Caption } from '../../components/ui/AppText';
 import type { BarMark } from '../../components/ui/Bar';
 import { Card } from '../../components/ui/Card';
 import { useLook } from '../../theme/useLook';
-import { barTone, fateOf } from './fate';
 import { TallyRow } from './TallyRow';
 
 interface Props {

@@ -2,12 +2,12 @@ import { nameFinder, type Election, type RankedResult, type Round } from '@quora
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { barTone, fateOf, type Fate } from '../../components/election/fate';
 import { Caption, Heading } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Fact } from '../../components/ui/Fact';
 import type { Tone } from '../../theme/palette';
 import { useLook } from '../../theme/useLook';
-import { barTone, fateOf, type Fate } from './fate';
 import { TallyRow } from './TallyRow';
 
 export function RoundTallies({

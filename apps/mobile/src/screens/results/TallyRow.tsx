@@ -2,12 +2,12 @@ import { wholePercent } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Fate } from '../../components/election/fate';
 import { AppText, Caption } from '../../components/ui/AppText';
 import { Bar, type BarMark } from '../../components/ui/Bar';
 import { Pill, type PillLook } from '../../components/ui/Pill';
 import type { Tone } from '../../theme/palette';
 import { useLook } from '../../theme/useLook';
-import type { Fate } from './fate';
 
 const FATES: Record<Fate, PillLook> = {
 	winner: { tone: 'success', icon: 'trophy' },

@@ -2,12 +2,12 @@ import { scorePercent, type Election, type TrustResult } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { barTone, fateOf } from '../../components/election/fate';
 import { AppText, Caption } from '../../components/ui/AppText';
 import { Bar } from '../../components/ui/Bar';
 import { Card } from '../../components/ui/Card';
 import { Fact } from '../../components/ui/Fact';
 import { useLook } from '../../theme/useLook';
-import { barTone, fateOf } from './fate';
 import { FatePill } from './TallyRow';
 
 interface Props {
