@@ -20,7 +20,7 @@ test('a whole meeting, from sign-in to result, at 320 points with 200% text', as
 	const code = await chair.page.getByTestId('room-code').textContent();
 
 	await voter.tap('Enter invite code');
-	await voter.type('Invite code', code.toLowerCase().replace('\n', '-'));
+	await voter.type('Invite code', code.toLowerCase().replace(' ', '-'));
 	await voter.sees('Organized by Ana');
 	await voter.tap('Accept', 'Vote now');
 	await voter.choose('Yes');

@@ -64,6 +64,7 @@ test('a runoff fills the seats left, from the tied or else the leading unseated'
 		expect(ids.length).toBeGreaterThan(left);
 		expect(ids.filter((id) => votes[id] > fewest).length).toBeLessThanOrEqual(left);
 	});
+	expect([...seen]).toEqual(expect.arrayContaining(['tie', 'no_majority', 'won']));
 });
 
 test.each([
