@@ -150,7 +150,7 @@ test("an organizer's screens are accessible", async ({ server, openPhone }) => {
 	await phone.openElection('Choose the club captain');
 	await inspect(phone, 'overview-organizer', '3 waiting for review');
 	await phone.tap(/show it to the room/);
-	await inspect(phone, 'room-code', 'Open Quorate');
+	await inspect(phone, 'room-code', 'Scan to join');
 	await phone.tap('Back', 'Close early');
 	await inspect(phone, 'close', '3 people are still waiting');
 	await phone.tap('Keep open', 'Review', 'Admit Kofi');
