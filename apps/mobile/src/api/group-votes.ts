@@ -52,10 +52,11 @@ export function useOutcomes(
 ): () => Promise<{ election: Election; result: Result | null }[]> {
 	const signedIn = useSignedIn();
 	return async () => {
-		let loaded = query;
-		const votes = (): Election[] => loaded.data?.pages.flatMap(({ items }) => items) ?? [];
-		while (loaded.hasNextPage && votes().slice(-1).some(wanted)) {
-			loaded = await loaded.fetchNextPage({ throwOnError: true });
+		// Minutes must not miss a vote that this phone has yet to hear of.
+		let { data } = query.dataUpdatedAt ? query : await query.refetch({ throwOnError: true });
+		const votes = (): Election[] => data?.pages.flatMap(({ items }) => items) ?? [];
+		while (data?.pages.at(-1)?.nextCursor && votes().slice(-1).some(wanted)) {
+			({ data } = await query.fetchNextPage({ throwOnError: true }));
 		}
 		return Promise.all(
 			votes()

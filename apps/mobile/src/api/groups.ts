@@ -20,7 +20,7 @@ import {
 } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import { RARE_POLL_MS, useFollowing } from './following';
-import { usePaged, type Paged } from './paged';
+import { NO_PAGES, usePaged, type Paged } from './paged';
 import { ONCE_MORE_IF_LOST } from './retrying';
 
 type GroupPages = InfiniteData<Page<Group>>;
@@ -41,9 +41,9 @@ export function findGroup(queryClient: QueryClient, id: string): Group | undefin
 
 /** Puts a group in its place in the list, or without one takes it out. */
 function fileGroup(queryClient: QueryClient, id: string, group?: Group): void {
-	const { data, dataUpdatedAt } = queryClient.getQueryState<GroupPages>(LIST_KEY) ?? {};
-	if (!data) return;
-	const pages = data.pages.map((page, index) => ({
+	const { data = NO_PAGES, dataUpdatedAt = 0 } =
+		queryClient.getQueryState<GroupPages>(LIST_KEY) ?? {};
+	const pages = data.pages.map((page: Page<Group>, index) => ({
 		...page,
 		items: page.items
 			.filter((other) => other.id !== id)

@@ -10,6 +10,7 @@ import {
 import { hashKey, type InfiniteData, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { electionPath, HOME_PATH } from '../session/query-cache';
 import { groupPath } from './groups';
+import { NO_PAGES } from './paged';
 
 /** A route that lists elections, and the rule by which the server fills it. */
 export interface Listing {
@@ -21,8 +22,6 @@ export interface Listing {
 }
 
 export type ElectionPages = InfiniteData<Page<Election>>;
-
-const NO_PAGES: ElectionPages = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
 
 export const keyOf = ({ path, params }: Listing): QueryKey => [path, params];
 
@@ -52,8 +51,10 @@ function withElection(
 		const follows = (other: Election): boolean =>
 			other.id === election.id ? placeOf(other) >= place : placeOf(other) > place;
 		const page = pages.find(({ items }) => items.some(follows));
+		const last = pages.at(-1);
 		if (page) page.items.splice(page.items.findIndex(follows), 0, election);
-		else pages[pages.length - 1]?.items.push(election);
+		// Otherwise the next page would bring it a second time.
+		else if (last?.nextCursor === null) last.items.push(election);
 	}
 	const isCurrent = (other: Election): boolean => other === election || other.id !== election.id;
 	return {

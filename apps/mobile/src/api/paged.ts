@@ -22,6 +22,12 @@ type PagedQuery<P> = UseInfiniteQueryOptions<P, Error, InfiniteData<P>, QueryKey
 /** Sees each page as it arrives, and gives the page to keep. */
 type OnPage<P> = (page: P, askedAt: number) => P;
 
+/** What a list starts from when rows are filed into it before its first load. */
+export const NO_PAGES: InfiniteData<Page<never>> = {
+	pages: [{ items: [], nextCursor: null }],
+	pageParams: [null],
+};
+
 /** A list route, keyed by its path and parameters. */
 export function pagedQuery<P extends Page<unknown>>(
 	api: ApiClient,
