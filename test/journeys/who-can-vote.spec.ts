@@ -31,8 +31,12 @@ test('a pasted list is published whole, through a cut line and a restart', async
 	await phone.tap(/^Draft/, 'Publish');
 	await phone.sees('Its list was not saved whole');
 	await phone.doesNotSee('Publish now');
+	await phone.tap('Not yet', 'Edit');
+	await phone.sees('Paste it again');
 
-	await phone.tap('Not yet', 'Back', /Not saved/);
+	await phone.tap('Back');
+	await phone.sees('Only you can see this draft');
+	await phone.tap('Back', /Not saved/);
 	await paste(numbers.slice(1));
 	await phone.loseReply('**/open');
 	await phone.tap('Publish');

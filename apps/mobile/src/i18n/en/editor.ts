@@ -109,6 +109,7 @@ export const editor = {
 			alreadyListed_other: 'This draft already has {{count}} people on its list.',
 			listErased_one: 'Saving erases this draft’s own list of {{count}} person.',
 			listErased_other: 'Saving erases this draft’s own list of {{count}} people.',
+			pasteAgain: 'Only part of this list was saved. Paste it again.',
 			saving: 'Saving the list',
 			refused_one: '{{count}} person could not be listed',
 			refused_other: '{{count}} people could not be listed',

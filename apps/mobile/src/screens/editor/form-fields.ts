@@ -1,6 +1,7 @@
 import {
 	checkElection,
 	closingProblem,
+	isBlank,
 	plainCharacters,
 	RulesSchema,
 	toIso,
@@ -12,6 +13,7 @@ import {
 } from '@quorate/core';
 import { t } from 'i18next';
 import * as v from 'valibot';
+import { halfSavedRevision } from '../../api/draft-list';
 import type { FormErrors, FormValues } from './form-values';
 import { isMotion } from './motion';
 import { filledRows } from './option-rows';
@@ -121,6 +123,11 @@ export function toFormErrors(
 	);
 }
 
+/** Whether saving would pass off as whole a list that another form left unfinished. */
+function keepsHalfList({ id, replaces, listedOnly, list }: FormValues): boolean {
+	return replaces.includes(halfSavedRevision(id)) && listedOnly && isBlank(list);
+}
+
 export function errorsOf(values: FormValues, now: number): FormErrors {
 	const fields = toFields(values, now);
 	const checked = checkElection(fields);
@@ -135,5 +142,8 @@ export function errorsOf(values: FormValues, now: number): FormErrors {
 	const messages = Object.entries(problems).map(
 		([path, key]) => [path, t(`problem.${key}`)] as const,
 	);
-	return toFormErrors(values, Object.fromEntries(messages));
+	return toFormErrors(values, {
+		...Object.fromEntries(messages),
+		...(keepsHalfList(values) && { list: t('editor.voters.pasteAgain') }),
+	});
 }
