@@ -38,6 +38,10 @@ test.each([
 	['a second table', 'Name,Phone\nAda,07400 111201\nMobile,Name\n07400 111202,Bo', 'Ada 01; Bo 02'],
 	['two tables side by side', 'Name\tMobile\t\tName\tMobile\nAda\t07400 111201\t\tBo\t07400 111202\nCy\t\t\tDi\t07400 111204\nEd\t07400 111205', 'Ada 01; Bo 02; Di 04; Ed 05; 3:listNumberMissing'],
 	['numbered tables side by side', 'No,Player,Tel,No,Player,Tel\n1,Ada,07400 111201,3,Bo,07400 111202\n2,Cy,07400 111203,4,,', 'Ada 01; Bo 02; Cy 03'],
+	['tables side by side under their own titles', 'Altos,Mobile,,Tenors,Mobile\nAda,,,Bo,07400 111202\nCy,07400 111203,,,', '2:listOwnerUnclear; 3:listOwnerUnclear'],
+	['a proxy whose phone has no heading', 'Name,Mobile,Proxy,\nAda,07400 111201,Al,07400 111299', 'Ada 01'],
+	["a next of kin's phone under the same heading", 'Name,Phone,Next of kin,Phone\nAda,07400 111201,Al,07400 111299\nBo,,Bea,07400 111298', 'Ada 01; 3:listNumberMissing'],
+	["a spouse's phone", 'Name,Cell,Spouse cell\nAda,07400 111201,07400 111299\nBo,,07400 111298', 'Ada 01; 3:listNumberMissing'],
 	['two phones, which are no second table', 'Name,Phone 1,Phone 2\nAda,07400 111201,07400 111202', 'Ada 01'],
 	['a flat or a title before the name', '12a\tMr\tAda\tByrne\t07400 111201\nFlat 3\tDr.\tBo\tChen\t07400 111202', 'Ada Byrne 01; Bo Chen 02'],
 	['an office before the name', 'Role,Who,Mobile\nChair,Ada Byrne,07400 111201', 'Ada Byrne 01'],
@@ -62,6 +66,15 @@ test.each([
 	['a family name first', 'Nom;Prénom;Tél.\nMartin;Léa;06.12.19.56.78', 'Léa Martin 78', 'FR'],
 ])('%s', (_, text, expected, country = 'GB') => {
 	expect(summary(text, country)).toBe(expected);
+});
+
+test('a problem says whose it is when its line holds two people', () => {
+	const text = 'Name,Phone,Name,Phone\nAda,,Bo,07400 111202\nCy,07400 111203,Di,0740 11204\nEd,';
+	expect(readPeopleList(text, 'GB').problems.map(({ name }) => name)).toEqual([
+		'Ada',
+		'Di',
+		undefined,
+	]);
 });
 
 const MOBILE_STARTS = {

@@ -52,6 +52,8 @@ export const PROBLEMS = {
 	listNumberMissing: 'There is no phone number here.',
 	listPlusMissing: 'This is not a number of your country. If it is from abroad, start it with +.',
 	listRounded: 'The spreadsheet rounded this number. Format its column as text, and copy it again.',
+	listOwnerUnclear:
+		'A row may hold two people. To add both, head both of their names “Name”. If only the first votes, delete the second phone’s heading.',
 	listColumnUnclear:
 		'Two columns could be the phone. Add a first line that names them, such as “Name, ID, Mobile”.',
 	listLong: 'This is too long to read at once. Paste it in parts.',

@@ -49,10 +49,12 @@ function entryOfCard({ line, cells }: ReadRow): Entry {
 function merge(entries: readonly Entry[], lines: readonly string[]): PeopleList {
 	const names = new Map<string, string | null>();
 	const problems: ListProblem[] = [];
-	for (const { line, name, number, sharesLine } of entries) {
+	for (const [index, { line, name, number, sharesLine }] of entries.entries()) {
 		if (number.reason) {
 			const text = sharesLine ? number.written : (lines[line - 1] ?? '').trim();
-			problems.push({ line, reason: number.reason, text });
+			const hasNeighbour = entries[index - 1]?.line === line || entries[index + 1]?.line === line;
+			const whose = hasNeighbour && !sharesLine && fitName(name);
+			problems.push({ line, reason: number.reason, text, ...(whose && { name: whose }) });
 		} else names.set(number.phone, names.get(number.phone) ?? fitName(name));
 	}
 	return {

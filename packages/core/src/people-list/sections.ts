@@ -1,7 +1,7 @@
 import { entriesOfLine } from './loose-lines';
 import { nameIn } from './names';
 import { bestNumber, numbersIn, wordsIn } from './pieces';
-import { tableSpans, type Span } from './side-by-side';
+import { tablesUnder, type Span } from './side-by-side';
 import { entriesOfRow, headerOf, mostCommon, tableOf, type Header, type Table } from './tables';
 import type { Entry, ReadRow } from './types';
 
@@ -25,11 +25,7 @@ export function sectionsOf(rows: readonly ReadRow[]): Section[] {
 		// Whatever stands above the first header is a title.
 		if (header && !isAmongPeople) sections.length = 0;
 		if (header) {
-			current = tableSpans(row, header).map((span) => ({
-				header: header.slice(...span),
-				span,
-				rows: [],
-			}));
+			current = tablesUnder(row, header).map((table) => ({ ...table, rows: [] }));
 			sections.push(...current);
 		} else {
 			for (const section of current) {
@@ -48,8 +44,9 @@ function withoutNumber(row: ReadRow): Entry[] {
 	if (/^[+(\d][\d ()-]{3,}$/.test(written)) {
 		return [{ line: row.line, name: null, number: { written, reason: 'phoneInvalid' } }];
 	}
-	const isPerson = (nameOf([row]) !== null || words.includes('@')) && !words.at(-1)?.endsWith(':');
-	return isPerson ? [{ line: row.line, name: null, number: bestNumber([]) }] : [];
+	const name = nameOf([row]);
+	const isPerson = (name !== null || words.includes('@')) && !words.at(-1)?.endsWith(':');
+	return isPerson ? [{ line: row.line, name, number: bestNumber([]) }] : [];
 }
 
 /** Reads a list that has each name on a line above its number, or returns null. */

@@ -1,4 +1,4 @@
-import { headingKey, type Heading } from './headings';
+import { headingKey } from './headings';
 import { wordsIn } from './pieces';
 import type { Header } from './tables';
 import type { ReadRow } from './types';
@@ -6,13 +6,13 @@ import type { ReadRow } from './types';
 /** Columns, as `slice` takes them. */
 export type Span = readonly [start: number, end?: number];
 
-const isName = (heading: Heading | null): boolean =>
+const isName = (heading: Header[number]): boolean =>
 	heading === 'name' || heading === 'given' || heading === 'family';
-const isPhone = (heading: Heading | null): boolean => heading === 'mobile' || heading === 'phone';
+const isPhone = (heading: Header[number]): boolean => heading === 'mobile' || heading === 'phone';
 
-/** The columns of each table under a header row. Headings that start over begin another. */
-export function tableSpans({ cells }: ReadRow, header: Header): Span[] {
-	const keys = cells.map((cell) => headingKey(wordsIn(cell).join(' ')));
+/** Headings that start over begin another table. */
+function spansOf(texts: readonly string[], header: Header): Span[] {
+	const keys = texts.map(headingKey);
 	for (const first of [keys.findIndex(Boolean), header.findIndex(isName)]) {
 		const starts = keys.flatMap((key, column) => (key === keys[first] ? column : []));
 		const spans = starts.map((start, index): Span => [start, starts[index + 1]]);
@@ -23,4 +23,23 @@ export function tableSpans({ cells }: ReadRow, header: Header): Span[] {
 		if (spans.length > 1 && spans.every(isTable)) return spans;
 	}
 	return [[0]];
+}
+
+/** In "Name, Phone, Proxy, Phone", the second phone is someone else's, who may or may not vote. */
+function withOthersPhones(texts: readonly string[], header: Header): Header {
+	return header.map((heading, column) => {
+		const before = header[column - 1] ?? null;
+		const isRepeat = isPhone(heading) && texts.indexOf(texts[column] ?? '') < column;
+		if (!isRepeat || isPhone(before)) return heading;
+		return before === 'other' ? 'other' : 'doubtful';
+	});
+}
+
+/** The tables that stand side by side under a header row: most often one. */
+export function tablesUnder({ cells }: ReadRow, header: Header): { header: Header; span: Span }[] {
+	const texts = cells.map((cell) => wordsIn(cell).join(' '));
+	return spansOf(texts, header).map((span) => ({
+		header: withOthersPhones(texts.slice(...span), header.slice(...span)),
+		span,
+	}));
 }

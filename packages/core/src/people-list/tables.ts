@@ -5,7 +5,8 @@ import { bestNumber, isBare, numbersIn, wordsIn } from './pieces';
 import { dial } from './digit-runs';
 import type { Dialled, Entry, ReadRow } from './types';
 
-export type Header = readonly (Heading | null)[];
+/** `doubtful` is a phone that may be another person's. */
+export type Header = readonly (Heading | 'doubtful' | null)[];
 
 export interface Table {
 	readonly header: Header | null;
@@ -20,9 +21,10 @@ export interface Table {
 
 const COMPACT_DATE = /^(?:(?:19|20)\d\d[01]\d[0-3]\d|[0-3]\d[0-3]\d(?:19|20)\d\d)$/;
 const WIDEST_TABLE = 200;
+const OWNER_UNCLEAR: Dialled = { written: '', reason: 'listOwnerUnclear' };
 
 const numbersAt = ({ cells }: ReadRow, column: number): Dialled[] => numbersIn(cells[column] ?? []);
-const columnsHeaded = (header: Header | null, wanted: Heading): number[] =>
+const columnsHeaded = (header: Header | null, wanted: Header[number]): number[] =>
 	header?.flatMap((heading, column) => (heading === wanted ? column : [])) ?? [];
 
 /** The headings of a row without numbers. Among people it takes two, since Handy is also a name. */
@@ -78,12 +80,13 @@ export function tableOf(header: Header | null, rows: readonly ReadRow[]): Table 
 
 	const isTitle = headed.length === 1 && headed[0] === 0;
 	const trustsHeader = isHeaded || (headed.length > 0 && !isTitle);
-	const phoneColumns = trustsHeader ? headed : likely.map(({ index }) => index);
+	const doubtful = columnsHeaded(header, 'doubtful').filter((index) => columns[index]?.mobiles[0]);
+	const phoneColumns = trustsHeader ? [...headed, ...doubtful] : likely.map(({ index }) => index);
 	return {
 		header,
 		width,
 		phoneColumns,
-		isUnclear: !trustsHeader && likely.length > 1,
+		isUnclear: trustsHeader ? doubtful.length > 0 : likely.length > 1,
 		hasLookalikes: columns.some(
 			({ index, mobiles }) => !phoneColumns.includes(index) && mobiles.length > body.length / 2,
 		),
@@ -106,7 +109,7 @@ function numberOfRow(table: Table, row: ReadRow): Dialled {
 	const numbers = table.phoneColumns.flatMap((column) => numbersAt(row, column));
 	if (table.isUnclear && numbers[0]) {
 		const agree = numbers[1] && numbers.every(({ phone }) => phone === numbers[0]?.phone);
-		if (!agree) return UNCLEAR;
+		if (!agree) return table.header?.includes('doubtful') ? OWNER_UNCLEAR : UNCLEAR;
 	}
 	const [codeColumn = -1] = columnsHeaded(table.header, 'callingCode');
 	const [code] = /[1-9]\d{0,2}/.exec(wordsIn(row.cells[codeColumn] ?? []).join('')) ?? [];

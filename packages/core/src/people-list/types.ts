@@ -11,6 +11,8 @@ export interface ListProblem {
 	readonly reason: Problem;
 	/** The line, or only the number where the line lists several people. */
 	readonly text: string;
+	/** Whom it concerns, where the text holds others too. */
+	readonly name?: string;
 }
 
 export interface PeopleList {
