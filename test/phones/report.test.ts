@@ -92,7 +92,8 @@ test('a report holds everything that the minutes need', async () => {
 		Admitted: 13
 		Voted: 4
 		Listed but not joined: 2
-		Needed: 2 votes
+		Quorum: reached
+		Votes needed: 2 of 3
 
 		Yes: 2 votes
 		No: 1 vote
@@ -100,6 +101,15 @@ test('a report holds everything that the minutes need', async () => {
 
 		Result: Carried: 2 for, 1 against."
 	`);
+});
+
+test('a vote that decided nothing names no number of votes as enough', async () => {
+	const inquorate = await reportOn({ ...MOTION, rules: { quorum: { ballots: 3 } } }, [
+		'Yes',
+		'Yes',
+	]);
+	expect(inquorate).toContain('Quorum: not reached\n\nYes: 2 votes');
+	expect(await reportOn(MOTION, ['Abstain'])).not.toContain('needed');
 });
 
 test.each([
@@ -175,9 +185,9 @@ test('a report on ranked choice gives each round and names its tie-breaks', asyn
 		B: 2 votes
 		1 ballot exhausted
 		Eliminated: A
-		Tie broken by list order.
+		Tie broken by list order: the one listed first goes out.
 
-		Result: B wins. Tie broken by list order."
+		Result: B wins. Tie broken by list order: the one listed first goes out."
 	`);
 });
 

@@ -7,6 +7,7 @@ import {
 	type RankedResult,
 	type Result,
 	type TrustResult,
+	type Verdict,
 } from '@quorate/core';
 import { t } from 'i18next';
 import { inSentence } from './name-text';
@@ -37,10 +38,18 @@ function timesOf(election: Election, { inFull, zone }: TimeFormat): Paragraph {
 	];
 }
 
+function thresholdsOf({ outcome, quorum, needed, base }: Verdict): Paragraph {
+	// Without a quorum or a vote, no number of votes would have been enough.
+	const wasContested = outcome !== 'no_quorum' && outcome !== 'no_votes';
+	return [
+		quorum !== null && t(outcome === 'no_quorum' ? 'report.quorumMissed' : 'report.quorumReached'),
+		wasContested && needed !== null && t('report.needed', { needed, base }),
+	];
+}
+
 function rulesOf(election: Election, result: Result | null): Paragraph {
 	const { admitted, voted, notJoined } = election.turnout;
 	const eligible = result?.verdict?.eligible ?? election.turnout.eligible;
-	const needed = result?.verdict?.needed ?? null;
 	return [
 		entry(t('report.type'), t(`type.${election.type}`)),
 		t('rule.labelled', { rule: ruleSentence(election, eligible) }),
@@ -48,7 +57,7 @@ function rulesOf(election: Election, result: Result | null): Paragraph {
 		entry(t('report.admitted'), admitted),
 		entry(t('report.voted'), voted),
 		entry(t('report.notJoined'), notJoined),
-		needed !== null && votesEntry(t('report.needed'), needed),
+		...(result?.verdict ? thresholdsOf(result.verdict) : []),
 	];
 }
 

@@ -79,7 +79,7 @@ export const results = {
 		exhausted_other: '{{count}} ballots exhausted',
 		tieBreak: {
 			first_round: 'Tie broken by first-round votes.',
-			position: 'Tie broken by list order.',
+			position: 'Tie broken by list order: the one listed first goes out.',
 		},
 		rank: 'Rank',
 		member: 'Member',
@@ -89,7 +89,7 @@ export const results = {
 		roundedNote:
 			'Trust scores are rounded, because exact ones would give away people’s picks. Only people with the same rank are tied.',
 		trustNote:
-			'A pick counts for more when it comes from someone whom others trust. Only the leaders are shown.',
+			'A pick counts for more when it comes from someone whom others trust. In a large group, only the leaders are shown.',
 	},
 	report: {
 		share: 'Share report',
@@ -99,7 +99,9 @@ export const results = {
 		admitted: 'Admitted',
 		voted: 'Voted',
 		notJoined: 'Listed but not joined',
-		needed: 'Needed',
+		quorumReached: 'Quorum: reached',
+		quorumMissed: 'Quorum: not reached',
+		needed: 'Votes needed: {{needed}} of {{base}}',
 		abstentions: 'Abstentions',
 		result: 'Result',
 		admittedNote: 'These people could vote. The list does not say who did.',
