@@ -18,7 +18,7 @@ async function tapAndLoseLine(phone, button) {
 		await route.abort();
 	});
 	await phone.tap(button);
-	await phone.sees('Not confirmed');
+	await phone.sees('Not confirmed', 'Go back');
 }
 
 const reconnect = (phone) => phone.page.unrouteAll({ behavior: 'wait' });

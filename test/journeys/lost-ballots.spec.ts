@@ -40,7 +40,7 @@ test('a phone killed before the reply says "not confirmed", and never that a sec
 	await phone.tap('Review vote');
 	await expect(phone.page.getByRole('dialog')).toContainText('Your vote is not confirmed');
 	await phone.tap('Cast vote');
-	await phone.sees('The server did not answer');
+	await phone.sees('If your earlier ballot arrived, it counts instead of this one');
 	await phone.goOnline();
 	await phone.sees(EARLIER);
 	await phone.restart('receiptCode');

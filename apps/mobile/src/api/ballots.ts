@@ -12,7 +12,7 @@ import {
 	useQuery,
 	type UseMutationResult,
 } from '@tanstack/react-query';
-import { failedWith } from '../session/failure';
+import { failedWith, leavesDoubt } from '../session/failure';
 import { findElection, IN_MEMORY_ONLY, POLL_MS } from '../session/query-cache';
 import { keepSentBallots, sentBallotsKey } from '../session/sent-ballots';
 import { useServices, useSignedIn } from '../session/services';
@@ -39,14 +39,14 @@ function fateOf(election: Election, sentIds: readonly string[]): BallotFate {
 	return sentIds.includes(receipt.clientBallotId) ? 'earlier' : 'elsewhere';
 }
 
-export function useBallotFate(election: Election): BallotFate {
-	const sent = useQuery<string[]>({ queryKey: sentBallotsKey(election.id), queryFn: skipToken });
-	return fateOf(election, sent.data ?? []);
+export function useSentBallotIds(electionId: string): readonly string[] {
+	return (
+		useQuery<string[]>({ queryKey: sentBallotsKey(electionId), queryFn: skipToken }).data ?? []
+	);
 }
 
-/** Whether a ballot that failed like this may have been cast all the same. */
-export function leavesDoubt(error: unknown): boolean {
-	return failedWith(error, 'unreachable', 'unavailable', 'internal');
+export function useBallotFate(election: Election): BallotFate {
+	return fateOf(election, useSentBallotIds(election.id));
 }
 
 /** Gives the receipt of the ballot that counts, which may be another than the one sent. */

@@ -26,3 +26,8 @@ export function failedWith(
 ): error is ApiFailure {
 	return error instanceof ApiFailure && codes.includes(error.code);
 }
+
+/** Whether a call that failed like this may have taken effect all the same. */
+export function leavesDoubt(error: unknown): boolean {
+	return failedWith(error, 'unreachable', 'unavailable', 'internal');
+}

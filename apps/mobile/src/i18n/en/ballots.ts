@@ -29,11 +29,12 @@ export const ballots = {
 		sending: 'Sending your vote…',
 		final: 'You can’t change your vote once it is cast.',
 		cast: 'Cast vote',
-		change: 'Go back',
 		earlierTry: 'An earlier try may have arrived. If it did, that vote is the one that counts.',
 		unconfirmedTitle: 'Your vote is not confirmed',
 		unconfirmed:
 			'The server did not answer. Check your connection and retry: your vote will count only once.',
+		unconfirmedAgain:
+			'The server did not answer. Check your connection and retry. If your earlier ballot arrived, it counts instead of this one.',
 		closed: 'Voting has closed',
 	},
 	fate: {

@@ -4,6 +4,7 @@ export const common = {
 	app: { name: 'Quorate' },
 	common: {
 		back: 'Back',
+		goBack: 'Go back',
 		cancel: 'Cancel',
 		done: 'Done',
 		retry: 'Retry',

@@ -2,12 +2,12 @@ import type { BallotEntry, Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { leavesDoubt } from '../../api/ballots';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { AppText } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
 import { Card } from '../../components/ui/Card';
 import { Fact } from '../../components/ui/Fact';
+import { leavesDoubt } from '../../session/failure';
 import { useLook } from '../../theme/useLook';
 import type { Submission } from './useSubmission';
 
@@ -26,14 +26,14 @@ export function ConfirmVoteSheet({ election, picked, submission, onDismiss }: Pr
 		<ConfirmSheet
 			title={t('ballot.confirmTitle')}
 			confirmLabel={t(needsRetry ? 'common.retry' : 'ballot.cast')}
-			dismissLabel={t('ballot.change')}
+			dismissLabel={t('common.goBack')}
 			request={submission}
 			failure={
 				needsRetry && (
 					<Callout
 						tone="error"
 						title={t('ballot.unconfirmedTitle')}
-						text={t('ballot.unconfirmed')}
+						text={t(submission.hasSentAnother ? 'ballot.unconfirmedAgain' : 'ballot.unconfirmed')}
 					/>
 				)
 			}

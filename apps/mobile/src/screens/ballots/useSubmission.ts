@@ -1,7 +1,7 @@
 import { hasEnded, toChoices, type Election } from '@quorate/core';
 import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useBallotFate, useCast } from '../../api/ballots';
+import { useBallotFate, useCast, useSentBallotIds } from '../../api/ballots';
 import { useStanding } from '../../hooks/useStanding';
 import { useStack } from '../../routes';
 import { useServices } from '../../session/services';
@@ -12,6 +12,8 @@ export interface Submission {
 	readonly error: unknown;
 	/** A ballot sent earlier may or may not have been cast. */
 	readonly isInDoubt: boolean;
+	/** One of those sent earlier may hold other choices than these. */
+	readonly hasSentAnother: boolean;
 	readonly send: () => void;
 }
 
@@ -21,6 +23,7 @@ export function useSubmission(election: Election, pickedIds: readonly string[]):
 	const navigation = useStack();
 	const cast = useCast(election);
 	const fate = useBallotFate(election);
+	const sentIds = useSentBallotIds(election.id);
 	const { status } = useStanding(election);
 	// The same choices keep their id, so that a retry is no second ballot. Other choices get a new one.
 	const [ballotIds] = useState(() => new Map<string, string>());
@@ -64,5 +67,6 @@ export function useSubmission(election: Election, pickedIds: readonly string[]):
 		isPending: cast.isPending,
 		error: cast.variables?.clientBallotId === ballotId ? cast.error : null,
 		isInDoubt,
+		hasSentAnother: sentIds.some((id) => id !== ballotId),
 	};
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/layout/ConfirmSheet';
 import { Callout } from '../../../components/ui/Callout';
 import { useStanding } from '../../../hooks/useStanding';
-import { failedWith } from '../../../session/failure';
+import { leavesDoubt } from '../../../session/failure';
 
 export interface ChairSheetProps {
 	readonly election: Election;
@@ -50,7 +50,7 @@ export function ChairSheet({ election, until, isDone, onDone, ...sheet }: Props)
 			</ConfirmSheet>
 		);
 	}
-	const unconfirmed = failedWith(request?.error, 'unreachable') && (
+	const unconfirmed = leavesDoubt(request?.error) && (
 		<Callout tone="error" title={t('chair.unconfirmedTitle')} text={t('chair.unconfirmed')} />
 	);
 	return <ConfirmSheet {...sheet} failure={unconfirmed} />;
