@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useLook } from '../../theme/useLook';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -13,6 +13,9 @@ interface Props<Value> {
 	/** For a filter within a list, below other tabs. */
 	readonly chips?: boolean;
 }
+
+// Of the tab after the selected one, to show that there are more.
+const GLIMPSE = 48;
 
 const LOOKS = {
 	tabs: {
@@ -40,8 +43,16 @@ export function Segments<Value extends string>({
 }: Props<Value>): ReactNode {
 	const { tw } = useLook();
 	const look = LOOKS[chips ? 'chips' : 'tabs'];
+	const bar = useRef<ScrollView>(null);
+	const [ends, setEnds] = useState<Partial<Record<Value, number>>>({});
+	const { width } = useWindowDimensions();
+	const offset = Math.max((ends[selected] ?? 0) + GLIMPSE - width, 0);
+	useEffect(() => {
+		bar.current?.scrollTo({ x: offset });
+	}, [offset]);
 	return (
 		<ScrollView
+			ref={bar}
 			horizontal
 			role="tablist"
 			showsHorizontalScrollIndicator={false}
@@ -59,6 +70,9 @@ export function Segments<Value extends string>({
 						aria-label={count === undefined ? undefined : `${labelOf(value)}, ${count}`}
 						aria-selected={value === selected}
 						onPress={() => onSelect(value)}
+						onLayout={({ nativeEvent: { layout } }) =>
+							setEnds((known) => ({ ...known, [value]: layout.x + layout.width }))
+						}
 						style={tw.style(
 							'min-h-12 flex-row items-center justify-center gap-1.5',
 							look.segment,

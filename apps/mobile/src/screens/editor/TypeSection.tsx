@@ -1,16 +1,15 @@
 import { ELECTION_TYPES } from '@quorate/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { TYPE_ICONS } from '../../components/election/ElectionLabels';
 import { AppText, Caption } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Tappable } from '../../components/ui/Tappable';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLook } from '../../theme/useLook';
 import { FormSection } from './FormSection';
 import type { SectionProps } from './section-props';
-
-const ONE_COLUMN_FROM_FONT_SCALE = 1.5;
 
 export const TypeSection = memo(function TypeSection({
 	type: chosen,
@@ -18,7 +17,7 @@ export const TypeSection = memo(function TypeSection({
 }: SectionProps<'type'>): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
-	const isOneColumn = useWindowDimensions().fontScale >= ONE_COLUMN_FROM_FONT_SCALE;
+	const isOneColumn = useHasLargeText();
 	return (
 		<FormSection title={t('editor.type')}>
 			<View role="radiogroup" aria-label={t('editor.type')} style={tw`flex-row flex-wrap gap-2`}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Caption } from '../../components/ui/AppText';
 import { SelfieImage } from '../../components/ui/SelfieImage';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLook } from '../../theme/useLook';
 
 interface Props extends PropsWithChildren {
@@ -15,10 +16,11 @@ interface Props extends PropsWithChildren {
 export function Identity({ participant, selfieSize, children }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
+	const isStacked = useHasLargeText();
 	const { displayName: name, maskedPhone, selfieUrl, isListed, listedName } = participant;
 	const isListedOtherwise = listedName !== null && lookKey(listedName) !== lookKey(name);
 	return (
-		<View style={tw`shrink grow flex-row gap-3`}>
+		<View style={tw.style('shrink grow gap-3', !isStacked && 'flex-row')}>
 			{selfieUrl !== null && (
 				<SelfieImage
 					url={selfieUrl}
@@ -26,7 +28,7 @@ export function Identity({ participant, selfieSize, children }: Props): ReactNod
 					size={selfieSize}
 				/>
 			)}
-			<View style={tw`flex-1 justify-center`}>
+			<View style={!isStacked && tw`flex-1 justify-center`}>
 				<AppText bold>{name}</AppText>
 				{maskedPhone !== null && <Caption>{maskedPhone}</Caption>}
 				{isListed && (
