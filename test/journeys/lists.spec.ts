@@ -180,7 +180,7 @@ test('Admit holds to the selfie that was seen, and can name a listed person', as
 	await phone.sees('They have taken a new selfie');
 	await phone.loseReply('**/admit');
 	await phone.tap('Admit Ana');
-	await phone.sees('Decided');
+	await expect(phone.text(/^Admitted$/)).toHaveCount(2);
 	await phone.doesNotSee('cannot be reached');
 
 	await phone.tap('Listed under another number? Ben');

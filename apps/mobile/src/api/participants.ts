@@ -6,6 +6,7 @@ import {
 	type ReviewDecision,
 } from '@quorate/core';
 import type { Paged } from './paged';
+import { ONCE_MORE_IF_LOST } from './retrying';
 import {
 	rollPath,
 	useRollChange,
@@ -33,8 +34,11 @@ export function useReview(
 	roll: RollKey,
 	{ id, selfieUrl }: Participant,
 ): RollChange<Participant, Review> {
-	return useRollChange(roll, (api, { decision, invitationId }) =>
-		api.post(`/participants/${id}/${decision}`, { selfieUrl, invitationId }),
+	return useRollChange(
+		roll,
+		(api, { decision, invitationId }) =>
+			api.post(`/participants/${id}/${decision}`, { selfieUrl, invitationId }),
+		ONCE_MORE_IF_LOST,
 	);
 }
 

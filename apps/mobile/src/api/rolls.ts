@@ -6,6 +6,7 @@ import { useSignedIn } from '../session/services';
 import { electionPath } from './elections';
 import { groupPath } from './groups';
 import { usePaged, type Paged } from './paged';
+import type { ONCE_MORE_IF_LOST } from './retrying';
 
 /** Names who may vote: a group, or an election. */
 export interface RollKey {
@@ -46,9 +47,11 @@ export function useRollList<Item, P extends Page<Item>>(
 export function useRollChange<Answer, Variables = void>(
 	roll: RollKey,
 	change: (api: ApiClient, variables: Variables) => Promise<Answer>,
+	retrying?: typeof ONCE_MORE_IF_LOST,
 ): RollChange<Answer, Variables> {
 	const { api, queryClient } = useSignedIn();
 	return useMutation({
+		...retrying,
 		mutationFn: (variables: Variables) => change(api, variables),
 		onSettled: () =>
 			queryClient.invalidateQueries({
