@@ -6,7 +6,8 @@ export interface FlashAction {
 	readonly onPress: () => void;
 }
 
-export type Flash = (text: string, action?: FlashAction) => void;
+/** Returns a way to take the message away early. */
+export type Flash = (text: string, action?: FlashAction) => { readonly hide: () => void };
 
 export const FlashContext = createContext<Flash | null>(null);
 

@@ -20,6 +20,10 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 	const followsInvite = useRef(!hasSelfie(user.identityStatus));
 	const openedAt = useRef<number | null>(null);
 	const announcedId = useRef<string | null>(null);
+	const hideNews = useRef<() => void>(undefined);
+
+	// It would otherwise lie over the ballot or the form that was opened next.
+	useEffect(() => navigation.addListener('blur', () => hideNews.current?.()), [navigation]);
 
 	useEffect(() => {
 		function openHeldInvite(): void {
@@ -64,13 +68,13 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 			markRead(invite.id);
 			return;
 		}
-		flash(
+		hideNews.current = flash(
 			unreadCount > 1
 				? t('alerts.announceMany', { count: unreadCount })
 				: t('alerts.announceOne', {
 						kind: t(`alerts.kind.${newest.kind}`),
 					}),
 			{ label: t('alerts.view'), onPress: () => navigation.popTo('Tabs', { screen: 'Alerts' }) },
-		);
+		).hide;
 	});
 }

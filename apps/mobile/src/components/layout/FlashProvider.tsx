@@ -15,8 +15,10 @@ export function FlashProvider({ children }: PropsWithChildren): ReactNode {
 	const { judge, unlessStray } = useLibraryTapGuard();
 	const flash = useCallback<Flash>(
 		(text, action) => {
-			setShown({ text, action });
+			const message = { text, action };
+			setShown(message);
 			device.announce(text);
+			return { hide: () => setShown((current) => (current === message ? null : current)) };
 		},
 		[device],
 	);
