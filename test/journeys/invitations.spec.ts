@@ -1,5 +1,6 @@
-import { HOUR } from '@quorate/core';
+import { HOUR, MINUTE } from '@quorate/core';
 import { newPhone } from '../support/people';
+import { deleteAndReturn } from '../support/rolls';
 import { expect, test } from './fixtures';
 
 test('an SMS invitee with no account gets from the text to their receipt', async ({
@@ -68,11 +69,13 @@ test('a code says how its election ended, also when that happens under Accept', 
 	await phone.sees('voting has closed');
 });
 
-test('a decided row stays in place, and a rejected voter is told', async ({
+test('a decided row stays in place, and a rejected or returning voter is told', async ({
 	server,
 	openPhone,
 }) => {
-	const { chair, voters } = await server.meeting(['Ana', 'Ben'], { requireReview: true });
+	const { chair, voters, election, participantIds } = await server.meeting(['Ana', 'Ben'], {
+		requireReview: true,
+	});
 	const phone = await openPhone(chair);
 	await phone.tab('Organizing');
 	await phone.tap(/^Review/);
@@ -90,6 +93,16 @@ test('a decided row stays in place, and a rejected voter is told', async ({
 	const rejected = await openPhone(voters[0]);
 	await rejected.tab('Finished');
 	await rejected.sees('Not admitted');
+
+	await chair.ok(`POST /participants/${participantIds[1]}/admit`);
+	await voters[1].vote(election, ['Yes']);
+	server.clock.advance(MINUTE);
+	const newAccount = await deleteAndReturn(server, voters[1]);
+	await newAccount.join(election);
+	const returned = await openPhone(newAccount);
+	await returned.openElection();
+	await returned.sees('Awaiting review', 'you cast earlier still counts');
+	await returned.doesNotSee('See results');
 });
 
 test('new alerts are announced on opening, and each leads to its election', async ({
@@ -128,6 +141,8 @@ test('an election reads its alerts when it is opened, and the rest can be read a
 	await expect(phone.control('tab', 'Alerts, 2 unread')).toBeVisible();
 	await phone.tab('Finished');
 	await phone.openElection('Old motion');
+	await phone.sees('Organized by');
+	expect(await phone.text('unread alerts').count()).toBe(0);
 	await phone.tap('Back');
 	await phone.tab('Alerts, 1 unread');
 	await phone.loseReply('**/alerts/read');

@@ -9,6 +9,8 @@ export const overview = {
 		groupDraftText:
 			'Only the group’s organizers can see this draft. Publish it to put it to the members.',
 		cancelledText: 'This election was cancelled before voting opened.',
+		returnedText:
+			'The ballot that you cast earlier still counts. Your account is new, so the organizer checks you again.',
 		waitingText:
 			'The organizer checks your selfie before you can vote. This screen updates by itself.',
 		unlistedText:

@@ -1,4 +1,4 @@
-import type { Election } from '@quorate/core';
+import { hasEnded, type Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,8 +30,12 @@ export function BallotOutline({ election }: { readonly election: Election }): Re
 			<Divider style={tw`my-1`} />
 			<Fact icon={TYPE_ICONS[election.type]} text={`${ballotInstruction(election)}.`} />
 			<RuleFact election={election} eligible={election.turnout.eligible} />
-			<Fact icon="chart-simple" text={t(`overview.resultsRule.${election.resultVisibility}`)} />
-			<Fact icon="users" text={votersText(election)} />
+			{!hasEnded(election.status) && (
+				<>
+					<Fact icon="chart-simple" text={t(`overview.resultsRule.${election.resultVisibility}`)} />
+					<Fact icon="users" text={votersText(election)} />
+				</>
+			)}
 		</Card>
 	);
 }

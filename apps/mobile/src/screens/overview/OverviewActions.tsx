@@ -78,7 +78,7 @@ export function NextStepBar({ election, standing, followUp, ask }: Props): React
 		if (election.withdrawal && isOrganizer) return followUp.redo;
 		if (status !== 'open') return null;
 		if (isOrganizer) return { label: t('chair.close.action'), onPress: () => ask('close') };
-		return me?.hasVoted
+		return me?.hasVoted && isInsider
 			? { label: t('summary.seeResults'), onPress: () => navigation.navigate('Results', params) }
 			: null;
 	}

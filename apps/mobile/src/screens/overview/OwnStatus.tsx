@@ -28,6 +28,17 @@ export function OwnStatus({
 			<Callout tone="warning" title={t('ballot.unconfirmedTitle')} text={t('fate.unconfirmed')} />
 		);
 	}
+	// Someone who voted, deleted their account and came back.
+	if (me.hasVoted && me.state === 'awaiting_review' && status === 'open') {
+		return (
+			<Callout
+				tone="warning"
+				icon="hourglass-half"
+				title={t('summary.awaitingReview')}
+				text={t('overview.returnedText')}
+			/>
+		);
+	}
 	if (me.hasVoted) {
 		return (
 			<Callout
