@@ -7,6 +7,7 @@ import type { Context } from './context';
 import { Scheduler } from './domain/lifecycle/scheduler';
 import { Outbox } from './domain/outbox/outbox';
 import { Watcher } from './features/following/watcher';
+import { serveAcceptingFirst } from './http/accept-first';
 
 const DRAIN_MS = 20 * SECOND;
 // Longer than proxies keep an idle connection, so that they never reuse one that is closing.
@@ -39,10 +40,8 @@ export async function startServer(
 	const scheduler = new Scheduler(context);
 	const outbox = new Outbox(context);
 	const watcher = new Watcher(context);
-	const server = createServer(
-		{ keepAliveTimeout: KEEP_ALIVE_MS },
-		createApp(context, { scheduler, outbox, watcher }),
-	);
+	const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+	serveAcceptingFirst(server, createApp(context, { scheduler, outbox, watcher }));
 	await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
 	scheduler.start();
 	outbox.start();
