@@ -1,17 +1,15 @@
 import { SECOND } from '@quorate/core';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import type { Context } from './context';
 import { Scheduler } from './domain/lifecycle/scheduler';
 import { Outbox } from './domain/outbox/outbox';
 import { Watcher } from './features/following/watcher';
-import { serveAcceptingFirst } from './http/accept-first';
+import { createHttpServer } from './http/create-server';
 
 const DRAIN_MS = 20 * SECOND;
-// Longer than proxies keep an idle connection, so that they never reuse one that is closing.
-const KEEP_ALIVE_MS = 125 * SECOND;
 // A hall connects all at once.
 const BACKLOG = 4096;
 
@@ -40,8 +38,7 @@ export async function startServer(
 	const scheduler = new Scheduler(context);
 	const outbox = new Outbox(context);
 	const watcher = new Watcher(context);
-	const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
-	serveAcceptingFirst(server, createApp(context, { scheduler, outbox, watcher }));
+	const server = createHttpServer(createApp(context, { scheduler, outbox, watcher }));
 	await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
 	scheduler.start();
 	outbox.start();

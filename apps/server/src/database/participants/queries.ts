@@ -46,7 +46,7 @@ const COPY = `
 		INSERT INTO participants (id, roll_id, often_searched, has_voted, keeps_place, ${COPIED})
 		SELECT gen_random_uuid(), $3, $4, false, false, ${COPIED} FROM participants
 		WHERE roll_id = $1 AND state = $2 AND display_name IS NOT NULL
-		RETURNING 1
+		ORDER BY user_id RETURNING 1
 	) SELECT count(*)::integer FROM copied`;
 
 export function participantTables(db: EntityManager): ParticipantTables {
