@@ -42,8 +42,22 @@ test('a phone gets one text with the code, the name, a short title and the link'
 		texting: 0,
 	});
 	expect(sms.textsTo(phone)).toEqual([
-		`${inviteCode} is your Quorate invite code. Chair asks you to vote on "Budget ${'x'.repeat(32)}…" ${inviteLink}`,
+		`${inviteCode} is your Quorate invite code. Chair asks you to vote on "Budget ${'x'.repeat(30)}..." ${inviteLink}`,
 	]);
+});
+
+test('a long name and curly quotes still make one text, and other scripts are left as typed', async () => {
+	const chair = await server.member('Zoé O’Neill-Fernandez of the Garden Club');
+	async function invitationTo(title) {
+		const { id } = await chair.publish(server.electionInput({ title }));
+		const phone = newPhone();
+		await bySms({ chair, path: `/elections/${id}` }, phone);
+		return sms.textsTo(phone)[0];
+	}
+	const text = await invitationTo('“Shed” – €400 for timber, paint and a lock');
+	expect(text).toMatch(/Zoé O'Neill.* ""Shed" - €400.*\.\.\." http/);
+	expect(text.replace('€', 'EE').length).toBeLessThanOrEqual(160);
+	expect(await invitationTo('«Бюджет» на следующий год')).toContain('"«Бюджет» на следующий год"');
 });
 
 test('one bad number is named, and nothing is sent', async () => {

@@ -1,5 +1,6 @@
 import { getCountries } from '@quorate/core';
 import * as v from 'valibot';
+import { templateFor } from './messaging/sms-gateway';
 
 const urlWith = (protocols: RegExp, message: string): v.GenericSchema<string> =>
 	v.pipe(v.string(), v.url(message), v.regex(protocols, message));
@@ -53,6 +54,12 @@ const fingerprints = v.pipe(
 	v.nonEmpty('must hold a fingerprint'),
 );
 
+const alwaysHas =
+	(placeholder: RegExp) =>
+	(template: string): boolean =>
+		placeholder.test(templateFor(template, 'gsm')) &&
+		placeholder.test(templateFor(template, 'ucs2'));
+
 const SettingsSchema = v.object(
 	{
 		DATABASE_URL: v.pipe(
@@ -66,8 +73,8 @@ const SettingsSchema = v.object(
 		),
 		SMS_GATEWAY_URL: v.pipe(
 			webUrl,
-			v.includes('{to}', 'must contain {to}'),
-			v.regex(/\{text(Hex)?\}/, 'must contain {text} or {textHex}'),
+			v.check(alwaysHas(/\{to\}/), 'must contain {to}'),
+			v.check(alwaysHas(/\{text(Hex)?\}/), 'must contain {text} or {textHex}, for both alphabets'),
 		),
 		TRUST_PROXY: wholeNumber(0, 10),
 		SMS_SUCCESS_PATTERN: v.optional(pattern),

@@ -29,6 +29,7 @@ test.each([
 	['SERVER_SECRET', 'x'.repeat(31)],
 	['PUBLIC_URL', 'vote.example.org'],
 	['SMS_GATEWAY_URL', 'http://127.0.0.1/send?to={to}'],
+	['SMS_GATEWAY_URL', 'http://127.0.0.1/send?to={to}{ucs2:&hex={textHex}}'],
 	['TRUST_PROXY', 'true'],
 	['SMS_SUCCESS_PATTERN', '('],
 	['SMS_DAILY_LIMIT', '20,000'],

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
 import { gatewaySender } from '../src/messaging/sms-gateway';
 
-async function gateway(status, body, successPattern?) {
+async function gateway(status, body, successPattern?, query = '&text={text}&hex={textHex}') {
 	const queries = [];
 	const server = createServer((req, res) => {
 		queries.push(Object.fromEntries(new URL(req.url, 'http://127.0.0.1').searchParams));
@@ -12,7 +12,7 @@ async function gateway(status, body, successPattern?) {
 	});
 	await once(server.listen(0, '127.0.0.1'), 'listening');
 	onTestFinished(() => void server.close());
-	const template = `http://127.0.0.1:${server.address().port}/?password=secret&to={to}&text={text}&hex={textHex}`;
+	const template = `http://127.0.0.1:${server.address().port}/?password=secret&to={to}${query}`;
 	return {
 		queries,
 		server,
@@ -27,6 +27,18 @@ test('a text reaches the gateway exactly as written', async () => {
 	expect(queries).toMatchObject([
 		{ to: '+447400123456', text: 'A&to=1 #50% {textHex} $&' },
 		{ text: 'é😀', hex: '00e9d83dde00' },
+	]);
+});
+
+test('UCS-2 is asked for only when a text needs it', async () => {
+	const query = '{gsm:&content={text}}{ucs2:&coding=8&hex-content={textHex}}';
+	const { queries, send } = await gateway(200, '', undefined, query);
+	const inGsm = 'Søren à Köln: €5 [£4] @ {ucs2:x}\n¿ok_?';
+	for (const text of [inGsm, 'Ł', 'ç', '`']) await send(text);
+	const always = { password: 'secret', to: '+447400123456' };
+	expect(queries).toEqual([
+		{ ...always, content: inGsm },
+		...['0141', '00e7', '0060'].map((hex) => ({ ...always, coding: '8', 'hex-content': hex })),
 	]);
 });
 

@@ -1,6 +1,7 @@
 import { SECOND } from '@quorate/core';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../context';
+import { preferGsm } from './gsm';
 import { SmsError } from './senders';
 import { tellOperator } from './tell-operator';
 
@@ -60,7 +61,7 @@ export function sendText(
 	text: string,
 	priority: TextPriority,
 ): Promise<TextOutcome> {
-	const sending = tryWhileBusy(context, to, text, priority);
+	const sending = tryWhileBusy(context, to, preferGsm(text), priority);
 	if (priority === 'sign-in') codesUnderway.add(sending);
 	return sending.finally(() => codesUnderway.delete(sending));
 }

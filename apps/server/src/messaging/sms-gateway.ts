@@ -2,6 +2,7 @@ import { SECOND } from '@quorate/core';
 import axios, { type AxiosResponse } from 'axios';
 import http, { type ClientRequest, type IncomingMessage, type RequestOptions } from 'node:http';
 import https from 'node:https';
+import { isGsm } from './gsm';
 import { SmsError, type SmsFault, type SmsSender } from './senders';
 
 const TIMEOUT_MS = 8 * SECOND;
@@ -9,10 +10,19 @@ const TIMEOUT_MS = 8 * SECOND;
 // A 504 comes from a proxy that handed the text on and then gave up waiting.
 const FAULTS: Readonly<Record<number, SmsFault>> = { 429: 'busy', 503: 'busy', 504: 'unconfirmed' };
 
+/** Keeps the template's `{gsm:…}` or its `{ucs2:…}` parts, and drops the others. */
+export function templateFor(template: string, alphabet: 'gsm' | 'ucs2'): string {
+	return template.replace(
+		/\{(gsm|ucs2):((?:[^{}]|\{\w+\})*)\}/g,
+		(_, only: string, part: string) => (only === alphabet ? part : ''),
+	);
+}
+
 // One pass, so that a placeholder typed into an election's title stays text.
 function fillIn(template: string, to: string, text: string): string {
 	const values = { to, text, textHex: Buffer.from(text, 'utf16le').swap16().toString('hex') };
-	return template.replace(/\{(to|text|textHex)\}/g, (_, name: keyof typeof values) =>
+	const address = templateFor(template, isGsm(text) ? 'gsm' : 'ucs2');
+	return address.replace(/\{(to|text|textHex)\}/g, (_, name: keyof typeof values) =>
 		encodeURIComponent(values[name]),
 	);
 }

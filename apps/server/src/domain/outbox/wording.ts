@@ -1,19 +1,28 @@
 import { statusAt } from '@quorate/core';
 import type { Context } from '../../context';
+import { fitsOneGsmText } from '../../messaging/gsm';
 import type { UserRecord } from '../../store/accounts';
 import type { QueuedText } from '../../store/invitations';
 import { inviteLink } from '../roll/codes';
 import { findRolls } from '../roll/roll';
 
-const TITLE_LENGTH = 40;
+const TITLE_LENGTH = { most: 40, least: 16 };
+const CUT = '...';
 
-function shorten(title: string): string {
+function shorten(title: string, length: number): string {
 	const characters = Array.from(title);
-	if (characters.length <= TITLE_LENGTH) return title;
-	return `${characters
-		.slice(0, TITLE_LENGTH - 1)
-		.join('')
-		.trimEnd()}…`;
+	if (characters.length <= length) return title;
+	const kept = characters.slice(0, length - CUT.length).join('');
+	return kept.trimEnd() + CUT;
+}
+
+/** Gives up more of the title where that saves paying for a second text. */
+function aroundTitle(before: string, title: string, after: string): string {
+	const cutTo = (length: number): string => `${before} "${shorten(title, length)}" ${after}`;
+	for (let length = TITLE_LENGTH.most; length >= TITLE_LENGTH.least; length -= 1) {
+		if (fitsOneGsmText(cutTo(length))) return cutTo(length);
+	}
+	return cutTo(TITLE_LENGTH.most);
 }
 
 /** A queued text's words as things stand now, or null if it is no longer called for. */
@@ -30,17 +39,21 @@ export async function wordingOf(
 	if (entry?.state === 'accepted') return null;
 	// The code comes first, because some gateways cut a long text.
 	const withCode = (request: string): string =>
-		`${roll.inviteCode} is your Quorate invite code. ${request} ${inviteLink(context, roll.inviteCode)}`;
+		aroundTitle(
+			`${roll.inviteCode} is your Quorate invite code. ${request}`,
+			roll.title,
+			inviteLink(context, roll.inviteCode),
+		);
 	if (kind === 'invitation') {
 		const verb = roll.kind === 'group' ? 'join' : 'vote on';
-		return withCode(`${sender.displayName} asks you to ${verb} "${shorten(roll.title)}"`);
+		return withCode(`${sender.displayName} asks you to ${verb}`);
 	}
 
 	const election = await store.elections.find({ id: rollId });
 	if (!election || statusAt(election, clock.now()) !== 'open') return null;
-	const reminder = `${sender.displayName} reminds you to vote on "${shorten(election.title)}"`;
+	const reminder = `${sender.displayName} reminds you to vote on`;
 	// A voter may have been removed from the group since, and must not get its code.
 	return kind === 'reminder_to_join'
 		? withCode(reminder)
-		: `${reminder} in Quorate. ${settings.PUBLIC_URL}`;
+		: aroundTitle(reminder, roll.title, `in Quorate. ${settings.PUBLIC_URL}`);
 }
