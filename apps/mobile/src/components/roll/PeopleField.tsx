@@ -37,7 +37,7 @@ export function PeopleField({ text, onChange, reading, error, readOnly }: Props)
 				autoCapitalize="words"
 				autoCorrect={false}
 				spellCheck={false}
-				style={tw`h-28`}
+				style={tw`max-h-36 min-h-28`}
 			/>
 			<ContactPicker
 				disabled={readOnly}

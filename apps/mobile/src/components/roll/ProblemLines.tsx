@@ -94,7 +94,7 @@ export function ProblemLines({ problems, disabled, onFix }: Props): ReactNode {
 						value={fixing.typed}
 						onChangeText={(typed) => setFixing({ ...fixing, typed })}
 						autoCorrect={false}
-						style={tw`h-24`}
+						style={tw`max-h-36 min-h-24`}
 					/>
 				</ConfirmSheet>
 			)}
