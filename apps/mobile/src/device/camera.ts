@@ -21,6 +21,8 @@ export interface ViewfinderProps {
 	/** False while the app is in the background or another screen is in front. */
 	readonly active: boolean;
 	readonly onReady: () => void;
+	/** A call or another app has the camera for now. `onReady` follows when it is back. */
+	readonly onInterrupted: () => void;
 	/** There is no front camera, or it would not start. */
 	readonly onUnavailable: () => void;
 }

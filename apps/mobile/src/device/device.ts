@@ -52,7 +52,7 @@ export interface Device {
 	readonly locale: Locale;
 	readonly contacts?: AddressBook;
 	readonly tab?: BrowserTab;
-	/** Opens the share sheet. False when the user dismisses it. Rejects where there is none. */
+	/** Opens the share sheet. False if it is known to be dismissed. Rejects where there is none. */
 	share(message: string): Promise<boolean>;
 	copy(text: string): Promise<void>;
 	/** Has a screen reader say the text. */

@@ -8,6 +8,7 @@ export function FrontViewfinder({
 	ref,
 	active,
 	onReady,
+	onInterrupted,
 	onUnavailable,
 }: ViewfinderProps): ReactElement {
 	const output = usePhotoOutput({
@@ -27,6 +28,10 @@ export function FrontViewfinder({
 			// Android's default surface cannot be clipped to rounded corners.
 			implementationMode="compatible"
 			onStarted={onReady}
+			onInterruptionStarted={(reason) => {
+				if (reason !== 'video-device-not-available-in-background') onInterrupted();
+			}}
+			onInterruptionEnded={onReady}
 			onError={onUnavailable}
 		/>
 	);

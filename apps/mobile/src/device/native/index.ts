@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 import { getCountry, getTimeZone, uses24HourClock } from 'react-native-localize';
 import Share from 'react-native-share';
 import type { Device } from '../device';
@@ -24,7 +24,9 @@ export const nativeDevice: Device = {
 	contacts: addressBook,
 	async share(message: string): Promise<boolean> {
 		const { success } = await Share.open({ message, failOnCancel: false });
-		return success;
+		// Android reports most shares as dismissed, so there an opened sheet counts:
+		// https://github.com/react-native-share/react-native-share/issues/1664
+		return success || Platform.OS === 'android';
 	},
 	copy(text: string): Promise<void> {
 		Clipboard.setString(text);

@@ -60,6 +60,7 @@ export const account = {
 		unavailableTitle: 'No front camera',
 		unavailable:
 			'The front camera is missing or busy. Close other apps that use it, or sign in on another phone.',
+		interrupted: 'The camera is busy. End any video call, or close the app that uses it.',
 		captureFailed: 'The photo could not be taken. Try again.',
 		previewTitle: 'Is this you?',
 		yours: 'Your selfie',

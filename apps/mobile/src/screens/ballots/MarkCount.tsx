@@ -23,7 +23,7 @@ export function MarkCount({
 	return (
 		<>
 			{wasRefused && <Callout tone="error" text={t('ballot.capReached', { max })} />}
-			<Caption bold centered aria-live="polite">
+			<Caption bold centered>
 				{count}
 			</Caption>
 		</>

@@ -16,6 +16,8 @@ import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { useCameraAccess } from './useCameraAccess';
 
+type CameraState = 'starting' | 'ready' | 'interrupted' | 'unavailable';
+
 interface Props {
 	readonly step?: 'selfie';
 	readonly onPhoto: (photo: Photo) => void;
@@ -30,7 +32,7 @@ export function SelfieCapture({ step, onPhoto, onSkip }: Props): ReactNode {
 	const isForeground = useIsForeground();
 	const isFocused = useIsFocused();
 	const shutter = useRef<Shutter>(null);
-	const [camera, setCamera] = useState<'starting' | 'ready' | 'unavailable'>('starting');
+	const [camera, setCamera] = useState<CameraState>('starting');
 	const capture = useMutation({
 		mutationFn: async () => shutter.current?.capture(),
 		onSuccess: (photo) => photo && onPhoto(photo),
@@ -78,8 +80,15 @@ export function SelfieCapture({ step, onPhoto, onSkip }: Props): ReactNode {
 							ref={shutter}
 							active={isForeground && isFocused}
 							onReady={() => setCamera('ready')}
+							onInterrupted={() => setCamera('interrupted')}
 							onUnavailable={() => setCamera('unavailable')}
 						/>
+					)}
+					{/* Over the viewfinder, which must stay mounted to get the camera back. */}
+					{camera === 'interrupted' && (
+						<View style={tw`absolute inset-0 justify-center bg-card p-4`}>
+							<Callout tone="error" icon="video-slash" text={t('selfie.interrupted')} />
+						</View>
 					)}
 				</View>
 				<AppText centered>{t('selfie.privacy')}</AppText>
