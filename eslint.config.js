@@ -4,6 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
+import { HERMES_RULES } from './eslint.hermes.js';
 import { ZONES } from './eslint.layers.js';
 
 export default defineConfig(
@@ -45,6 +46,7 @@ export default defineConfig(
 			'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: ZONES }],
 		},
 	},
+	{ files: ['{apps/mobile,packages/core}/src/**', 'apps/mobile/index.js'], rules: HERMES_RULES },
 	{
 		files: ['packages/core/src/**'],
 		rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*'] }] },
