@@ -2,7 +2,9 @@ import { fileURLToPath } from 'node:url';
 
 const rootDir = fileURLToPath(new URL('../..', import.meta.url));
 
-export default {
+const project = (platform) => ({
+	displayName: platform,
+	haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
 	rootDir,
 	roots: ['<rootDir>/test/screens'],
 	preset: '@react-native/jest-preset',
@@ -22,5 +24,6 @@ export default {
 	transformIgnorePatterns: [
 		'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|uuid|color|p-limit|yocto-queue))',
 	],
-	testTimeout: 90_000,
-};
+});
+
+export default { projects: ['ios', 'android'].map(project), testTimeout: 90_000 };

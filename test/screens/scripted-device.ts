@@ -1,22 +1,33 @@
 import { jest } from '@jest/globals';
 import { useEffect, useImperativeHandle } from 'react';
+import { portraitJpeg } from '../../dev/samples/api-client';
 
 /** A phone whose answers a test sets in `script`, and whose calls it can read back. */
 export function scriptedDevice(overrides = {}) {
-	const script = { cameraAllowed: true, hasCamera: true, faceCount: 1, ...overrides };
+	const script = {
+		cameraAllowed: true,
+		hasCamera: true,
+		faceCount: 1,
+		contacts: null,
+		...overrides,
+	};
 	const stored = new Map();
-	const seen = { stored, secret: null, cameraActive: false, photos: [] };
+	const seen = { stored, secret: null, viewfinder: null, photos: [], onNetwork: null };
 
-	function Viewfinder({ ref, active, onReady, onUnavailable }) {
+	function Viewfinder({ ref, ...props }) {
 		useEffect(() => {
-			seen.cameraActive = active;
-			if (script.hasCamera) onReady();
-			else onUnavailable();
+			seen.viewfinder = props;
+			return () => void (seen.viewfinder = null);
 		});
+		useEffect(() => {
+			if (script.hasCamera) seen.viewfinder.onReady();
+			else seen.viewfinder.onUnavailable();
+		}, []);
 		useImperativeHandle(ref, () => ({
 			async capture() {
 				seen.photos.push({
 					previewUri: 'file:///selfie.jpg',
+					formPart: new Blob([await portraitJpeg(0, 32)], { type: 'image/jpeg' }),
 					faceCount: script.faceCount,
 					discard: jest.fn(),
 				});
@@ -43,9 +54,14 @@ export function scriptedDevice(overrides = {}) {
 			getAllKeys: async () => [...stored.keys()],
 			clear: async () => stored.clear(),
 		},
-		network: { watch: () => () => {} },
+		network: {
+			watch(listener) {
+				seen.onNetwork = listener;
+				return () => {};
+			},
+		},
 		locale: { region: () => 'GB', timeZone: () => 'Europe/London', uses24HourClock: () => false },
-		contacts: { list: async () => null },
+		contacts: { list: async () => script.contacts },
 		share: jest.fn(async () => true),
 		copy: jest.fn(async () => {}),
 		announce: jest.fn(),
