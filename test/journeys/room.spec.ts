@@ -34,16 +34,17 @@ test('the room follows a group from vote to verdict to vote', async ({ server, o
 	const group = await newGroup(server, {}, 3);
 	const [first, second] = group.members;
 	await (await server.member('Guest')).join(group);
+	const phone = await openPhone(group.chair);
+	await phone.tab('Groups');
+	await phone.tap(/Garden club/, 'Code');
+	await project(phone, 'room-group', 'Join once', 'Scan to join');
+
 	const motion = await group.publish({
 		opensAt: server.fromNow(5 * MINUTE),
 		closesAt: server.fromNow(15 * MINUTE),
 		isMotion: true,
 		rules: { quorum: { ballots: 2 } },
 	});
-	const phone = await openPhone(group.chair);
-	await phone.tab('Organizing');
-	await phone.openElection();
-	await phone.tap(/show it to the room/);
 	await project(phone, 'room-joining', 'until voting opens', '3 joined', /^1 waiting$/);
 	await inspect(phone, 'room-joining');
 
