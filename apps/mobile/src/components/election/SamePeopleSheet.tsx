@@ -15,12 +15,13 @@ export type NamedGroup = NonNullable<Election['group']>;
 
 interface Props {
 	readonly election: Election;
+	readonly title: string;
 	readonly onGroup: (group: NamedGroup) => void;
 	readonly onDismiss: () => void;
 }
 
 /** Makes a group of an election's people. It also ends if a lost reply or another phone made one. */
-export function SamePeopleSheet({ election, onGroup, onDismiss }: Props): ReactNode {
+export function SamePeopleSheet({ election, title, onGroup, onDismiss }: Props): ReactNode {
 	const { t } = useTranslation();
 	const signedIn = useSignedIn();
 	const request = useCreateGroup();
@@ -55,7 +56,7 @@ export function SamePeopleSheet({ election, onGroup, onDismiss }: Props): ReactN
 	const admission = election.requireReview ? 'review' : 'list';
 	return (
 		<ConfirmSheet
-			title={t('samePeople.title')}
+			title={title}
 			confirmLabel={t('samePeople.confirm')}
 			request={request}
 			onConfirm={() => form.handleSubmit()}

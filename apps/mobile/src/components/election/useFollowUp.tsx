@@ -2,13 +2,13 @@ import { codePointCount, DEFAULT_RULES, LIMITS, runoffAfter, type Election } fro
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResult } from '../../api/results';
-import { useStack, type ElectionFormName } from '../../routes';
+import { useFlash } from '../../hooks/useFlash';
+import { useStack } from '../../routes';
 import type { IconName } from '../ui/Icon';
 import { SamePeopleSheet, type NamedGroup } from './SamePeopleSheet';
 
 interface Plan {
-	/** Left out for a blank vote, which shares the form of the group's "New vote". */
-	readonly form?: ElectionFormName;
+	readonly kind: 'next' | 'redo' | 'runoff';
 	readonly start: Partial<Election>;
 }
 
@@ -31,15 +31,18 @@ export interface FollowUp {
 export function useFollowUp(election: Election): FollowUp {
 	const { t } = useTranslation();
 	const navigation = useStack();
+	const flash = useFlash();
 	const [waiting, setWaiting] = useState<Plan | null>(null);
 	const { id, status, canManage, withdrawal, opensAt, closesAt, rules } = election;
 	const result = useResult(election, canManage && status === 'closed' && !withdrawal).data;
 	const runoff = canManage && result ? runoffAfter(election, result) : null;
 
-	function openForm({ form, start }: Plan, group: NamedGroup): void {
+	function openForm({ kind, start }: Plan, group: NamedGroup): void {
 		setWaiting(null);
+		if (kind === 'redo') flash(t('followUp.redoing'));
 		navigation.navigate('Editor', {
-			form: form ?? `group:${group.id}`,
+			// A blank vote shares the form of the group's "New vote".
+			form: kind === 'next' ? `group:${group.id}` : `${kind}:${id}`,
 			start: { ...start, group },
 		});
 	}
@@ -55,22 +58,24 @@ export function useFollowUp(election: Election): FollowUp {
 			label: t('followUp.next'),
 			// A meeting's quorum and pace outlast each of its votes.
 			onPress: begin({
+				kind: 'next',
 				start: { opensAt, closesAt, rules: { ...DEFAULT_RULES, quorum: rules.quorum } },
 			}),
 		},
 		redo: {
 			icon: 'rotate-right',
 			label: t('followUp.redo'),
-			onPress: begin({ form: `redo:${id}`, start: election }),
+			onPress: begin({ kind: 'redo', start: election }),
 		},
 		runoff: runoff !== null && {
 			icon: 'scale-balanced',
 			label: t('followUp.runoff'),
-			onPress: begin({ form: `runoff:${id}`, start: { ...election, ...runoff, title } }),
+			onPress: begin({ kind: 'runoff', start: { ...election, ...runoff, title } }),
 		},
 		sheet: waiting && (
 			<SamePeopleSheet
 				election={election}
+				title={t(`samePeople.title.${waiting.kind}`)}
 				onGroup={(group) => openForm(waiting, group)}
 				onDismiss={() => setWaiting(null)}
 			/>

@@ -68,11 +68,16 @@ export const overview = {
 	followUp: {
 		next: 'Next vote, same people',
 		redo: 'Redo this vote',
+		redoing: 'The vote was withdrawn. Correct it, then publish.',
 		runoff: 'Start a runoff',
 		runoffTitle: 'Runoff: {{title}}',
 	},
 	samePeople: {
-		title: 'Keep these people together',
+		title: {
+			next: 'Next vote with the same people?',
+			redo: 'Withdrawn. Redo it with the same people?',
+			runoff: 'Hold a runoff with the same people?',
+		},
 		text: 'They become a group, and get each of its votes without a new code. They are told so, and can leave.',
 		name: 'Group name',
 		suggestedName: '{{name}}’s group',
