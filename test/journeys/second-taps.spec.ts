@@ -120,7 +120,7 @@ test('a poll moves no card on Home and no candidate', async ({ server, openPhone
 	const cardBefore = await tops(card);
 	await chair.ok(`POST /elections/${first.id}/close`);
 	await another('Second motion');
-	await phone.page.clock.fastForward('05:00');
+	await phone.page.clock.fastForward('10:00');
 	await phone.sees('See results', 'Second motion');
 	expect(await tops(card)).toEqual(cardBefore);
 	await inspect(phone, 'home-held', 'Show latest');

@@ -37,6 +37,6 @@ export const TIMING = {
 	accessTokenLifeMs: 15 * MINUTE,
 	refreshTokenLifeMs: 30 * DAY,
 	liveResultsMs: 10 * SECOND,
-	changesHoldMs: 25 * SECOND,
+	changesHoldMs: 45 * SECOND,
 	closingSoonMs: HOUR,
 } as const;

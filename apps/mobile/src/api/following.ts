@@ -5,7 +5,7 @@ import type { SignedIn } from '../session/session';
 import { Follower } from './follower';
 
 /** For what following does not bring, such as a vote joined on another phone. */
-export const RARE_POLL_MS = 5 * MINUTE;
+export const RARE_POLL_MS = 10 * MINUTE;
 
 const followers = new WeakMap<SignedIn, Follower>();
 
