@@ -86,12 +86,12 @@ export async function openForm(chair) {
 export async function goBack() {
 	const sheet = sheets().at(-1);
 	if (sheet && isAndroid) fireEvent(sheet, 'requestClose');
-	else if (sheet)
+	else if (sheet) {
 		fireEvent(
 			sheet.find(({ props }) => props.onAccessibilityEscape),
 			'accessibilityEscape',
 		);
-	else if (isAndroid) await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+	} else if (isAndroid) await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 	else await tap('Back');
 }
 
