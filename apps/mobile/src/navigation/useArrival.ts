@@ -22,8 +22,8 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 	const announcedId = useRef<string | null>(null);
 	const hideNews = useRef<() => void>(undefined);
 
-	// It would otherwise lie over the ballot or the form that was opened next.
-	useEffect(() => navigation.addListener('blur', () => hideNews.current?.()), [navigation]);
+	// It would otherwise lie over the ballot, form or tab that was opened next.
+	useEffect(() => navigation.addListener('state', () => hideNews.current?.()), [navigation]);
 
 	useEffect(() => {
 		function openHeldInvite(): void {
