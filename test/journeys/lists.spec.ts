@@ -47,6 +47,8 @@ test('a pasted table is shown before anyone is texted, and accounted for after',
 	);
 
 	const phone = await invitePeople(openPhone, chair, 'Add people');
+	await phone.type(FIELD, `Name\tMobile\tName\tMobile\nCy Dunn\t\tIda Berg\t${invited}`);
+	await phone.sees('1 to add, 1 to skip', 'Cy Dunn: There is no phone number');
 	await phone.type(FIELD, ['Name\tBorn\tMobile', ...rows, rows[0]].join('\n'));
 	await inspect(phone, 'list-preview', '7 people', '1 repeat merged', '2 to fix or skip');
 	await phone.tap('Fix line 4');

@@ -2,6 +2,7 @@ import type { ListProblem } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { inSentence } from '../../i18n/name-text';
 import { useLook } from '../../theme/useLook';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { Caption } from '../ui/AppText';
@@ -30,6 +31,8 @@ export function ProblemLines({ problems, disabled, onFix }: Props): ReactNode {
 	const { tw } = useLook();
 	const [shown, setShown] = useState(SHOWN.atFirst);
 	const [fixing, setFixing] = useState<{ problem: ListProblem; typed: string } | null>(null);
+	const causeOf = ({ name, reason }: ListProblem): string =>
+		(name ? `${inSentence(name)}: ` : '') + t(`problem.${reason}`);
 	if (problems.length === 0) return null;
 	if (problems[0]?.reason === 'listLong') {
 		return <Callout tone="error" text={t('problem.listLong')} />;
@@ -57,7 +60,7 @@ export function ProblemLines({ problems, disabled, onFix }: Props): ReactNode {
 							</Caption>
 							{`  ${excerpt(problem.text)}`}
 						</Caption>
-						<Caption>{t(`problem.${problem.reason}`)}</Caption>
+						<Caption>{causeOf(problem)}</Caption>
 					</View>
 					<Button
 						kind="plain"
@@ -90,7 +93,7 @@ export function ProblemLines({ problems, disabled, onFix }: Props): ReactNode {
 					<TextField
 						multiline
 						label={t('people.fixField')}
-						hint={t(`problem.${fixing.problem.reason}`)}
+						hint={causeOf(fixing.problem)}
 						value={fixing.typed}
 						onChangeText={(typed) => setFixing({ ...fixing, typed })}
 						autoCorrect={false}
