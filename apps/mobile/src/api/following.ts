@@ -1,4 +1,5 @@
-import { isUnderway, MINUTE, type Election } from '@quorate/core';
+import { isUnderway, MINUTE, SECOND, type Election } from '@quorate/core';
+import type { QueryState } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useSignedIn } from '../session/services';
 import type { SignedIn } from '../session/session';
@@ -6,6 +7,16 @@ import { Follower } from './follower';
 
 /** For what following does not bring, such as a vote joined on another phone. */
 export const RARE_POLL_MS = 10 * MINUTE;
+
+/** React Query starts its timer anew at each piece of news or reconnection, so count from the last load. */
+export function untilRarePoll({
+	state,
+}: {
+	readonly state: Pick<QueryState, 'dataUpdatedAt' | 'errorUpdatedAt'>;
+}): number {
+	const age = Date.now() - Math.max(state.dataUpdatedAt, state.errorUpdatedAt);
+	return Math.max(RARE_POLL_MS - Math.max(age, 0), SECOND);
+}
 
 const followers = new WeakMap<SignedIn, Follower>();
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { GROUPS_PATH, HOME_PATH, POLL_MS } from '../session/query-cache';
 import { useSignedIn } from '../session/services';
 import type { SignedIn } from '../session/session';
-import { RARE_POLL_MS, rollIdsOf, useFollowing } from './following';
+import { rollIdsOf, untilRarePoll, useFollowing } from './following';
 import { findGroup } from './groups';
 import { homeListing, keyOf, reconcile, type ElectionPages } from './listings';
 import { pagedQuery, usePaged, type Paged } from './paged';
@@ -41,7 +41,7 @@ export function useElectionList(tab: HomeTab): Paged<Election> {
 		HOME_PATH,
 		{ tab },
 		{
-			refetchInterval: isFollowed ? RARE_POLL_MS : POLL_MS,
+			refetchInterval: isFollowed ? untilRarePoll : POLL_MS,
 			onPage(arrived, askedAt) {
 				const page = reconcile(signedIn.queryClient, homeListing(tab), arrived, askedAt);
 				catchUp(signedIn, tab, page);

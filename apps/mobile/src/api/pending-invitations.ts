@@ -2,14 +2,14 @@ import { SECOND, type PendingInvitation } from '@quorate/core';
 import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useSignedIn } from '../session/services';
 import { expectAlerts } from './alerts';
-import { RARE_POLL_MS, useFollowing } from './following';
+import { untilRarePoll, useFollowing } from './following';
 import { changeCachedLists, usePaged, type Paged } from './paged';
 import { ONCE_MORE_IF_LOST } from './retrying';
 
 const PATH = '/invitations';
 
 export function usePendingInvitations(enabled: boolean): Paged<PendingInvitation> {
-	const refetchInterval = useFollowing([]) ? RARE_POLL_MS : 30 * SECOND;
+	const refetchInterval = useFollowing([]) ? untilRarePoll : 30 * SECOND;
 	return usePaged<PendingInvitation>(PATH, {}, { enabled, refetchInterval });
 }
 
