@@ -13,7 +13,7 @@ export default defineConfig({
 				extends: true,
 				test: {
 					name: 'rules',
-					include: ['{packages,apps}/*/test/*.test.ts', 'test/phones/*.test.ts'],
+					include: ['{packages,apps}/*/test/*.test.ts', 'test/{app,phones}/*.test.ts'],
 				},
 			},
 			{

@@ -1,7 +1,7 @@
 import { SECOND, type Alert, type AlertPage } from '@quorate/core';
 import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useSignedIn } from '../session/services';
-import { RARE_POLL_MS, useFollowing } from './following';
+import { RARE_POLL_MS, useFollowing } from './following/following';
 import { usePaged, type Paged } from './paged';
 
 const PATH = '/alerts';

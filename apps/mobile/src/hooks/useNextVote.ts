@@ -1,5 +1,5 @@
 import { votingObstacle, type Election } from '@quorate/core';
-import { useGroupVotes } from '../api/group-votes';
+import { useGroupVotes } from '../api/groups/group-votes';
 import { useServerTime } from './useServerTime';
 import { shownStatus } from './useStanding';
 

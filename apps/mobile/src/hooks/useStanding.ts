@@ -6,7 +6,7 @@ import {
 	type ElectionStatus,
 } from '@quorate/core';
 import { useEffect } from 'react';
-import { electionQuery } from '../api/elections';
+import { electionQuery } from '../api/elections/elections';
 import { useSignedIn } from '../session/services';
 import { useServerTime } from './useServerTime';
 

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAlerts } from '../api/alerts';
-import { useFollowChair } from '../api/changes';
+import { useFollowChair } from '../api/following/changes';
 import { useIsForeground } from '../hooks/useIsForeground';
 import type { TabRoutes } from '../routes';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';

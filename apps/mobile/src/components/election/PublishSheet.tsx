@@ -7,7 +7,7 @@ import {
 } from '@quorate/core';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Publishing } from '../../api/drafts';
+import type { Publishing } from '../../api/elections/drafts';
 import { useServerTime } from '../../hooks/useServerTime';
 import { ruleSentence } from '../../i18n/rule-text';
 import { votersText, type Admission } from '../../i18n/voters-text';

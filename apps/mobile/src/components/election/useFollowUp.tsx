@@ -1,7 +1,7 @@
 import { codePointCount, DEFAULT_RULES, LIMITS, runoffAfter, type Election } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useResult } from '../../api/results';
+import { useResult } from '../../api/elections/results';
 import { useFlash } from '../../hooks/useFlash';
 import { useStack } from '../../routes';
 import type { IconName } from '../ui/Icon';

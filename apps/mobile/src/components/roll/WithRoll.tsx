@@ -1,9 +1,9 @@
 import { isUnderway, type Election, type Group } from '@quorate/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useElection } from '../../api/elections';
-import { useGroup } from '../../api/groups';
-import type { RollKey } from '../../api/rolls';
+import { useElection } from '../../api/elections/elections';
+import { useGroup } from '../../api/groups/groups';
+import type { RollKey } from '../../api/rolls/rolls';
 import { useStanding } from '../../hooks/useStanding';
 import type { OfRoll } from '../../routes';
 import { PendingContent } from '../layout/PendingContent';

@@ -1,7 +1,7 @@
 import type { Election } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ElectionScreen } from '../../components/election/ElectionScreen';
+import { ElectionFrame } from '../../components/election/ElectionFrame';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
@@ -61,8 +61,8 @@ function Ballot({ election }: { readonly election: Election }): ReactNode {
 export function CastBallotScreen({ route }: ScreenProps<'CastBallot'>): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<ElectionScreen title={t('ballot.title')} electionId={route.params.electionId}>
+		<ElectionFrame title={t('ballot.title')} electionId={route.params.electionId}>
 			{(election) => <Ballot election={election} />}
-		</ElectionScreen>
+		</ElectionFrame>
 	);
 }

@@ -2,7 +2,7 @@ import type { Election } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCandidates } from '../../api/ballots';
+import { useCandidates } from '../../api/elections/ballots';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Caption } from '../../components/ui/AppText';

@@ -2,8 +2,8 @@ import type { Election } from '@quorate/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import { useBallotFate } from '../../api/ballots';
-import { ElectionScreen } from '../../components/election/ElectionScreen';
+import { useBallotFate } from '../../api/elections/ballots';
+import { ElectionFrame } from '../../components/election/ElectionFrame';
 import { NextVoteButton } from '../../components/election/NextVoteButton';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { EmptyState } from '../../components/layout/EmptyState';
@@ -89,8 +89,8 @@ function Receipt({ election, votedBefore }: Props): ReactNode {
 export function ReceiptScreen({ route: { params } }: ScreenProps<'Receipt'>): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<ElectionScreen title={t('receipt.title')} electionId={params.electionId}>
+		<ElectionFrame title={t('receipt.title')} electionId={params.electionId}>
 			{(election) => <Receipt election={election} votedBefore={params.votedBefore} />}
-		</ElectionScreen>
+		</ElectionFrame>
 	);
 }

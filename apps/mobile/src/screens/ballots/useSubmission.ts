@@ -1,7 +1,7 @@
 import { hasEnded, toChoices, type Election } from '@quorate/core';
 import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useBallotFate, useCast, useSentBallotIds } from '../../api/ballots';
+import { useBallotFate, useCast, useSentBallotIds } from '../../api/elections/ballots';
 import { useStanding } from '../../hooks/useStanding';
 import { useStack } from '../../routes';
 import { useServices } from '../../session/services';

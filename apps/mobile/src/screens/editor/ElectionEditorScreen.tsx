@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useStoredInput } from '../../hooks/useStoredInput';
 import type { ScreenProps } from '../../routes';
 import { ElectionForm } from './ElectionForm';
-import { FormValuesSchema } from './form-values';
-import { draftValues, newValues } from './starting-values';
+import { FormValuesSchema } from './values/form-values';
+import { draftValues, newValues } from './values/starting-values';
 
 export function ElectionEditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactNode {
 	const { form, draft, start } = route.params ?? { form: 'new', start: {} };

@@ -1,7 +1,7 @@
 import { formatPhone } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeopleRefused } from '../../api/draft-list';
+import { PeopleRefused } from '../../api/elections/draft-list';
 import { Callout, FailureCallout } from '../../components/ui/Callout';
 import { Progress } from '../../components/ui/Progress';
 import { ConflictNotice } from './ConflictNotice';

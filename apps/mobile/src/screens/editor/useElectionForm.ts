@@ -3,14 +3,14 @@ import { useFormik } from 'formik';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import type { Publishing } from '../../api/drafts';
+import type { Publishing } from '../../api/elections/drafts';
 import { usePeopleList, type ListReading } from '../../hooks/usePeopleList';
 import type { StoredInput } from '../../hooks/useStoredInput';
 import { failedWith } from '../../session/failure';
 import { useServices, useSignedIn } from '../../session/services';
-import { errorsOf, isSameElection, listInForce, toFormErrors } from './form-fields';
-import type { ChangeValues, FormErrors, FormValues } from './form-values';
 import { useSending, type Sending, type SendOptions } from './useSending';
+import { errorsOf, isSameElection, listInForce, toFormErrors } from './values/form-fields';
+import type { ChangeValues, FormErrors, FormValues } from './values/form-values';
 
 export interface ElectionFormState {
 	readonly values: FormValues;

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
-import type { FormErrors } from './form-values';
+import type { FormErrors } from './values/form-values';
 
 const MARGIN = 48;
 // An error stands under its field, so of a long one only the end is shown.

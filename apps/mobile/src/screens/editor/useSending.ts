@@ -3,16 +3,16 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { halfSavedRevision, PeopleRefused } from '../../api/draft-list';
-import { useElectionAfter, useSaveElection, type Publishing } from '../../api/drafts';
-import type { Attempt } from '../../api/save-attempt';
+import { halfSavedRevision, PeopleRefused } from '../../api/elections/draft-list';
+import { useElectionAfter, useSaveElection, type Publishing } from '../../api/elections/drafts';
+import type { Attempt } from '../../api/elections/save-attempt';
 import { useFlash } from '../../hooks/useFlash';
 import type { StoredInput } from '../../hooks/useStoredInput';
 import { useStack } from '../../routes';
 import { useServices } from '../../session/services';
-import { isSameElection, toFields } from './form-fields';
-import type { ChangeValues, FormValues } from './form-values';
-import { editing } from './starting-values';
+import { isSameElection, toFields } from './values/form-fields';
+import type { ChangeValues, FormValues } from './values/form-values';
+import { editing } from './values/starting-values';
 
 export interface SendOptions {
 	/** Left out to save a draft. */

@@ -1,7 +1,7 @@
 import type { Group } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGroup } from '../../api/groups';
+import { useGroup } from '../../api/groups/groups';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PendingContent } from '../../components/layout/PendingContent';
 import { Screen, ScreenBody } from '../../components/layout/Screen';

@@ -2,7 +2,7 @@ import type { Election, Group } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
-import { useGroupVotes } from '../../api/group-votes';
+import { useGroupVotes } from '../../api/groups/group-votes';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { LoadMoreButton, usePagingProps } from '../../components/layout/Paging';
 import { PendingContent } from '../../components/layout/PendingContent';

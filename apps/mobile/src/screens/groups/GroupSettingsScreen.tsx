@@ -1,8 +1,8 @@
 import type { Group } from '@quorate/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEditGroup } from '../../api/group-settings';
-import { useJoin } from '../../api/join';
+import { useEditGroup } from '../../api/groups/group-settings';
+import { useJoin } from '../../api/rolls/join';
 import { ScreenBody } from '../../components/layout/Screen';
 import { Caption, Heading } from '../../components/ui/AppText';
 import { FailureCallout } from '../../components/ui/Callout';

@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { useEditGroup, useGroupAction } from '../../api/group-settings';
+import { useEditGroup, useGroupAction } from '../../api/groups/group-settings';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { AppText } from '../../components/ui/AppText';
 import { Fact } from '../../components/ui/Fact';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeaveGroup } from '../../api/group-settings';
+import { useLeaveGroup } from '../../api/groups/group-settings';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { AppText } from '../../components/ui/AppText';
 import { Fact } from '../../components/ui/Fact';

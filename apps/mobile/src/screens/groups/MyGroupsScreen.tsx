@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../api/account';
-import { useGroups } from '../../api/groups';
+import { useGroups } from '../../api/groups/groups';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';

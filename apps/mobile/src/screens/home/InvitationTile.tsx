@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { failureText } from '../../api/failure-text';
-import { useDismissInvitation } from '../../api/pending-invitations';
+import { useDismissInvitation } from '../../api/rolls/pending-invitations';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';

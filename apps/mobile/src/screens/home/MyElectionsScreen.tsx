@@ -8,8 +8,8 @@ import {
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
-import { useElectionList } from '../../api/home-lists';
-import { usePendingInvitations } from '../../api/pending-invitations';
+import { useElectionList } from '../../api/elections/home-lists';
+import { usePendingInvitations } from '../../api/rolls/pending-invitations';
 import { ElectionTile, UnlistedElectionTile } from '../../components/election/ElectionTile';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
@@ -41,8 +41,9 @@ export function MyElectionsScreen({ navigation, route }: TabProps<'Home'>): Reac
 	const { items: invitations, query: asked } = usePendingInvitations(tab === 'to_vote');
 	// Those of the first load go on top, also when the elections were quicker.
 	const [startsInvited, setStartsInvited] = useState<boolean>();
-	if (startsInvited === undefined && asked.isFetchedAfterMount)
-		{setStartsInvited(invitations.length > 0);}
+	if (startsInvited === undefined && asked.isFetchedAfterMount) {
+		setStartsInvited(invitations.length > 0);
+	}
 	const items = useMemo(
 		() => (tab === 'to_vote' ? [...invitations, ...elections] : elections),
 		[tab, invitations, elections],

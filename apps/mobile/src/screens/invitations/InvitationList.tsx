@@ -2,7 +2,7 @@ import { INVITATION_STATES, type InvitationState, type InvitationTotals } from '
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useInvitations } from '../../api/invitations';
+import { useInvitations } from '../../api/rolls/invitations';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { LoadingShapes } from '../../components/layout/PendingContent';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { failureText } from '../../api/failure-text';
-import { useRemoveInvitation, useRetryInvitation } from '../../api/invitations';
+import { useRemoveInvitation, useRetryInvitation } from '../../api/rolls/invitations';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import type { Roll } from '../../components/roll/WithRoll';
 import { AppText, Caption } from '../../components/ui/AppText';

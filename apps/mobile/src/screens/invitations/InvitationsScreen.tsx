@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecordSharedLink } from '../../api/invitations';
+import { useRecordSharedLink } from '../../api/rolls/invitations';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { WithRoll, type Roll } from '../../components/roll/WithRoll';
 import { Callout } from '../../components/ui/Callout';

@@ -1,8 +1,8 @@
 import type { InvitationTotals, TextingReport } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTextAll } from '../../api/invitations';
-import type { RollKey } from '../../api/rolls';
+import { useTextAll } from '../../api/rolls/invitations';
+import type { RollKey } from '../../api/rolls/rolls';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { AppText } from '../../components/ui/AppText';

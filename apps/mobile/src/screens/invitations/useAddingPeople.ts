@@ -9,8 +9,8 @@ import {
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
-import { addPeople, PEOPLE_PER_REQUEST, type AddReport } from '../../api/invitations';
-import { useRollChange, type RollKey } from '../../api/rolls';
+import { addPeople, PEOPLE_PER_REQUEST, type AddReport } from '../../api/rolls/invitations';
+import { useRollChange, type RollKey } from '../../api/rolls/rolls';
 import { usePeopleList, type ListReading } from '../../hooks/usePeopleList';
 import { useStoredInput } from '../../hooks/useStoredInput';
 import { useSignedIn } from '../../session/services';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useMe } from '../../api/account';
 import { failureText } from '../../api/failure-text';
-import { useJoin, useJoinPreview } from '../../api/join';
+import { useJoin, useJoinPreview } from '../../api/rolls/join';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { LoadingShapes } from '../../components/layout/PendingContent';
 import { Screen, ScreenBody } from '../../components/layout/Screen';

@@ -2,10 +2,9 @@ import { isUnderway, type Election } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ElectionFrame } from '../../components/election/ElectionFrame';
 import { ElectionLabels, WITHDRAWN_LOOK } from '../../components/election/ElectionLabels';
-import { ElectionScreen } from '../../components/election/ElectionScreen';
 import { PublishDraftSheet } from '../../components/election/PublishDraftSheet';
-import { GroupLink } from '../../components/election/GroupLink';
 import { TurnoutCard } from '../../components/election/TurnoutCard';
 import { useFollowUp } from '../../components/election/useFollowUp';
 import { ScreenBody } from '../../components/layout/Screen';
@@ -20,8 +19,10 @@ import { useLook } from '../../theme/useLook';
 import { BallotOutline } from './BallotOutline';
 import { CHAIR_SHEETS, type Ask } from './chair/sheets';
 import { WithdrawSheet } from './chair/WithdrawSheet';
+import { GroupLink } from './GroupLink';
 import { InviteCodeCard } from './InviteCodeCard';
-import { NextStepBar, OverviewMenu } from './OverviewActions';
+import { NextStepBar } from './NextStepBar';
+import { OverviewMenu } from './OverviewMenu';
 import { OwnStatus } from './OwnStatus';
 import { TimeLeft } from './TimeLeft';
 import { Timeline } from './Timeline';
@@ -95,8 +96,8 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 export function ElectionOverviewScreen({ route: { params } }: ScreenProps<'Overview'>): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<ElectionScreen title={t('overview.title')} electionId={params.electionId}>
+		<ElectionFrame title={t('overview.title')} electionId={params.electionId}>
 			{(election) => <Overview election={election} />}
-		</ElectionScreen>
+		</ElectionFrame>
 	);
 }

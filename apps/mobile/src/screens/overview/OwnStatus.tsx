@@ -1,7 +1,7 @@
 import type { Election, ElectionStatus } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBallotFate } from '../../api/ballots';
+import { useBallotFate } from '../../api/elections/ballots';
 import { Callout } from '../../components/ui/Callout';
 
 /** What the election means for the person looking at it, where the footer does not say it. */

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useReview, useSetOrganizer } from '../../api/participants';
+import { useReview, useSetOrganizer } from '../../api/rolls/participants';
 import { ButtonRow } from '../../components/layout/ActionBar';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { AppText } from '../../components/ui/AppText';

@@ -2,7 +2,7 @@ import { PARTICIPANT_STATES, type Participant, type ParticipantState } from '@qu
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useParticipants } from '../../api/participants';
+import { useParticipants } from '../../api/rolls/participants';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { LoadingShapes } from '../../components/layout/PendingContent';

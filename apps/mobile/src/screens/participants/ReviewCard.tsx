@@ -7,7 +7,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useReview } from '../../api/participants';
+import { useReview } from '../../api/rolls/participants';
 import { ButtonRow } from '../../components/layout/ActionBar';
 import type { Roll } from '../../components/roll/WithRoll';
 import { Button } from '../../components/ui/Button';

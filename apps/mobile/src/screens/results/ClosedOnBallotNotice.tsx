@@ -1,7 +1,7 @@
 import type { Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBallotFate } from '../../api/ballots';
+import { useBallotFate } from '../../api/elections/ballots';
 import { Callout } from '../../components/ui/Callout';
 
 /** Tells a voter whose ballot was still open at the close whether their vote counted. */

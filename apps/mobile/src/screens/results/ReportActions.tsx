@@ -1,7 +1,7 @@
 import type { Election, Result } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdmittedNames } from '../../api/results';
+import { useAdmittedNames } from '../../api/elections/results';
 import { NextVoteButton } from '../../components/election/NextVoteButton';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Button } from '../../components/ui/Button';

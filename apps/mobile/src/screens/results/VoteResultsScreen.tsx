@@ -1,8 +1,8 @@
 import { hasCount, type Election, type ElectionStatus } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useResult } from '../../api/results';
-import { ElectionScreen } from '../../components/election/ElectionScreen';
+import { useResult } from '../../api/elections/results';
+import { ElectionFrame } from '../../components/election/ElectionFrame';
 import { RuleFact } from '../../components/election/RuleFact';
 import { TurnoutCard } from '../../components/election/TurnoutCard';
 import { VerdictCard } from '../../components/election/VerdictCard';
@@ -104,8 +104,8 @@ function Results({
 export function VoteResultsScreen({ route: { params } }: ScreenProps<'Results'>): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<ElectionScreen title={t('results.title')} electionId={params.electionId}>
+		<ElectionFrame title={t('results.title')} electionId={params.electionId}>
 			{(election) => <Results election={election} closedOnBallot={params.closedOnBallot} />}
-		</ElectionScreen>
+		</ElectionFrame>
 	);
 }

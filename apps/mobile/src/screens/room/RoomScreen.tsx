@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGroupVotes } from '../../api/group-votes';
-import { useGroup } from '../../api/groups';
-import { useElectionOnShow } from '../../api/room';
+import { useElectionOnShow } from '../../api/elections/room';
+import { useGroupVotes } from '../../api/groups/group-votes';
+import { useGroup } from '../../api/groups/groups';
 import { PendingContent } from '../../components/layout/PendingContent';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { useServerTime } from '../../hooks/useServerTime';

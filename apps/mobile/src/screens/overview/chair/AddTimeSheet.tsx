@@ -1,7 +1,7 @@
 import { lengthProblem, MINUTE, toIso, toMillis } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChairAction } from '../../../api/chair';
+import { useChairAction } from '../../../api/elections/chair';
 import { MomentField } from '../../../components/election/MomentField';
 import { ChipChoice } from '../../../components/ui/ChipChoice';
 import { Fact } from '../../../components/ui/Fact';

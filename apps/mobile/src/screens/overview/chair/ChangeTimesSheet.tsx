@@ -2,7 +2,7 @@ import { lengthProblem, toIso, toMillis } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useChairAction } from '../../../api/chair';
+import { useChairAction } from '../../../api/elections/chair';
 import { MomentField } from '../../../components/election/MomentField';
 import { Caption } from '../../../components/ui/AppText';
 import { FieldError } from '../../../components/ui/FieldError';

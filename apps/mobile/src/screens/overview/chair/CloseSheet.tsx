@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChairAction } from '../../../api/chair';
+import { useChairAction } from '../../../api/elections/chair';
 import { QuorumFact } from '../../../components/election/QuorumFact';
 import { AppText } from '../../../components/ui/AppText';
 import { Callout } from '../../../components/ui/Callout';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChairAction } from '../../../api/chair';
+import { useChairAction } from '../../../api/elections/chair';
 import { ScheduleSentence } from '../../../components/election/ScheduleSentence';
 import { Fact } from '../../../components/ui/Fact';
 import { useFlash } from '../../../hooks/useFlash';

@@ -1,7 +1,7 @@
 import type { Turnout } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRemind } from '../../../api/chair';
+import { useRemind } from '../../../api/elections/chair';
 import { AppText } from '../../../components/ui/AppText';
 import { Callout } from '../../../components/ui/Callout';
 import { useFlash } from '../../../hooks/useFlash';

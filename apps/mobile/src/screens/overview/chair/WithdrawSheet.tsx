@@ -2,7 +2,7 @@ import { check, LIMITS, WithdrawalSchema } from '@quorate/core';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChairAction } from '../../../api/chair';
+import { useChairAction } from '../../../api/elections/chair';
 import { AppText } from '../../../components/ui/AppText';
 import { TextField } from '../../../components/ui/TextField';
 import { ChairSheet, type ChairSheetProps } from './ChairSheet';

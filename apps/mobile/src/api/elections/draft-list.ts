@@ -1,0 +1,49 @@
+import type { InvitationPage, ListedPerson } from '@quorate/core';
+import type { ApiClient } from '../../session/api-client';
+import { addPeople, PEOPLE_PER_REQUEST, type AddReport } from '../rolls/invitations';
+import { electionPath } from './elections';
+
+/**
+ * A list takes several requests. Until the last has arrived, a draft's revision is its own id, so
+ * that no phone takes it for saved, or publishes it.
+ */
+export const halfSavedRevision = (electionId: string): string => electionId;
+
+/** The server took the rest of the list, and not these people. */
+export class PeopleRefused extends Error {
+	constructor(readonly people: AddReport['refused']) {
+		super();
+	}
+}
+
+export async function addAll(
+	api: ApiClient,
+	id: string,
+	people: readonly ListedPerson[],
+	onProgress: (percent: number) => void,
+): Promise<void> {
+	const refused: AddReport['refused'][number][] = [];
+	for (let done = 0; done < people.length; done += PEOPLE_PER_REQUEST) {
+		if (done > 0) onProgress((100 * done) / people.length);
+		const batch = people.slice(done, done + PEOPLE_PER_REQUEST);
+		const report = await addPeople(api, { kind: 'election', id }, batch, false);
+		refused.push(...(report.refused ?? []));
+	}
+	if (refused.length > 0) throw new PeopleRefused(refused);
+}
+
+export async function removeAllBut(
+	api: ApiClient,
+	id: string,
+	people: readonly ListedPerson[],
+): Promise<void> {
+	const kept = new Set(people.map(({ phone }) => phone));
+	let cursor: string | null = null;
+	do {
+		const page: InvitationPage = await api.get(`${electionPath(id)}/invitations`, { cursor });
+		for (const entry of page.items.filter(({ phone }) => phone && !kept.has(phone))) {
+			await api.send({ method: 'delete', url: `/invitations/${entry.id}` });
+		}
+		cursor = page.nextCursor;
+	} while (cursor);
+}

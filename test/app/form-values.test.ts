@@ -1,0 +1,66 @@
+import {
+	checkElection,
+	DAY,
+	ELECTION_TYPES,
+	HOUR,
+	SHARE_BASES,
+	SHARES_NEEDED,
+} from '@quorate/core';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import '../../apps/mobile/src/i18n/member-words';
+import { errorsOf, toFields } from '../../apps/mobile/src/screens/editor/values/form-fields';
+import { QUORUM_KINDS } from '../../apps/mobile/src/screens/editor/values/form-values';
+import {
+	optionRow,
+	withAbstentionAt,
+} from '../../apps/mobile/src/screens/editor/values/option-rows';
+import {
+	draftValues,
+	newValues,
+} from '../../apps/mobile/src/screens/editor/values/starting-values';
+import { forAll } from '../../packages/core/test/seeded';
+
+const rows = fc
+	.tuple(
+		fc.subarray(['Yes', 'No', 'Abstain', 'Later'], { minLength: 2 }),
+		fc.integer({ min: -1, max: 3 }),
+	)
+	.map(([labels, marked]) =>
+		withAbstentionAt(
+			labels.map((label) => optionRow(label)),
+			marked,
+		),
+	);
+
+/** Whatever the form's controls can be set to, in any order. */
+const forms = fc
+	.record({
+		type: fc.constantFrom('single', ...ELECTION_TYPES),
+		options: rows,
+		motionChoice: fc.constantFrom(null, true, false),
+		maxSelections: fc.integer({ min: 1, max: 20 }),
+		seats: fc.integer({ min: 1, max: 20 }),
+		needed: fc.constantFrom(...SHARES_NEEDED),
+		base: fc.constantFrom(...SHARE_BASES),
+		quorumKind: fc.constantFrom(...QUORUM_KINDS),
+		quorumSize: fc.constantFrom('1', ' 30 ', '٤٠'),
+		opensAt: fc.constantFrom(null, DAY),
+		closesAt: fc.constantFrom(null, 8 * DAY),
+		lengthMs: fc.constantFrom(HOUR, 7 * DAY, DAY + 1),
+	})
+	.map((values) => ({ ...newValues({ title: 'Adopt the budget' }), ...values }));
+
+test('no mix of type, options and rules is refused', () => {
+	forAll(forms, (values) => void expect(errorsOf(values, 0)).toEqual({}));
+});
+
+test('a draft that is opened and saved again is the same draft', () => {
+	const saved = (values) => checkElection(toFields(values, 0)).value;
+	forAll(forms, (values) => void expect(saved(draftValues(saved(values)))).toEqual(saved(values)));
+});
+
+test.each(['', '0', '1.000', '1e3', '-3'])('a quorum of %j is refused', (quorumSize) => {
+	const values = { ...newValues(), quorumKind: 'ballots', quorumSize };
+	expect(errorsOf(values, 0).rules).toMatch('whole number');
+});
