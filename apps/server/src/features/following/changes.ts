@@ -59,7 +59,7 @@ export class ChangeFeed {
 		const start = performance.now();
 		// At random, so that a room that was answered together does not stay in step.
 		const turnoutAfterMs = TURNOUT_EVERY_MS * (0.5 + Math.random());
-		const holdMs = following ? TIMING.changesHoldMs * (0.8 + 0.2 * Math.random()) : 0;
+		const holdMs = following ? TIMING.changesHoldMs * (0.8 + 0.1 * Math.random()) : 0;
 		const hasWaited = (ms: number): boolean => performance.now() - start >= ms;
 		const isNew = ({ stage, turnout }: Marks): boolean =>
 			!isKnown(stage) || (!isKnown(turnout) && hasWaited(turnoutAfterMs));

@@ -1,10 +1,12 @@
-import { MINUTE, statusAt } from '@quorate/core';
+import { MINUTE, SECOND, statusAt } from '@quorate/core';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { ElectionPulse } from '../../store/following';
 
 // Each process reads for itself, because notifications are lost when a connection is cut.
 const READ_EVERY_MS = 250;
+// Going through a whole hall at each reading would be most of what an idle server does.
+const UNCHANGED_EVERY_MS = 3 * SECOND;
 // A phone that was away for longer loads its screens anew.
 const RECENT_MS = 2 * MINUTE;
 
@@ -21,6 +23,7 @@ interface Waiter {
 	readonly rollIds: readonly string[];
 	/** Null when there will be no more readings. */
 	readonly tell: (marks: Marks[] | null) => void;
+	toldAt: number;
 }
 
 function marksOf({ keys, clock }: Context, pulse: ElectionPulse): Marks {
@@ -38,6 +41,7 @@ function marksOf({ keys, clock }: Context, pulse: ElectionPulse): Marks {
 /** Reads, in one statement for all of this process's waiting phones, how their elections stand. */
 export class Watcher {
 	private readonly waiters = new Set<Waiter>();
+	private lastStages = new Set<string>();
 	private reading: Promise<void> | null = null;
 	private isStopped = false;
 
@@ -49,6 +53,7 @@ export class Watcher {
 		return new Promise((resolve) => {
 			const waiter: Waiter = {
 				rollIds,
+				toldAt: -Infinity,
 				tell: (marks) => {
 					if (marks && !isNews(marks)) return;
 					this.waiters.delete(waiter);
@@ -84,16 +89,31 @@ export class Watcher {
 	private async read(): Promise<void> {
 		const { store, clock } = this.context;
 		const waiters = [...this.waiters];
-		const watched = new Set(waiters.flatMap(({ rollIds }) => rollIds));
+		const watched = new Set<string>();
+		for (const { rollIds } of waiters) for (const id of rollIds) watched.add(id);
 		const pulses = await store.following.pulses(
 			[...watched],
 			new Date(clock.now().getTime() - RECENT_MS),
 		);
 		const byRoll = new Map([...watched].map((id): [string | null, Marks[]] => [id, []]));
+		const changed = new Set<string | null>();
+		const { lastStages } = this;
+		this.lastStages = new Set();
 		for (const pulse of pulses) {
 			const marks = marksOf(this.context, pulse);
-			for (const id of [pulse.id, pulse.groupId]) byRoll.get(id)?.push(marks);
+			this.lastStages.add(marks.stage);
+			for (const id of [pulse.id, pulse.groupId]) {
+				byRoll.get(id)?.push(marks);
+				if (!lastStages.has(marks.stage)) changed.add(id);
+			}
 		}
-		for (const { rollIds, tell } of waiters) tell(rollIds.flatMap((id) => byRoll.get(id) ?? []));
+
+		const now = performance.now();
+		for (const waiter of waiters) {
+			const hasChanged = changed.size > 0 && waiter.rollIds.some((id) => changed.has(id));
+			if (!hasChanged && now - waiter.toldAt < UNCHANGED_EVERY_MS) continue;
+			waiter.toldAt = now;
+			waiter.tell(waiter.rollIds.flatMap((id) => byRoll.get(id) ?? []));
+		}
 	}
 }
