@@ -3,12 +3,6 @@ import type { ApiClient } from '../../session/api-client';
 import { addPeople, PEOPLE_PER_REQUEST, type AddReport } from '../rolls/invitations';
 import { electionPath } from './elections';
 
-/**
- * A list takes several requests. Until the last has arrived, a draft's revision is its own id, so
- * that no phone takes it for saved, or publishes it.
- */
-export const halfSavedRevision = (electionId: string): string => electionId;
-
 /** The server took the rest of the list, and not these people. */
 export class PeopleRefused extends Error {
 	constructor(readonly people: AddReport['refused']) {

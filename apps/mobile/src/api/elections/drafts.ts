@@ -5,9 +5,9 @@ import type { ApiClient } from '../../session/api-client';
 import { failedWith } from '../../session/failure';
 import { IN_MEMORY_ONLY } from '../../session/query-cache';
 import { useSignedIn } from '../../session/services';
-import { addAll, halfSavedRevision, removeAllBut } from './draft-list';
+import { addAll, removeAllBut } from './draft-list';
 import { cacheElection, electionPath, useElectionChange, type ElectionChange } from './elections';
-import type { Attempt } from './save-attempt';
+import { halfSavedRevision, type Attempt } from './save-attempt';
 
 /** A change that another has overtaken is answered with the election as it stands. */
 async function orAsItStands(

@@ -2,8 +2,8 @@ import { closingProblem, scheduleOnPublishing, type Election } from '@quorate/co
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { halfSavedRevision } from '../../api/elections/draft-list';
 import { usePublishDraft } from '../../api/elections/drafts';
+import { halfSavedRevision } from '../../api/elections/save-attempt';
 import { useFlash } from '../../hooks/useFlash';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStoredInput } from '../../hooks/useStoredInput';

@@ -13,7 +13,7 @@ import {
 } from '@quorate/core';
 import { t } from 'i18next';
 import * as v from 'valibot';
-import { halfSavedRevision } from '../../../api/elections/draft-list';
+import { halfSavedRevision } from '../../../api/elections/save-attempt';
 import type { FormErrors, FormValues } from './form-values';
 import { isMotion } from './motion';
 import { filledRows } from './option-rows';
