@@ -11,7 +11,7 @@ import { fromByteArray } from 'base64-js';
 import type { Photo } from '../device/camera';
 import type { ApiClient } from '../session/api-client';
 import { failedWith } from '../session/failure';
-import { IN_MEMORY_ONLY } from '../session/query-cache';
+import { IN_MEMORY_ONLY, replaceCached } from '../session/query-cache';
 import { useServices, useSignedIn } from '../session/services';
 
 const PATH = '/me';
@@ -45,8 +45,7 @@ function useProfileChange<Change>(
 	return useMutation({
 		mutationFn: (change: Change) => save(api, change),
 		async onSuccess(user) {
-			await queryClient.cancelQueries({ queryKey: [PATH] });
-			queryClient.setQueryData([PATH], user);
+			await replaceCached(queryClient, PATH, user);
 			await rememberUser(user);
 		},
 		// It may have been saved all the same.
@@ -107,7 +106,7 @@ export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
 	const { api, queryClient } = useSignedIn();
 	const { session } = useServices();
 	return useMutation({
-		mutationFn: () => api.send({ method: 'delete', url: PATH }),
+		mutationFn: () => api.delete(PATH),
 		onSuccess: () => session.end('deleted'),
 		onError(error) {
 			if (failedWith(error, 'signed_out')) session.explainExpiry('notDeleted');

@@ -40,5 +40,3 @@ export function useMarkRead(): UseMutationResult<unknown, Error, string | undefi
 		onSettled: () => queryClient.invalidateQueries({ queryKey: [PATH] }),
 	});
 }
-
-export const useMarkAlertRead = (): ((id: string) => void) => useMarkRead().mutate;

@@ -63,6 +63,22 @@ export function usePaged<Item, P extends Page<Item> = Page<Item>>(
 	return { items, query };
 }
 
+/** Loads all the pages of a list route, and caches none. */
+export async function everyItem<Item>(
+	api: ApiClient,
+	path: string,
+	params?: object,
+): Promise<Item[]> {
+	const items: Item[] = [];
+	let cursor: string | null = null;
+	do {
+		const page: Page<Item> = await api.get(path, { ...params, cursor });
+		items.push(...page.items);
+		cursor = page.nextCursor;
+	} while (cursor);
+	return items;
+}
+
 /** Changes every cached page of a list route. */
 export function changeCachedLists<Item>(
 	queryClient: QueryClient,

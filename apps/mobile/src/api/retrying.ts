@@ -6,3 +6,8 @@ export const ONCE_MORE_IF_LOST = {
 		failures === 0 && failedWith(error, 'unreachable'),
 	retryDelay: 0,
 };
+
+/** For a removal, which an earlier try or another phone may have made. */
+export function ignoreIfGone(error: unknown): void {
+	if (!failedWith(error, 'not_found')) throw error;
+}

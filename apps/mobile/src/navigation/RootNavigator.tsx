@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { lazy, useDeferredValue, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { lazy, useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FlashProvider } from '../components/layout/FlashProvider';
 import { Mark } from '../components/ui/Mark';
 import { CodeScreen } from '../screens/sign-in/CodeScreen';
 import { PhoneScreen } from '../screens/sign-in/PhoneScreen';
+import { useObserved } from '../session/observable';
 import { createQueryClient } from '../session/query-cache';
 import { useServices } from '../session/services';
 import type { SignedIn } from '../session/session';
@@ -66,7 +67,7 @@ function Screens({ signedIn }: { readonly signedIn: SignedIn | null }): ReactNod
 export function RootNavigator(): ReactNode {
 	const { session } = useServices();
 	const { tw } = useLook();
-	const signedIn = useSyncExternalStore(session.current.subscribe, session.current.get);
+	const signedIn = useObserved(session.current);
 	// The mark is drawn first, so that it stays up while a browser fetches the screens.
 	const hasDrawn = useDeferredValue(true, false);
 	if (hasDrawn && signedIn !== undefined) return <Screens signedIn={signedIn} />;

@@ -1,7 +1,7 @@
 import { hasSelfie } from '@quorate/core';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMarkAlertRead, type Alerts } from '../api/alerts';
+import { useMarkRead, type Alerts } from '../api/alerts';
 import { useFlash } from '../hooks/useFlash';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useStack } from '../routes';
@@ -14,7 +14,7 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 	const { user } = useSignedIn();
 	const navigation = useStack();
 	const flash = useFlash();
-	const markRead = useMarkAlertRead();
+	const markRead = useMarkRead().mutate;
 	const isForeground = useIsForeground();
 	// A newcomer's link is lost in the app store, so their invite alert stands in for it.
 	const followsInvite = useRef(!hasSelfie(user.identityStatus));

@@ -1,13 +1,13 @@
 import { toMillis } from '@quorate/core';
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useMarkAlertRead, type Alerts } from '../api/alerts';
+import { useMarkRead, type Alerts } from '../api/alerts';
 import { useServices } from '../session/services';
 
 /** Being on a screen of an election or group reads its alerts, also those that came meanwhile. */
 export function useReadOnVisit({ items }: Alerts): void {
 	const { connection } = useServices();
-	const markRead = useMarkAlertRead();
+	const markRead = useMarkRead().mutate;
 	const shownId = useNavigationState(({ routes, index }) => {
 		const params: { electionId?: string; groupId?: string } = routes[index]?.params ?? {};
 		return params.electionId ?? params.groupId;

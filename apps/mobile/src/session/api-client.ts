@@ -47,6 +47,10 @@ export class ApiClient {
 		return (await this.send<T>({ method: 'patch', url, data })).data;
 	}
 
+	async delete(url: string): Promise<void> {
+		await this.send({ method: 'delete', url });
+	}
+
 	private sendWithToken<T>(request: AxiosRequestConfig): Promise<AxiosResponse<T>> {
 		const headers = { ...request.headers, Authorization: `Bearer ${this.tokens.accessToken}` };
 		return this.connection.send({ ...request, headers });

@@ -1,4 +1,6 @@
-/** A value held outside React, in the shape that `useSyncExternalStore` takes. */
+import { useSyncExternalStore } from 'react';
+
+/** A value held outside React. */
 export class Observable<T> {
 	private readonly listeners = new Set<() => void>();
 
@@ -16,4 +18,8 @@ export class Observable<T> {
 		this.value = value;
 		for (const listener of this.listeners) listener();
 	}
+}
+
+export function useObserved<T>({ subscribe, get }: Observable<T>): T {
+	return useSyncExternalStore(subscribe, get);
 }

@@ -1,6 +1,8 @@
 import { SECOND } from '@quorate/core';
 import { failedWith } from './failure';
 
+export const POLL_MS = 10 * SECOND;
+
 // Each phone has its own, so that a hall which was turned away together does not return together.
 const JITTER = 1 + Math.random();
 

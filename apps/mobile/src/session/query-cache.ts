@@ -1,18 +1,11 @@
-import { SECOND, type Election, type Page } from '@quorate/core';
+import type { Election, Page } from '@quorate/core';
 import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { electionPath, ELECTIONS_PATH } from './paths';
 import { pollEvery } from './polling';
-
-export const POLL_MS = 10 * SECOND;
-// There is one organizer to a hall of voters, and they act on what they see.
-export const ORGANIZER_POLL_MS = 3 * SECOND;
-export const HOME_PATH = '/elections';
-export const GROUPS_PATH = '/groups';
-
-export const electionPath = (id: string): string => `${HOME_PATH}/${id}`;
 
 /** Home's lists and each group's. */
 export const listsElections = ({ queryKey }: { readonly queryKey: QueryKey }): boolean =>
-	String(queryKey[0]).endsWith(HOME_PATH);
+	String(queryKey[0]).endsWith(ELECTIONS_PATH);
 
 /** For queries that must never reach the phone's storage. */
 export const IN_MEMORY_ONLY = { meta: { inMemoryOnly: true }, gcTime: 0 };
@@ -45,4 +38,14 @@ export function findElection(queryClient: QueryClient, id: string): Election | u
 			.flatMap((page) => page.items)
 			.find((election) => election.id === id)
 	);
+}
+
+/** Caches what a change answered. A poll that left before it would bring the old state back. */
+export async function replaceCached(
+	queryClient: QueryClient,
+	path: string,
+	answer: object,
+): Promise<void> {
+	await queryClient.cancelQueries({ queryKey: [path] });
+	queryClient.setQueryData([path], answer);
 }

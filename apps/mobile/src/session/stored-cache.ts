@@ -23,7 +23,8 @@ import {
 	CachedPendingInvitation,
 	CachedResult,
 } from './cached-shapes';
-import { createQueryClient, findElection, GROUPS_PATH, listsElections } from './query-cache';
+import { GROUPS_PATH } from './paths';
+import { createQueryClient, findElection, listsElections } from './query-cache';
 import { readStored } from './stored';
 
 // Android cannot read back one stored value of much over 2 MB.

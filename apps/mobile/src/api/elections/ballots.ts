@@ -13,11 +13,13 @@ import {
 	type UseMutationResult,
 } from '@tanstack/react-query';
 import { failedWith, leavesDoubt } from '../../session/failure';
-import { findElection, IN_MEMORY_ONLY, POLL_MS } from '../../session/query-cache';
+import { electionPath } from '../../session/paths';
+import { POLL_MS } from '../../session/polling';
+import { findElection, IN_MEMORY_ONLY } from '../../session/query-cache';
 import { keepSentBallots, sentBallotsKey } from '../../session/sent-ballots';
 import { useServices, useSignedIn } from '../../session/services';
 import { usePaged, type Paged } from '../paged';
-import { cacheElection, electionPath } from './elections';
+import { cacheElection } from './elections';
 
 /**
  * What is known of this person's vote. With `earlier` and `elsewhere`, the ballot that counts

@@ -1,7 +1,8 @@
 import type { ScheduleRequest } from '@quorate/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { electionPath } from '../../session/paths';
 import { useSignedIn } from '../../session/services';
-import { electionPath, useElectionChange, type ElectionChange } from './elections';
+import { useElectionChange, type ElectionChange } from './elections';
 
 /** Each names the state that it wants, never a step, so sending it twice is harmless. */
 interface Bodies {

@@ -1,7 +1,8 @@
-import type { InvitationPage, ListedPerson } from '@quorate/core';
+import type { Invitation, ListedPerson } from '@quorate/core';
 import type { ApiClient } from '../../session/api-client';
+import { electionPath } from '../../session/paths';
+import { everyItem } from '../paged';
 import { addPeople, PEOPLE_PER_REQUEST, type AddReport } from '../rolls/invitations';
-import { electionPath } from './elections';
 
 /** The server took the rest of the list, and not these people. */
 export class PeopleRefused extends Error {
@@ -32,12 +33,8 @@ export async function removeAllBut(
 	people: readonly ListedPerson[],
 ): Promise<void> {
 	const kept = new Set(people.map(({ phone }) => phone));
-	let cursor: string | null = null;
-	do {
-		const page: InvitationPage = await api.get(`${electionPath(id)}/invitations`, { cursor });
-		for (const entry of page.items.filter(({ phone }) => phone && !kept.has(phone))) {
-			await api.send({ method: 'delete', url: `/invitations/${entry.id}` });
-		}
-		cursor = page.nextCursor;
-	} while (cursor);
+	const entries = await everyItem<Invitation>(api, `${electionPath(id)}/invitations`);
+	for (const entry of entries.filter(({ phone }) => phone && !kept.has(phone))) {
+		await api.delete(`/invitations/${entry.id}`);
+	}
 }

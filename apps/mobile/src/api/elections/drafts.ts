@@ -3,10 +3,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ApiClient } from '../../session/api-client';
 import { failedWith } from '../../session/failure';
+import { electionPath } from '../../session/paths';
 import { IN_MEMORY_ONLY } from '../../session/query-cache';
 import { useSignedIn } from '../../session/services';
 import { addAll, removeAllBut } from './draft-list';
-import { cacheElection, electionPath, useElectionChange, type ElectionChange } from './elections';
+import { cacheElection, useElectionChange, type ElectionChange } from './elections';
 import { halfSavedRevision, type Attempt } from './save-attempt';
 
 /** A change that another has overtaken is answered with the election as it stands. */

@@ -9,14 +9,13 @@ import {
 	type UseQueryResult,
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../session/api-client';
-import { pollEvery } from '../../session/polling';
-import { electionPath, findElection, ORGANIZER_POLL_MS, POLL_MS } from '../../session/query-cache';
+import { electionPath } from '../../session/paths';
+import { POLL_MS, pollEvery } from '../../session/polling';
+import { findElection, replaceCached } from '../../session/query-cache';
 import { useSignedIn } from '../../session/services';
 import type { SignedIn } from '../../session/session';
-import { RARE_POLL_MS, rollIdsOf, useFollowing } from '../following/following';
+import { rollIdsOf, rollPollMs, useFollowing } from '../following/following';
 import { fileElections } from './listings';
-
-export { electionPath };
 
 export function electionQuery(
 	{ api, queryClient }: SignedIn,
@@ -41,20 +40,28 @@ export function useElection(id: string): UseQueryResult<Election> {
 		initialData: known,
 		initialDataUpdatedAt: 0,
 		subscribed: useIsFocused(),
-		refetchInterval: pollEvery(({ state: { data } }) => {
-			if (data && hasEnded(data.status)) return false;
-			if (data?.canManage) return ORGANIZER_POLL_MS;
-			return isFollowed && data?.me?.state === 'admitted' ? RARE_POLL_MS : POLL_MS;
-		}),
+		refetchInterval: pollEvery(({ state: { data } }) =>
+			data && hasEnded(data.status) ? false : rollPollMs(data, isFollowed),
+		),
 	});
+}
+
+/** Also polls for what following does not bring: the turnout, and a group made after the close. */
+export function useElectionOnShow(id: string): UseQueryResult<Election> {
+	const query = useElection(id);
+	useQuery<Election>({
+		...electionQuery(useSignedIn(), id),
+		subscribed: useIsFocused(),
+		refetchInterval: pollEvery(({ state: { data } }) =>
+			data?.group && hasEnded(data.status) ? false : POLL_MS,
+		),
+	});
+	return query;
 }
 
 /** Shows a change everywhere at once, even if the connection drops before the next refetch. */
 export async function cacheElection(queryClient: QueryClient, election: Election): Promise<void> {
-	const queryKey = [electionPath(election.id)];
-	// A poll that left before the change would bring the old state back.
-	await queryClient.cancelQueries({ queryKey });
-	queryClient.setQueryData(queryKey, election);
+	await replaceCached(queryClient, electionPath(election.id), election);
 	fileElections(queryClient, [election]);
 }
 

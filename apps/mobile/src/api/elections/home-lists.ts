@@ -1,6 +1,7 @@
 import { HOME_TABS, type Election, type HomeTab, type Page } from '@quorate/core';
 import { useEffect } from 'react';
-import { GROUPS_PATH, HOME_PATH, POLL_MS } from '../../session/query-cache';
+import { ELECTIONS_PATH, GROUPS_PATH } from '../../session/paths';
+import { POLL_MS } from '../../session/polling';
 import { useSignedIn } from '../../session/services';
 import type { SignedIn } from '../../session/session';
 import { rollIdsOf, untilRarePoll, useFollowing } from '../following/following';
@@ -22,7 +23,7 @@ function catchUp(signedIn: SignedIn, tab: HomeTab, { items }: Page<Election>): v
 	const [before, ...later] = pagesOn(signedIn, tab);
 	const hasLost = before?.items.some(({ id }) => !items.some((item) => item.id === id));
 	if (hasLost && later.length === 0 && tab !== 'finished') {
-		loadUnseen(signedIn, HOME_PATH, { tab: 'finished' });
+		loadUnseen(signedIn, ELECTIONS_PATH, { tab: 'finished' });
 	}
 	// A finished vote can be of a group that was left.
 	if (
@@ -38,7 +39,7 @@ export function useElectionList(tab: HomeTab): Paged<Election> {
 	const shown = pagesOn(signedIn, tab)[0]?.items;
 	const isFollowed = useFollowing(rollIdsOf(shown ?? [])) && shown !== undefined;
 	const list = usePaged<Election>(
-		HOME_PATH,
+		ELECTIONS_PATH,
 		{ tab },
 		{
 			refetchInterval: isFollowed ? untilRarePoll : POLL_MS,
@@ -52,7 +53,7 @@ export function useElectionList(tab: HomeTab): Paged<Election> {
 	useEffect(() => {
 		for (const other of HOME_TABS) {
 			if (!signedIn.queryClient.getQueryState(keyOf(homeListing(other)))?.dataUpdatedAt) {
-				loadUnseen(signedIn, HOME_PATH, { tab: other });
+				loadUnseen(signedIn, ELECTIONS_PATH, { tab: other });
 			}
 		}
 	}, [signedIn]);

@@ -8,8 +8,7 @@ import {
 	type Page,
 } from '@quorate/core';
 import { hashKey, type InfiniteData, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import { electionPath, HOME_PATH } from '../../session/query-cache';
-import { groupPath } from '../groups/groups';
+import { electionPath, ELECTIONS_PATH, groupPath } from '../../session/paths';
 import { NO_PAGES } from '../paged';
 
 /** A route that lists elections, and the rule by which the server fills it. */
@@ -26,7 +25,7 @@ export type ElectionPages = InfiniteData<Page<Election>>;
 export const keyOf = ({ path, params }: Listing): QueryKey => [path, params];
 
 export const homeListing = (tab: HomeTab): Listing => ({
-	path: HOME_PATH,
+	path: ELECTIONS_PATH,
 	params: { tab },
 	holds: (election) => isOnTab(election, tab),
 	placeOf: (election) => placeOnTab(election, tab),

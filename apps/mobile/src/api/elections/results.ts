@@ -3,21 +3,19 @@ import {
 	TIMING,
 	toMillis,
 	type Election,
-	type Page,
 	type Participant,
 	type Result,
 } from '@quorate/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { failedWith } from '../../session/failure';
+import { electionPath, resultPath } from '../../session/paths';
 import { pollEvery } from '../../session/polling';
 import { useServices, useSignedIn } from '../../session/services';
-import { electionPath } from './elections';
+import { everyItem } from '../paged';
 
 // Each phone's own, so that a hall does not ask all at once.
 const STAGGER_MS = Math.random() * 2 * SECOND;
-
-export const resultPath = (id: string): string => `${electionPath(id)}/results`;
 
 /** How long until the server will count again. */
 function snapshotLifeMs({ computedAt }: Result, now: number): number {
@@ -62,18 +60,11 @@ export function useResult(
 	});
 }
 
-/** Loads every page. */
 export function useAdmittedNames(electionId: string): () => Promise<string[]> {
 	const { api } = useSignedIn();
 	const url = `${electionPath(electionId)}/participants`;
 	return async () => {
-		const names: string[] = [];
-		let cursor: string | null = null;
-		do {
-			const page: Page<Participant> = await api.get(url, { state: 'admitted', cursor });
-			names.push(...page.items.map(({ displayName }) => displayName));
-			cursor = page.nextCursor;
-		} while (cursor);
-		return names;
+		const admitted = await everyItem<Participant>(api, url, { state: 'admitted' });
+		return admitted.map(({ displayName }) => displayName);
 	};
 }

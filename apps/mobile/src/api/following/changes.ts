@@ -1,20 +1,17 @@
 import type { Change } from '@quorate/core';
-import { useEffect, useSyncExternalStore } from 'react';
-import { findElection } from '../../session/query-cache';
+import { useEffect } from 'react';
+import { useObserved } from '../../session/observable';
+import { resultPath } from '../../session/paths';
+import { findElection, replaceCached } from '../../session/query-cache';
 import { useServices, useSignedIn } from '../../session/services';
 import type { SignedIn } from '../../session/session';
 import { expectAlerts } from '../alerts';
 import { cacheElection } from '../elections/elections';
-import { resultPath } from '../elections/results';
 import { useFollower } from './following';
 
 async function applyChange({ queryClient }: SignedIn, { election, result }: Change): Promise<void> {
 	const known = findElection(queryClient, election.id);
-	if (result) {
-		const queryKey = [resultPath(election.id)];
-		await queryClient.cancelQueries({ queryKey });
-		queryClient.setQueryData(queryKey, result);
-	}
+	if (result) await replaceCached(queryClient, resultPath(election.id), result);
 	// News that left the server just before this phone's ballot arrived must not take the receipt away.
 	await cacheElection(queryClient, known?.me?.hasVoted ? { ...election, me: known.me } : election);
 	if (known?.status !== election.status) await expectAlerts(queryClient);
@@ -24,8 +21,7 @@ async function applyChange({ queryClient }: SignedIn, { election, result }: Chan
 export function useFollowChair(isActive: boolean): void {
 	const signedIn = useSignedIn();
 	const follower = useFollower();
-	const { reachable } = useServices().connection;
-	const isReachable = useSyncExternalStore(reachable.subscribe, reachable.get);
+	const isReachable = useObserved(useServices().connection.reachable);
 	useEffect(() => {
 		if (!isActive || !isReachable) return;
 		follower.start((change) => applyChange(signedIn, change));

@@ -1,12 +1,21 @@
-import { isUnderway, MINUTE, SECOND, type Election } from '@quorate/core';
+import { isUnderway, MINUTE, SECOND, type Election, type Group } from '@quorate/core';
 import type { QueryState } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
+import { POLL_MS } from '../../session/polling';
 import { useSignedIn } from '../../session/services';
 import type { SignedIn } from '../../session/session';
 import { Follower } from './follower';
 
 /** For what following does not bring, such as a vote joined on another phone. */
 export const RARE_POLL_MS = 10 * MINUTE;
+// There is one organizer to a hall of voters, and they act on what they see.
+const ORGANIZER_POLL_MS = 3 * SECOND;
+
+/** Following tells of votes, and not of who joins or is admitted. */
+export function rollPollMs(roll: Election | Group | undefined, isFollowed: boolean): number {
+	if (roll?.canManage) return ORGANIZER_POLL_MS;
+	return isFollowed && roll?.me?.state === 'admitted' ? RARE_POLL_MS : POLL_MS;
+}
 
 /** React Query starts its timer anew at each piece of news or reconnection, so count from the last load. */
 export function untilRarePoll({

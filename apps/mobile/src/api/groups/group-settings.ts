@@ -1,12 +1,12 @@
 import type { Group, GroupChange } from '@quorate/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ApiClient } from '../../session/api-client';
-import { failedWith } from '../../session/failure';
+import { groupPath } from '../../session/paths';
 import { useSignedIn } from '../../session/services';
-import { ONCE_MORE_IF_LOST } from '../retrying';
-import { cacheGroup, expireElections, forgetGroup, groupPath } from './groups';
+import { ignoreIfGone, ONCE_MORE_IF_LOST } from '../retrying';
+import { cacheGroup, expireElections, forgetGroup } from './groups';
 
-export type GroupUpdate<Variables = void> = UseMutationResult<Group, Error, Variables>;
+type GroupUpdate<Variables = void> = UseMutationResult<Group, Error, Variables>;
 
 function useGroupUpdate<Variables = void>(
 	id: string,
@@ -37,14 +37,7 @@ export function useLeaveGroup(id: string): UseMutationResult<void, Error, void> 
 	const { api, queryClient } = useSignedIn();
 	return useMutation({
 		...ONCE_MORE_IF_LOST,
-		async mutationFn() {
-			try {
-				await api.post(`${groupPath(id)}/leave`);
-			} catch (error) {
-				// To someone who has already left, the group does not exist.
-				if (!failedWith(error, 'not_found')) throw error;
-			}
-		},
+		mutationFn: () => api.post<void>(`${groupPath(id)}/leave`).catch(ignoreIfGone),
 		onSuccess() {
 			forgetGroup(queryClient, id);
 			void expireElections(queryClient);

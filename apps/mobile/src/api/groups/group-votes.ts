@@ -1,10 +1,10 @@
 import { hasCount, SECOND, type Election, type Result } from '@quorate/core';
 import { ApiFailure } from '../../session/failure';
-import { POLL_MS } from '../../session/query-cache';
+import { resultPath } from '../../session/paths';
+import { POLL_MS } from '../../session/polling';
 import { useSignedIn } from '../../session/services';
 import type { SignedIn } from '../../session/session';
 import { groupListing, reconcile } from '../elections/listings';
-import { resultPath } from '../elections/results';
 import { RARE_POLL_MS, useFollowing } from '../following/following';
 import { usePaged, type Paged } from '../paged';
 

@@ -10,16 +10,11 @@ import {
 } from '@quorate/core';
 import type { ApiClient } from '../../session/api-client';
 import { failedWith } from '../../session/failure';
-import { POLL_MS } from '../../session/query-cache';
+import { rollPath, type RollKey } from '../../session/paths';
+import { POLL_MS } from '../../session/polling';
 import type { Paged } from '../paged';
-import {
-	rollPath,
-	useRollChange,
-	useRollList,
-	type RollChange,
-	type RollFilter,
-	type RollKey,
-} from './rolls';
+import { ignoreIfGone } from '../retrying';
+import { useRollChange, useRollList, type RollChange, type RollFilter } from './rolls';
 
 const SENDING_POLL_MS = 2 * SECOND;
 const MOST_BYTES_PER_PERSON = 4 * LIMITS.listedName.max + 50;
@@ -82,12 +77,5 @@ export function useRetryInvitation(roll: RollKey): RollChange<Invitation, Invita
 }
 
 export function useRemoveInvitation(roll: RollKey, id: string): RollChange<void> {
-	return useRollChange(roll, async (api) => {
-		try {
-			await api.send({ method: 'delete', url: `/invitations/${id}` });
-		} catch (error) {
-			// An earlier try or another phone has removed it.
-			if (!failedWith(error, 'not_found')) throw error;
-		}
-	});
+	return useRollChange(roll, (api) => api.delete(`/invitations/${id}`).catch(ignoreIfGone));
 }

@@ -5,16 +5,10 @@ import {
 	type ParticipantState,
 	type ReviewDecision,
 } from '@quorate/core';
+import { rollPath, type RollKey } from '../../session/paths';
 import type { Paged } from '../paged';
 import { ONCE_MORE_IF_LOST } from '../retrying';
-import {
-	rollPath,
-	useRollChange,
-	useRollList,
-	type RollChange,
-	type RollFilter,
-	type RollKey,
-} from './rolls';
+import { useRollChange, useRollList, type RollChange, type RollFilter } from './rolls';
 
 export function useParticipants(
 	roll: RollKey,
@@ -49,8 +43,6 @@ export function useSetOrganizer(
 ): RollChange<unknown, boolean> {
 	const path = `${rollPath(group)}/organizers`;
 	return useRollChange<unknown, boolean>(group, (api, organizes) =>
-		organizes
-			? api.post(path, { participantId: id })
-			: api.send({ method: 'delete', url: `${path}/${userId}` }),
+		organizes ? api.post(path, { participantId: id }) : api.delete(`${path}/${userId}`),
 	);
 }

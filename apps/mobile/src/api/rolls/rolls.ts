@@ -1,18 +1,11 @@
 import type { Page } from '@quorate/core';
 import { keepPreviousData, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ApiClient } from '../../session/api-client';
+import { queriesUnder, rollPath, type RollKey } from '../../session/paths';
 import { IN_MEMORY_ONLY } from '../../session/query-cache';
 import { useSignedIn } from '../../session/services';
-import { electionPath } from '../elections/elections';
-import { groupPath } from '../groups/groups';
 import { usePaged, type Paged } from '../paged';
 import type { ONCE_MORE_IF_LOST } from '../retrying';
-
-/** Names who may vote: a group, or an election. */
-export interface RollKey {
-	readonly kind: 'election' | 'group';
-	readonly id: string;
-}
 
 export interface RollFilter<State> {
 	readonly state?: State;
@@ -20,9 +13,6 @@ export interface RollFilter<State> {
 }
 
 export type RollChange<Answer, Variables = void> = UseMutationResult<Answer, Error, Variables>;
-
-export const rollPath = ({ kind, id }: RollKey): string =>
-	kind === 'group' ? groupPath(id) : electionPath(id);
 
 export function useRollList<Item, P extends Page<Item>>(
 	path: string,
@@ -53,9 +43,6 @@ export function useRollChange<Answer, Variables = void>(
 	return useMutation({
 		...retrying,
 		mutationFn: (variables: Variables) => change(api, variables),
-		onSettled: () =>
-			queryClient.invalidateQueries({
-				predicate: ({ queryKey }) => String(queryKey[0]).startsWith(rollPath(roll)),
-			}),
+		onSettled: () => queryClient.invalidateQueries(queriesUnder(rollPath(roll))),
 	});
 }

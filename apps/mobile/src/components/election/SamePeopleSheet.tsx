@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { electionQuery } from '../../api/elections/elections';
-import { useCreateGroup } from '../../api/groups/groups';
+import { useCreateGroup } from '../../api/groups/new-group';
 import { useSignedIn } from '../../session/services';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { AppText } from '../ui/AppText';

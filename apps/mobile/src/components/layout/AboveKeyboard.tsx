@@ -1,6 +1,6 @@
-import { useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, View, type KeyboardEvent, type ViewProps } from 'react-native';
-import { Observable } from '../../session/observable';
+import { Observable, useObserved } from '../../session/observable';
 
 // Kept for the whole app: `KeyboardAvoidingView` misses a keyboard that was up before it mounted.
 const keyboardTop = new Observable(Infinity);
@@ -27,7 +27,7 @@ export function AboveKeyboard({
 	style,
 	children,
 }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
-	const top = useSyncExternalStore(keyboardTop.subscribe, keyboardTop.get);
+	const top = useObserved(keyboardTop);
 	const [bottom, setBottom] = useState(0);
 	return (
 		<View

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useObserved } from '../../session/observable';
 import { SignedInContext, useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
 import { Fact } from '../ui/Fact';
@@ -11,7 +12,7 @@ export function ConnectionNotice(): ReactNode {
 	const { tw } = useLook();
 	const { connection, device } = useServices();
 	const { reachable } = connection;
-	const isReachable = useSyncExternalStore(reachable.subscribe, reachable.get);
+	const isReachable = useObserved(reachable);
 	const hasCache = useContext(SignedInContext) !== null;
 	const isFocused = useIsFocused();
 	// Said once as the connection drops, and not again on each screen.

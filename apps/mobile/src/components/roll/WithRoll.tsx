@@ -3,9 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useElection } from '../../api/elections/elections';
 import { useGroup } from '../../api/groups/groups';
-import type { RollKey } from '../../api/rolls/rolls';
 import { useStanding } from '../../hooks/useStanding';
 import type { OfRoll } from '../../routes';
+import type { RollKey } from '../../session/paths';
 import { PendingContent } from '../layout/PendingContent';
 import { ScreenBody } from '../layout/Screen';
 

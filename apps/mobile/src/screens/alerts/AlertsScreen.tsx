@@ -2,7 +2,7 @@ import type { Alert, AlertKind } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAlerts, useMarkAlertRead, useMarkRead } from '../../api/alerts';
+import { useAlerts, useMarkRead } from '../../api/alerts';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -30,7 +30,7 @@ function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
 	const { tw } = useLook();
 	const { dayAndClock } = useTimeFormat();
 	const navigation = useStack();
-	const markRead = useMarkAlertRead();
+	const markRead = useMarkRead().mutate;
 	const { id, kind, read, electionId, groupId, inviteCode } = alert;
 
 	function open(): void {

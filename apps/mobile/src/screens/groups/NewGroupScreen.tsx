@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { useCreateGroup } from '../../api/groups/groups';
+import { useCreateGroup } from '../../api/groups/new-group';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';

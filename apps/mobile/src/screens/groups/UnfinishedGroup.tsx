@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { useGroupAfterTry } from '../../api/groups/groups';
+import { useGroupAfterTry } from '../../api/groups/new-group';
 import { useStoredGroupForm } from './group-form';
 
 /** Draws nothing. It finishes a group whose making was cut off, so that its creator has their vote. */

@@ -2,7 +2,6 @@ import type { InvitationTotals, TextingReport } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTextAll } from '../../api/rolls/invitations';
-import type { RollKey } from '../../api/rolls/rolls';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { AppText } from '../../components/ui/AppText';
@@ -11,6 +10,7 @@ import { FailureCallout } from '../../components/ui/Callout';
 import { Fact } from '../../components/ui/Fact';
 import { Progress } from '../../components/ui/Progress';
 import { useFlash } from '../../hooks/useFlash';
+import type { RollKey } from '../../session/paths';
 
 interface Props {
 	readonly roll: RollKey;

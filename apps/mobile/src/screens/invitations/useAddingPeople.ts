@@ -10,9 +10,10 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 import { addPeople, PEOPLE_PER_REQUEST, type AddReport } from '../../api/rolls/invitations';
-import { useRollChange, type RollKey } from '../../api/rolls/rolls';
+import { useRollChange } from '../../api/rolls/rolls';
 import { usePeopleList, type ListReading } from '../../hooks/usePeopleList';
 import { useStoredInput } from '../../hooks/useStoredInput';
+import type { RollKey } from '../../session/paths';
 import { useSignedIn } from '../../session/services';
 
 const TypedSchema = v.string();

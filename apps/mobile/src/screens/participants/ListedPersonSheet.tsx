@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useInvitations } from '../../api/rolls/invitations';
-import type { RollKey } from '../../api/rolls/rolls';
 import { ButtonRow } from '../../components/layout/ActionBar';
 import { PagedList } from '../../components/layout/PagedList';
 import { Sheet } from '../../components/layout/Sheet';
@@ -12,6 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { ChoiceCard } from '../../components/ui/ChoiceCard';
 import { SearchField } from '../../components/ui/SearchField';
 import { useSettled } from '../../hooks/useSettled';
+import type { RollKey } from '../../session/paths';
 import { useLook } from '../../theme/useLook';
 
 export interface MatchQuestion {

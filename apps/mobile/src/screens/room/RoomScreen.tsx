@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useElectionOnShow } from '../../api/elections/room';
+import { useElectionOnShow } from '../../api/elections/elections';
 import { useGroupVotes } from '../../api/groups/group-votes';
 import { useGroup } from '../../api/groups/groups';
 import { PendingContent } from '../../components/layout/PendingContent';

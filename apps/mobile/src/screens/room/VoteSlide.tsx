@@ -7,8 +7,8 @@ import {
 } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useElectionOnShow } from '../../api/elections/elections';
 import { useResult } from '../../api/elections/results';
-import { useElectionOnShow } from '../../api/elections/room';
 import { useStanding } from '../../hooks/useStanding';
 import { turnoutText } from '../../i18n/turnout-text';
 import { Countdown, Figures } from './Figures';

@@ -5,7 +5,7 @@ import {
 	parsePhone,
 	type CountryCode,
 } from '@quorate/core';
-import { useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../api/sign-in';
 import { ActionBar } from '../../components/layout/ActionBar';
@@ -16,6 +16,7 @@ import { Callout, FailureCallout } from '../../components/ui/Callout';
 import { TextField } from '../../components/ui/TextField';
 import type { ScreenProps } from '../../routes';
 import { failedWith } from '../../session/failure';
+import { useObserved } from '../../session/observable';
 import { useServices, type Services } from '../../session/services';
 import { CountryField } from './CountryField';
 import { guessCountry } from './guess-country';
@@ -43,10 +44,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 	const { t } = useTranslation();
 	const request = useRequestCode();
 	const services = useServices();
-	const ending = useSyncExternalStore(
-		services.session.ending.subscribe,
-		services.session.ending.get,
-	);
+	const ending = useObserved(services.session.ending);
 	const [{ typed, country }, setValues] = useState(() => initialValues(services));
 	const [hasTried, setTried] = useState(false);
 	const phone = parsePhone(typed, country);
