@@ -1,5 +1,5 @@
 import { closingProblem, scheduleOnPublishing, type Election } from '@quorate/core';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { usePublishDraft } from '../../api/elections/drafts';
@@ -7,6 +7,7 @@ import { halfSavedRevision } from '../../api/elections/save-attempt';
 import { useFlash } from '../../hooks/useFlash';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStoredInput } from '../../hooks/useStoredInput';
+import { useWhen } from '../../hooks/useWhen';
 import { useStack } from '../../routes';
 import { Callout } from '../ui/Callout';
 import { PublishSheet } from './PublishSheet';
@@ -32,15 +33,12 @@ export function PublishDraftSheet({ draft, onDismiss }: Props): ReactNode {
 	);
 
 	const isOver = draft.status !== 'draft' || draft.revision !== seen.revision;
-	const report = useEffectEvent(() => {
+	useWhen(isOver, () => {
 		const isDraft = draft.status === 'draft';
 		if (!isDraft && !request.isIdle) unsavedEdit?.forget();
 		flash(t(isDraft ? 'publish.changed' : `editor.outcome.${draft.status}`));
 		onDismiss();
 	});
-	useEffect(() => {
-		if (isOver) report();
-	}, [isOver]);
 
 	function edit(): void {
 		onDismiss();

@@ -1,10 +1,11 @@
-import { check, LIMITS, NewGroupSchema, type Election } from '@quorate/core';
-import { useFormik } from 'formik';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { LIMITS, NewGroupSchema, type Election } from '@quorate/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { electionQuery } from '../../api/elections/elections';
 import { useCreateGroup } from '../../api/groups/new-group';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useWhen } from '../../hooks/useWhen';
 import { useSignedIn } from '../../session/services';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { AppText } from '../ui/AppText';
@@ -26,32 +27,23 @@ export function SamePeopleSheet({ election, title, onGroup, onDismiss }: Props):
 	const signedIn = useSignedIn();
 	const request = useCreateGroup();
 	const [id] = useState(() => uuid());
-	const form = useFormik({
-		initialValues: {
-			name: t('samePeople.suggestedName', { name: election.organizerName }),
-			listedOnly: true,
-		},
-		validate(values) {
-			const checked = check(NewGroupSchema, values);
-			return checked.ok ? {} : { name: t(`problem.${checked.problems.name ?? 'invalid'}`) };
-		},
-		onSubmit(values) {
-			const requireReview = values.listedOnly && election.requireReview;
-			const reload = (): Promise<void> =>
-				signedIn.queryClient.prefetchQuery(electionQuery(signedIn, election.id));
-			request.mutate(
-				{ ...values, id, requireReview, fromElectionId: election.id },
-				{ onSettled: () => void reload() },
-			);
-		},
+	const suggested = {
+		name: t('samePeople.suggestedName', { name: election.organizerName }),
+		listedOnly: true,
+	};
+	const form = useCheckedForm(NewGroupSchema, suggested, (values) => {
+		const requireReview = values.listedOnly && election.requireReview;
+		const reload = (): Promise<void> =>
+			signedIn.queryClient.prefetchQuery(electionQuery(signedIn, election.id));
+		request.mutate(
+			{ ...values, id, requireReview, fromElectionId: election.id },
+			{ onSettled: () => void reload() },
+		);
 	});
-	const { name, listedOnly } = form.values;
+	const { listedOnly } = form.values;
 
 	const group = request.isPending ? null : (request.data ?? election.group);
-	const finish = useEffectEvent(onGroup);
-	useEffect(() => {
-		if (group) finish({ id: group.id, name: group.name });
-	}, [group]);
+	useWhen(group, (made) => onGroup({ id: made.id, name: made.name }));
 
 	const admission = election.requireReview ? 'review' : 'list';
 	return (
@@ -64,13 +56,11 @@ export function SamePeopleSheet({ election, title, onGroup, onDismiss }: Props):
 		>
 			<AppText>{t('samePeople.text')}</AppText>
 			<TextField
-				label={t('samePeople.name')}
-				value={name}
+				label={t('newGroup.name')}
 				limit={LIMITS.groupName.max}
-				error={form.submitCount > 0 ? form.errors.name : undefined}
 				selectTextOnFocus
-				returnKeyType="done"
-				onChangeText={form.handleChange('name')}
+				enterKeyHint="done"
+				{...form.text('name')}
 			/>
 			<ChoiceCard
 				id="listedOnly"

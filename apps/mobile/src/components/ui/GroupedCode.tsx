@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useLook } from '../../theme/useLook';
 import { AppText, MONOSPACE } from './AppText';
 
+export const groupedCode = (code: string): string => codeHalves(code).join(' ');
+
 /** Spaced out, so that a screen reader gives the characters and not a made-up word. */
 export const spelledOut = (code: string): string => [...code].join(' ');
 
@@ -16,7 +18,7 @@ export function GroupedCode({ code }: { readonly code: string }): ReactNode {
 			centered
 			style={[tw`text-[28px] leading-10`, MONOSPACE, { letterSpacing: 2 }]}
 		>
-			{codeHalves(code).join(' ')}
+			{groupedCode(code)}
 		</AppText>
 	);
 }

@@ -16,7 +16,7 @@ export function SearchField(props: Props): ReactNode {
 			autoCorrect={false}
 			autoCapitalize="none"
 			autoComplete="off"
-			returnKeyType="search"
+			enterKeyHint="search"
 			maxLength={LONGEST_SEARCH}
 			{...props}
 		/>

@@ -50,7 +50,6 @@ export const overview = {
 		showCodeHint: 'Tap to show it to the room',
 		edit: 'Edit',
 		joinAsVoter: 'Join as a voter',
-		joined: 'You have joined as a voter',
 		viewReceipt: 'View receipt',
 		whoJoined: 'Who joined',
 		reviewPeople: 'Review participants',
@@ -79,7 +78,6 @@ export const overview = {
 			runoff: 'Hold a runoff with the same people?',
 		},
 		text: 'They become a group, and get each of its votes without a new code. They are told so, and can leave.',
-		name: 'Group name',
 		suggestedName: '{{name}}’s group',
 		admitLatecomers: 'Latecomers need admitting',
 		latecomers: {

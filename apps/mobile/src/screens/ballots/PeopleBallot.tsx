@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/layout/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Caption } from '../../components/ui/AppText';
 import { ChoiceCard } from '../../components/ui/ChoiceCard';
-import { TextField } from '../../components/ui/TextField';
+import { SearchField } from '../../components/ui/SearchField';
 import { useSettled } from '../../hooks/useSettled';
 import { useLook } from '../../theme/useLook';
 import { BallotHeading } from './BallotHeading';
@@ -49,14 +49,7 @@ export function PeopleBallot({
 			header={
 				<View style={tw`gap-3`}>
 					<BallotHeading content={election} />
-					<TextField
-						compact
-						label={t('ballot.searchPeople')}
-						value={typed}
-						onChangeText={setTyped}
-						autoCorrect={false}
-						autoComplete="off"
-					/>
+					<SearchField label={t('ballot.searchPeople')} value={typed} onChangeText={setTyped} />
 					{unlisted.map((entry) => (
 						<ChoiceCard key={entry.id} {...entry} role="checkbox" checked onChoose={marks.toggle} />
 					))}

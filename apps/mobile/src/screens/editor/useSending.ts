@@ -1,6 +1,6 @@
 import type { Election, ListedPerson } from '@quorate/core';
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { PeopleRefused } from '../../api/elections/draft-list';
@@ -8,6 +8,7 @@ import { useElectionAfter, useSaveElection, type Publishing } from '../../api/el
 import { halfSavedRevision, type Attempt } from '../../api/elections/save-attempt';
 import { useFlash } from '../../hooks/useFlash';
 import type { StoredInput } from '../../hooks/useStoredInput';
+import { useWhen } from '../../hooks/useWhen';
 import { useStack } from '../../routes';
 import { useServices } from '../../session/services';
 import { isSameElection, toFields } from './values/form-fields';
@@ -101,10 +102,7 @@ export function useSending(
 	const unanswered = isPending ? null : values.attempt;
 	const found = useElectionAfter(values.id, unanswered);
 	const arrived = unanswered && found && hasSucceeded(unanswered, found) ? found : null;
-	const onArrived = useEffectEvent(finish);
-	useEffect(() => {
-		if (arrived) onArrived(arrived);
-	}, [arrived]);
+	useWhen(arrived, finish);
 
 	async function send(
 		form: FormValues,

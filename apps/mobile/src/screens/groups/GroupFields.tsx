@@ -1,4 +1,4 @@
-import { check, GroupChangeSchema, LIMITS, type Group } from '@quorate/core';
+import { LIMITS, type Group } from '@quorate/core';
 import { t } from 'i18next';
 import type { ComponentProps, ReactNode } from 'react';
 import { Heading } from '../../components/ui/AppText';
@@ -9,11 +9,6 @@ import { useLook } from '../../theme/useLook';
 const RULES = ['listedOnly', 'requireReview'] as const;
 
 type Admission = Pick<Group, (typeof RULES)[number]>;
-
-export function nameErrors({ name }: Pick<Group, 'name'>): { name?: string } {
-	const checked = check(GroupChangeSchema, { name });
-	return checked.ok ? {} : { name: t(`problem.${checked.problems.name ?? 'invalid'}`) };
-}
 
 export function GroupNameField(props: Omit<ComponentProps<typeof TextField>, 'label'>): ReactNode {
 	return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ButtonRow } from '../../components/layout/ActionBar';
 import { GroupFacts } from '../../components/roll/GroupFacts';
+import { OwnAdmission } from '../../components/roll/OwnAdmission';
 import { WaitingCallout } from '../../components/roll/WaitingCallout';
 import { Caption, Heading } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -87,28 +88,14 @@ function Obstacle({ group }: Props): ReactNode {
 	const { day } = useTimeFormat();
 	const { closedAt, me } = group;
 	if (me?.state === 'rejected') {
-		return (
-			<Callout
-				tone="error"
-				icon="ban"
-				title={t('summary.notAdmitted')}
-				text={t('group.removedText')}
-			/>
-		);
+		return <OwnAdmission state={me.state} text={t('group.removedText')} />;
 	}
 	if (closedAt) {
 		const text = t('group.closedText', { day: day(closedAt) });
 		return <Callout tone="muted" icon="lock" title={t('group.closedTitle')} text={text} />;
 	}
 	if (me?.state === 'awaiting_review') {
-		return (
-			<Callout
-				tone="warning"
-				icon="hourglass-half"
-				title={t('summary.awaitingReview')}
-				text={t('group.waitingText')}
-			/>
-		);
+		return <OwnAdmission state={me.state} text={t('group.waitingText')} />;
 	}
 	return null;
 }

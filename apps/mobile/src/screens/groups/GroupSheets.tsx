@@ -1,40 +1,36 @@
-import { codeHalves, GroupChangeSchema, type Group } from '@quorate/core';
-import { useFormik } from 'formik';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { GroupChangeSchema, type Group } from '@quorate/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useEditGroup, useGroupAction } from '../../api/groups/group-settings';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { AppText } from '../../components/ui/AppText';
 import { Fact } from '../../components/ui/Fact';
+import { groupedCode } from '../../components/ui/GroupedCode';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useFlash } from '../../hooks/useFlash';
-import { GroupNameField, nameErrors } from './GroupFields';
+import { useWhen } from '../../hooks/useWhen';
+import { GroupNameField } from './GroupFields';
 
 export interface GroupSheetProps {
 	readonly group: Group;
 	readonly onDismiss: () => void;
 }
 
-/** Ends a sheet by how the group stands, which also tells of a change whose reply was lost. */
 function useEndOnceDone(isDone: boolean, message: string, onDismiss: () => void): void {
 	const flash = useFlash();
-	const end = useEffectEvent(() => {
+	useWhen(isDone, () => {
 		flash(message);
 		onDismiss();
 	});
-	useEffect(() => {
-		if (isDone) end();
-	}, [isDone]);
 }
 
 export function RenameGroupSheet({ group, onDismiss }: GroupSheetProps): ReactNode {
 	const { t } = useTranslation();
 	const request = useEditGroup(group.id);
-	const form = useFormik({
-		initialValues: { name: group.name },
-		validate: nameErrors,
-		onSubmit: (values) => request.mutate(v.parse(GroupChangeSchema, values)),
-	});
+	const form = useCheckedForm(GroupChangeSchema, { name: group.name }, (values) =>
+		request.mutate(v.parse(GroupChangeSchema, values)),
+	);
 	useEndOnceDone(request.variables?.name === group.name, t('groupSettings.rename.done'), onDismiss);
 	return (
 		<ConfirmSheet
@@ -44,12 +40,7 @@ export function RenameGroupSheet({ group, onDismiss }: GroupSheetProps): ReactNo
 			onConfirm={form.handleSubmit}
 			onDismiss={onDismiss}
 		>
-			<GroupNameField
-				value={form.values.name}
-				onChangeText={form.handleChange('name')}
-				onSubmitEditing={() => form.handleSubmit()}
-				error={form.submitCount > 0 ? form.errors.name : undefined}
-			/>
+			<GroupNameField {...form.text('name')} onSubmitEditing={() => form.handleSubmit()} />
 		</ConfirmSheet>
 	);
 }
@@ -58,7 +49,7 @@ export function NewCodeSheet({ group, onDismiss }: GroupSheetProps): ReactNode {
 	const { t } = useTranslation();
 	const request = useGroupAction(group.id, 'new-code');
 	const [oldCode] = useState(group.inviteCode);
-	const code = codeHalves(group.inviteCode ?? '').join(' ');
+	const code = groupedCode(group.inviteCode ?? '');
 	useEndOnceDone(
 		group.inviteCode !== oldCode,
 		t('groupSettings.newCode.done', { code }),

@@ -1,5 +1,4 @@
-import type { Group } from '@quorate/core';
-import { useFormik } from 'formik';
+import { GroupChangeSchema, type Group } from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
@@ -10,11 +9,12 @@ import { Button } from '../../components/ui/Button';
 import { Callout, FailureCallout } from '../../components/ui/Callout';
 import { ChoiceCard } from '../../components/ui/ChoiceCard';
 import { Fact } from '../../components/ui/Fact';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
 import type { StoredInput } from '../../hooks/useStoredInput';
 import { useStack } from '../../routes';
 import { failedWith } from '../../session/failure';
 import { useStoredGroupForm, type GroupForm } from './group-form';
-import { AdmissionRules, GroupNameField, nameErrors } from './GroupFields';
+import { AdmissionRules, GroupNameField } from './GroupFields';
 
 const BLANK = { name: '', listedOnly: true, requireReview: false, joins: true, wasSent: false };
 
@@ -23,7 +23,7 @@ function NewGroupForm({ stored }: { readonly stored: StoredInput<GroupForm> }): 
 	const navigation = useStack();
 	const request = useCreateGroup();
 	const [initialValues] = useState(() => stored.restored ?? { ...BLANK, id: uuid() });
-	const form = useFormik<GroupForm>({ initialValues, validate: nameErrors, onSubmit: send });
+	const form = useCheckedForm<GroupForm>(GroupChangeSchema, initialValues, send);
 	const { values } = form;
 
 	function change(changes: Partial<GroupForm>): Promise<void> {
@@ -60,9 +60,8 @@ function NewGroupForm({ stored }: { readonly stored: StoredInput<GroupForm> }): 
 			<ScreenBody>
 				<GroupNameField
 					autoFocus={!stored.restored}
-					value={values.name}
+					{...form.text('name')}
 					onChangeText={(name) => void change({ name })}
-					error={form.submitCount > 0 ? form.errors.name : undefined}
 				/>
 				<AdmissionRules rules={values} onChange={(rules) => void change(rules)} />
 				<ChoiceCard

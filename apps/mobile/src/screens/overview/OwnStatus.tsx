@@ -2,6 +2,7 @@ import type { Election, ElectionStatus } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBallotFate } from '../../api/elections/ballots';
+import { OwnAdmission } from '../../components/roll/OwnAdmission';
 import { Callout } from '../../components/ui/Callout';
 
 /** What the election means for the person looking at it, where the footer does not say it. */
@@ -30,14 +31,7 @@ export function OwnStatus({
 	}
 	// Someone who voted, deleted their account and came back.
 	if (me.hasVoted && me.state === 'awaiting_review' && status === 'open') {
-		return (
-			<Callout
-				tone="warning"
-				icon="hourglass-half"
-				title={t('summary.awaitingReview')}
-				text={t('overview.returnedText')}
-			/>
-		);
+		return <OwnAdmission state={me.state} text={t('overview.returnedText')} />;
 	}
 	if (me.hasVoted) {
 		return (
@@ -51,14 +45,7 @@ export function OwnStatus({
 
 	switch (me.state) {
 		case 'rejected':
-			return (
-				<Callout
-					tone="error"
-					icon="ban"
-					title={t('summary.notAdmitted')}
-					text={t('overview.rejectedText')}
-				/>
-			);
+			return <OwnAdmission state={me.state} text={t('overview.rejectedText')} />;
 		case 'awaiting_review':
 			return status === 'closed' ? (
 				<Callout
@@ -67,10 +54,8 @@ export function OwnStatus({
 					text={t('overview.neverAdmittedText')}
 				/>
 			) : (
-				<Callout
-					tone="warning"
-					icon="hourglass-half"
-					title={t('summary.awaitingReview')}
+				<OwnAdmission
+					state={me.state}
 					text={t(election.requireReview ? 'overview.waitingText' : 'overview.unlistedText')}
 				/>
 			);

@@ -1,9 +1,9 @@
-import { codeHalves, type Group } from '@quorate/core';
+import type { Group } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MONOSPACE } from '../../components/ui/AppText';
-import { spelledOut } from '../../components/ui/GroupedCode';
+import { groupedCode, spelledOut } from '../../components/ui/GroupedCode';
 import { QrCode } from '../../components/ui/QrCode';
 import { useLook } from '../../theme/useLook';
 import { RoomText } from './RoomText';
@@ -49,7 +49,7 @@ export function JoinPanel({ door, large }: Props): ReactNode {
 				size={large ? [76, 56] : [52, 52]}
 				style={MONOSPACE}
 			>
-				{codeHalves(inviteCode).join(' ')}
+				{groupedCode(inviteCode)}
 			</RoomText>
 			<View style={[tw`flex-row flex-wrap justify-center`, { columnGap: px(20, 16) }]}>
 				<RoomText bold color="primary" size={[26, 18]}>

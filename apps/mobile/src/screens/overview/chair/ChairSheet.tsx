@@ -1,9 +1,10 @@
 import type { Election, ElectionStatus } from '@quorate/core';
-import { useEffect, useEffectEvent, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/layout/ConfirmSheet';
 import { Callout } from '../../../components/ui/Callout';
 import { useStanding } from '../../../hooks/useStanding';
+import { useWhen } from '../../../hooks/useWhen';
 import { leavesDoubt } from '../../../session/failure';
 
 export interface ChairSheetProps {
@@ -19,21 +20,15 @@ interface Props extends ChairSheetProps, Omit<ComponentProps<typeof ConfirmSheet
 	readonly onDone?: () => void;
 }
 
-/**
- * Confirms one of the chair's actions. It follows the election rather than the request, so that a
- * lost reply, or another phone acting first, ends it as a reply would.
- */
+/** Confirms one of the chair's actions, and ends once the election shows it or is past it. */
 export function ChairSheet({ election, until, isDone, onDone, ...sheet }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { status } = useStanding(election);
 	const { request, confirmLabel, onDismiss } = sheet;
-	const finish = useEffectEvent(() => {
+	useWhen(isDone, () => {
 		onDismiss();
 		onDone?.();
 	});
-	useEffect(() => {
-		if (isDone) finish();
-	}, [isDone]);
 
 	if (!isDone && status !== 'draft' && status !== 'scheduled' && status !== until) {
 		return (

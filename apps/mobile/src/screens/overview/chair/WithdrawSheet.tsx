@@ -1,24 +1,17 @@
-import { check, LIMITS, WithdrawalSchema } from '@quorate/core';
-import { useFormik } from 'formik';
+import { LIMITS, WithdrawalSchema } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChairAction } from '../../../api/elections/chair';
 import { AppText } from '../../../components/ui/AppText';
 import { TextField } from '../../../components/ui/TextField';
+import { useCheckedForm } from '../../../hooks/useCheckedForm';
 import { ChairSheet, type ChairSheetProps } from './ChairSheet';
 
 export function WithdrawSheet(props: ChairSheetProps & { readonly onDone: () => void }): ReactNode {
 	const { t } = useTranslation();
 	const { id, resultVisibility, withdrawal } = props.election;
 	const request = useChairAction(id, 'withdraw');
-	const form = useFormik({
-		initialValues: { reason: '' },
-		validate(values) {
-			const checked = check(WithdrawalSchema, values);
-			return checked.ok ? {} : { reason: t(`problem.${checked.problems.reason ?? 'invalid'}`) };
-		},
-		onSubmit: (values) => request.mutate(values),
-	});
+	const form = useCheckedForm(WithdrawalSchema, { reason: '' }, request.mutate);
 	return (
 		<ChairSheet
 			{...props}
@@ -34,11 +27,9 @@ export function WithdrawSheet(props: ChairSheetProps & { readonly onDone: () => 
 			<TextField
 				label={t('chair.withdraw.reason')}
 				hint={t('chair.withdraw.reasonHint')}
-				value={form.values.reason}
 				limit={LIMITS.withdrawalReason.max}
-				error={form.submitCount > 0 ? form.errors.reason : undefined}
-				returnKeyType="done"
-				onChangeText={form.handleChange('reason')}
+				enterKeyHint="done"
+				{...form.text('reason')}
 			/>
 			<AppText>{t(`chair.withdraw.text.${resultVisibility}`)}</AppText>
 		</ChairSheet>
