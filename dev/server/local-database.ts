@@ -35,7 +35,7 @@ export async function runSql<Row extends pg.QueryResultRow>(
 }
 
 /** Runs a statement about a database from outside it. `%s` stands for its name. */
-export async function manageDatabase(url: string, sql: string): Promise<void> {
+async function manageDatabase(url: string, sql: string): Promise<void> {
 	const name = decodeURIComponent(new URL(url).pathname.slice(1));
 	await runSql(
 		siblingUrl(url, 'postgres'),

@@ -14,7 +14,6 @@ import { useServerTime } from './useServerTime';
 export interface Standing {
 	/** Opens by the clock. Only the server closes it, since the chair may have added time. */
 	readonly status: ElectionStatus;
-	readonly isOrganizer: boolean;
 	/** An organizer, an admitted voter or a member of its group, who may see the results. */
 	readonly isInsider: boolean;
 	readonly canVote: boolean;
@@ -40,7 +39,6 @@ export function useStanding(election: Election): Standing {
 	const status = useServerTime((now) => shownStatus(election, now));
 	return {
 		status,
-		isOrganizer: election.canManage,
 		isInsider: election.inviteCode !== null || election.me?.state === 'admitted',
 		canVote: votingObstacle(status, election.me) === null,
 		waitingCount: isUnderway(status) ? (election.awaitingReview ?? 0) : 0,

@@ -1,4 +1,4 @@
-import { ballotsNeeded, type Election, type Quorum } from '@quorate/core';
+import { ballotsNeeded, shareNeeded, type Election, type Quorum } from '@quorate/core';
 import { t } from 'i18next';
 
 /** What an unsaved form can supply as well as an election. */
@@ -7,7 +7,7 @@ export type Ruled = Pick<Election, 'type' | 'isMotion' | 'rules'>;
 function winningSentence({ type, isMotion, rules }: Ruled): string {
 	if (type === 'ranked' || type === 'open') return t(`rule.${type}`);
 	const count = rules.seats;
-	const needed = isMotion && rules.needed === 'most' ? 'majority' : rules.needed;
+	const needed = shareNeeded(rules.needed, isMotion);
 	if (needed === 'most') return t('rule.most', { count });
 
 	// One ballot of multiple choice holds several votes, and never an abstention.

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { problem, type Problem } from '../api/problems';
 import { LIMITS, type Bounds } from '../limits';
+import type { ElectionType } from './types';
 
 export const SHARES_NEEDED = [
 	'most',
@@ -13,7 +14,6 @@ export type ShareNeeded = (typeof SHARES_NEEDED)[number];
 
 /** `votes` leaves out abstentions, and `ballots` counts them. */
 export const SHARE_BASES = ['votes', 'ballots', 'eligible'] as const;
-export type ShareBase = (typeof SHARE_BASES)[number];
 
 function wholeNumber({ min, max }: Bounds, message: Problem): v.GenericSchema<number> {
 	return v.pipe(
@@ -45,6 +45,13 @@ export type Quorum = v.InferOutput<typeof QuorumSchema>;
 export type Rules = Readonly<v.InferOutput<typeof RulesSchema>>;
 
 export const DEFAULT_RULES: Rules = v.getDefaults(RulesSchema);
+
+export const takesShare = (type: ElectionType): boolean => type === 'single' || type === 'multiple';
+
+/** For a motion, having the most votes is having a majority. */
+export function shareNeeded(chosen: ShareNeeded, isMotion: boolean): ShareNeeded {
+	return isMotion && chosen === 'most' ? 'majority' : chosen;
+}
 
 const FRACTIONS = { three_fifths: [3, 5], two_thirds: [2, 3], three_quarters: [3, 4] } as const;
 

@@ -3,7 +3,7 @@ import { IdSchema, TimeSchema } from '../api/conventions';
 import { check, problem, type Checked, type Problem } from '../api/problems';
 import { LIMITS, type Bounds } from '../limits';
 import { lookKey, textSchema } from '../text/text';
-import { DEFAULT_RULES, RulesSchema } from './rules';
+import { DEFAULT_RULES, RulesSchema, shareNeeded, takesShare } from './rules';
 import { lengthProblem, TimingSchema } from './schedule';
 import { ELECTION_TYPES, RESULT_VISIBILITIES } from './types';
 
@@ -104,9 +104,11 @@ export function hasMotionShape(options: readonly { readonly isAbstain: boolean }
 function* ruleFindings({ type, options, isMotion, rules }: BallotDesign): Findings {
 	if (isMotion && type !== 'single') yield ['isMotion', 'notForType'];
 	else if (isMotion && !hasMotionShape(options)) yield ['isMotion', 'motionShape'];
-	const takesShare = type === 'single' || type === 'multiple';
+
 	for (const rule of ['needed', 'of'] as const) {
-		if (!takesShare && rules[rule] !== DEFAULT_RULES[rule]) yield [`rules.${rule}`, 'notForType'];
+		if (!takesShare(type) && rules[rule] !== DEFAULT_RULES[rule]) {
+			yield [`rules.${rule}`, 'notForType'];
+		}
 	}
 	if (rules.seats === DEFAULT_RULES.seats) return;
 	if (type !== 'multiple') yield ['rules.seats', 'notForType'];
@@ -125,12 +127,9 @@ function* crossFieldFindings(input: unknown): Findings {
 	if (length) yield ['closesAt', length];
 }
 
-/** For a motion, having the most votes is having a majority. */
 function withMotionRule(fields: ElectionFields): ElectionFields {
 	const { isMotion, rules } = fields;
-	return isMotion && rules.needed === 'most'
-		? { ...fields, rules: { ...rules, needed: 'majority' } }
-		: fields;
+	return { ...fields, rules: { ...rules, needed: shareNeeded(rules.needed, isMotion) } };
 }
 
 /** The one judge of an election's fields, for the form and for the routes. */

@@ -18,8 +18,6 @@ export const InviteSchema = v.variant('channel', [
 	}),
 ]);
 
-export type InviteRequest = v.InferOutput<typeof InviteSchema>;
-
 const ListedPersonSchema = v.object({
 	phone: PhoneSchema,
 	name: v.nullish(textSchema({ length: LIMITS.listedName, tooLong: 'listedNameLong' })),

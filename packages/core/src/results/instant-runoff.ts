@@ -1,6 +1,6 @@
 import type { BallotPile, Counting, OptionCount, Round } from './types';
 
-export interface RunoffOutcome {
+export interface RankedOutcome {
 	readonly rounds: Round[];
 	readonly winnerIds: string[];
 }
@@ -37,7 +37,7 @@ function chooseLoser(
 export function* countInstantRunoff(
 	candidateIds: readonly string[],
 	piles: readonly BallotPile[],
-): Counting<RunoffOutcome> {
+): Counting<RankedOutcome> {
 	const sum = (rows: readonly { count: number }[]): number =>
 		rows.reduce((total, { count }) => total + count, 0);
 	const ballotCount = sum(piles);

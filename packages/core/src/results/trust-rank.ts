@@ -5,7 +5,7 @@ import type { Counting } from './types';
 const DAMPING = 0.85;
 const MAX_ITERATIONS = 50;
 const SETTLED = 1e-6;
-export const SCORE_DECIMALS = 6;
+const SCORE_DECIMALS = 6;
 
 /** People are numbered from 0, so that a large group is counted in flat arrays. */
 export interface TrustBallot {
@@ -52,7 +52,7 @@ export interface TrustOutcome {
 }
 
 /** How many steps a published score has between 0 and 1. Finer ones could be solved for the ballots. */
-export function scoreSteps(peopleCount: number): number {
+function scoreSteps(peopleCount: number): number {
 	if (peopleCount <= 20) return 20;
 	return peopleCount <= 200 ? 100 : 1000;
 }

@@ -9,8 +9,6 @@ import { TextField } from '../ui/TextField';
 import { searchIn, type PickerItem } from './picker-search';
 import { Sheet } from './Sheet';
 
-export type { PickerItem };
-
 interface Props {
 	readonly title: string;
 	readonly searchLabel: string;

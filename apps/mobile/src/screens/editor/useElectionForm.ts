@@ -9,7 +9,13 @@ import type { StoredInput } from '../../hooks/useStoredInput';
 import { failedWith } from '../../session/failure';
 import { useServices, useSignedIn } from '../../session/services';
 import { useSending, type Sending, type SendOptions } from './useSending';
-import { errorsOf, isSameElection, listInForce, toFormErrors } from './values/form-fields';
+import {
+	errorsOf,
+	hasOwnList,
+	isSameElection,
+	listInForce,
+	toFormErrors,
+} from './values/form-fields';
 import type { ChangeValues, FormErrors, FormValues } from './values/form-values';
 
 export interface ElectionFormState {
@@ -75,8 +81,7 @@ export function useElectionForm(
 		(reading.isCurrent ? reading : readPeopleList(listInForce(values), country)).people;
 
 	function errorsOnPublishing(): FormErrors {
-		const { listedOnly, group, alreadyListed } = values;
-		const listsNobody = listedOnly && !group && alreadyListed + people().length === 0;
+		const listsNobody = hasOwnList(values) && values.alreadyListed + people().length === 0;
 		return {
 			...errorsOf(values, connection.now()),
 			...(listsNobody && { list: t('editor.voters.nobody') }),

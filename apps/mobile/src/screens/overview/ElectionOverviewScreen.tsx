@@ -32,8 +32,8 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 	const { tw } = useLook();
 	const standing = useStanding(election);
 	const [asking, ask] = useState<Ask | null>(null);
-	const { status, isOrganizer, waitingCount } = standing;
-	const { id: electionId, inviteCode, withdrawal, group } = election;
+	const { status, waitingCount } = standing;
+	const { id: electionId, inviteCode, withdrawal, group, canManage } = election;
 	const AskedSheet =
 		asking && asking !== 'publish' && asking !== 'withdraw' && CHAIR_SHEETS[asking];
 	const followUp = useFollowUp(election);
@@ -69,14 +69,14 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 						count={waitingCount}
 					/>
 				)}
-				{isOrganizer && inviteCard}
+				{canManage && inviteCard}
 				{election.description !== '' && <AppText style={tw`py-1`}>{election.description}</AppText>}
 				{status !== 'draft' && status !== 'cancelled' && <TurnoutCard election={election} />}
 				{status !== 'draft' && menu}
 				<BallotOutline election={election} />
 				<Timeline election={election} status={status} />
 				{status === 'draft' && menu}
-				{!isOrganizer && inviteCard}
+				{!canManage && inviteCard}
 			</ScreenBody>
 			<NextStepBar {...actions} />
 			{asking === 'publish' && <PublishDraftSheet draft={election} onDismiss={() => ask(null)} />}

@@ -25,8 +25,8 @@ export function NextStepBar({ election, standing, followUp, ask }: ActionsProps)
 	const navigation = useStack();
 	const join = useJoin();
 	const nextVote = useNextVote(election);
-	const { status, isOrganizer, isInsider, canVote } = standing;
-	const { me, inviteCode } = election;
+	const { status, isInsider, canVote } = standing;
+	const { me, inviteCode, canManage } = election;
 	const params = { electionId: election.id };
 
 	type Step = { label: string; onPress: () => void } | null;
@@ -66,12 +66,12 @@ export function NextStepBar({ election, standing, followUp, ask }: ActionsProps)
 					navigation.navigate('Editor', { form: `edit:${election.id}`, draft: election }),
 			};
 		}
-		if (status === 'scheduled' && isOrganizer) {
+		if (status === 'scheduled' && canManage) {
 			return { label: t('chair.openNow.action'), onPress: () => ask('openNow') };
 		}
-		if (election.withdrawal && isOrganizer) return followUp.redo;
+		if (election.withdrawal && canManage) return followUp.redo;
 		if (status !== 'open') return null;
-		if (isOrganizer) return { label: t('chair.close.action'), onPress: () => ask('close') };
+		if (canManage) return { label: t('chair.close.action'), onPress: () => ask('close') };
 		return me?.hasVoted && isInsider
 			? { label: t('summary.seeResults'), onPress: () => navigation.navigate('Results', params) }
 			: null;

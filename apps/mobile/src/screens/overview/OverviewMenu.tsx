@@ -13,7 +13,8 @@ import type { ActionsProps } from './NextStepBar';
 export function OverviewMenu({ election, standing, followUp, ask }: ActionsProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useStack();
-	const { status, isOrganizer, isInsider } = standing;
+	const { status, isInsider } = standing;
+	const { canManage } = election;
 	const params = { electionId: election.id };
 	const format = useTimeFormat();
 	const share = useShare(() => reportText(election, null, format));
@@ -41,14 +42,14 @@ export function OverviewMenu({ election, standing, followUp, ask }: ActionsProps
 						label: t('overview.viewReceipt'),
 						onPress: () => navigation.navigate('Receipt', params),
 					},
-				isOrganizer &&
+				canManage &&
 					status === 'open' &&
 					yetToVote(election.turnout) > 0 && {
 						icon: 'bell',
 						label: t('chair.remind.action'),
 						onPress: () => ask('remind'),
 					},
-				isOrganizer &&
+				canManage &&
 					status !== 'draft' && {
 						icon: 'users',
 						label: t(election.requireReview ? 'overview.reviewPeople' : 'overview.whoJoined'),
@@ -66,21 +67,21 @@ export function OverviewMenu({ election, standing, followUp, ask }: ActionsProps
 					label: t('editor.preview'),
 					onPress: () => navigation.navigate('BallotPreview', { content: election }),
 				},
-				isOrganizer && status !== 'draft' && followUp.next,
-				isOrganizer && {
+				canManage && status !== 'draft' && followUp.next,
+				canManage && {
 					icon: 'copy',
 					label: t('overview.duplicate'),
 					onPress: () =>
 						navigation.navigate('Editor', { form: `duplicate:${election.id}`, start: election }),
 				},
-				isOrganizer &&
+				canManage &&
 					isUpcoming && {
 						icon: 'ban',
 						destructive: true,
 						label: t('chair.cancel.action'),
 						onPress: () => ask('cancel'),
 					},
-				isOrganizer &&
+				canManage &&
 					status === 'open' && {
 						icon: WITHDRAWN_LOOK.icon,
 						destructive: true,

@@ -1,4 +1,4 @@
-import { SHARE_BASES, SHARES_NEEDED } from '@quorate/core';
+import { SHARE_BASES, shareNeeded, SHARES_NEEDED, takesShare } from '@quorate/core';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +9,6 @@ import { Icon } from '../../../components/ui/Icon';
 import { Tappable } from '../../../components/ui/Tappable';
 import { TextField } from '../../../components/ui/TextField';
 import { useLook } from '../../../theme/useLook';
-import { takesShare } from '../values/form-fields';
 import { QUORUM_KINDS } from '../values/form-values';
 import { FormSection } from './FormSection';
 import type { SectionProps } from './section-props';
@@ -23,7 +22,7 @@ type Props = SectionProps<
 
 function ShareFields({ type, isMotion, needed, base, knowsEligible, change }: Props): ReactNode {
 	const { t } = useTranslation();
-	const share = isMotion && needed === 'most' ? 'majority' : needed;
+	const share = shareNeeded(needed, isMotion);
 	// Only single choice has abstentions, which are all that sets ballots apart from votes.
 	const isOffered = { votes: true, ballots: type === 'single', eligible: knowsEligible };
 	const bases = SHARE_BASES.filter((value) => isOffered[value] || value === base);
@@ -100,7 +99,9 @@ export const RulesSection = memo(function RulesSection(props: Props): ReactNode 
 				>
 					<View style={tw`flex-1`}>
 						<AppText bold>{props.sentence}</AppText>
-						<Caption>{t(takesShare(props) ? 'editor.changeRules' : 'editor.changeQuorum')}</Caption>
+						<Caption>
+							{t(takesShare(props.type) ? 'editor.changeRules' : 'editor.changeQuorum')}
+						</Caption>
 					</View>
 					<View style={tw`w-6 items-center`}>
 						<Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} color="primary" />
@@ -108,7 +109,7 @@ export const RulesSection = memo(function RulesSection(props: Props): ReactNode 
 				</Tappable>
 				{isUnfolded && (
 					<View ref={props.anchor('rules')} style={tw`gap-4 border-t border-line p-4`}>
-						{takesShare(props) && <ShareFields {...props} />}
+						{takesShare(props.type) && <ShareFields {...props} />}
 						<QuorumFields {...props} />
 					</View>
 				)}

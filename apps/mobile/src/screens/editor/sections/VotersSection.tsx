@@ -10,6 +10,7 @@ import { Fact } from '../../../components/ui/Fact';
 import type { ListReading } from '../../../hooks/usePeopleList';
 import { votersText } from '../../../i18n/voters-text';
 import { useLook } from '../../../theme/useLook';
+import { hasOwnList } from '../values/form-fields';
 import type { FormValues } from '../values/form-values';
 import type { SectionProps } from './section-props';
 
@@ -25,7 +26,7 @@ export const VotersSection = memo(function VotersSection(props: Props): ReactNod
 	const own = groups.filter(({ canManage, closedAt }) => canManage && !closedAt);
 	const isChosen = ({ id }: { readonly id: string }): boolean => id === group?.id;
 	const offered = group && !own.some(isChosen) ? [group, ...own] : own;
-	const takesList = listedOnly && !group;
+	const takesList = hasOwnList(props);
 
 	const choose = (voters: Pick<FormValues, 'group' | 'listedOnly'>) => (): void =>
 		change({ ...voters, knowsEligible: voters.listedOnly || voters.group !== null });

@@ -4,6 +4,7 @@ import {
 	isBlank,
 	plainCharacters,
 	RulesSchema,
+	takesShare,
 	toIso,
 	type ElectionFields,
 	type IsoTime,
@@ -26,9 +27,6 @@ export function scheduleOf(
 	return { opensAt: toIso(opensAt), closesAt: toIso(values.closesAt ?? opensAt + values.lengthMs) };
 }
 
-export const takesShare = ({ type }: Pick<FormValues, 'type'>): boolean =>
-	type === 'single' || type === 'multiple';
-
 function upToOptionCount(count: number, { options }: FormValues): number {
 	return Math.min(count, Math.max(1, filledRows(options).length));
 }
@@ -42,8 +40,12 @@ export function sharesInForce(values: FormValues): Pick<FormValues, 'base' | 'qu
 	};
 }
 
-export const listInForce = ({ group, listedOnly, list }: FormValues): string =>
-	listedOnly && !group ? list : '';
+export const hasOwnList = ({
+	group,
+	listedOnly,
+}: Pick<FormValues, 'group' | 'listedOnly'>): boolean => listedOnly && !group;
+
+export const listInForce = (values: FormValues): string => (hasOwnList(values) ? values.list : '');
 
 function quorumOf(values: FormValues): Quorum | null {
 	const digits = plainCharacters(values.quorumSize).trim();
@@ -59,7 +61,7 @@ function quorumOf(values: FormValues): Quorum | null {
 }
 
 function rulesOf(values: FormValues): Rules {
-	const needed = takesShare(values) ? values.needed : 'most';
+	const needed = takesShare(values.type) ? values.needed : 'most';
 	return {
 		needed,
 		of: needed !== 'most' || isMotion(values) ? sharesInForce(values).base : 'votes',
@@ -77,7 +79,7 @@ export function toFields(values: FormValues, now: number): ElectionFields & { id
 		type,
 		resultVisibility,
 		groupId: group?.id ?? null,
-		listedOnly: values.listedOnly && !group,
+		listedOnly: hasOwnList(values),
 		requireReview: values.requireReview && !group,
 		...scheduleOf(values, now),
 		timing: {
