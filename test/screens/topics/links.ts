@@ -1,6 +1,7 @@
 import { test } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { newGroup } from '../../support/rolls';
 import { emit, launch, sees, server, tap, type } from '../phone';
 
 test('links open the Join preview from a cold start, and again while the app runs', async () => {
@@ -35,4 +36,12 @@ test('links wait for a sign-in that is under way', async () => {
 	await emit(Linking, 'url', { url: `quorate://i/${election.inviteCode}` });
 	await type('6-digit code', server.sms.latestCode(phone));
 	await sees('Accept');
+});
+
+test('an invitation to a group is announced as one on opening the app', async () => {
+	const group = await newGroup(server);
+	const invitee = await server.member();
+	await group.list([invitee], true);
+	await launch(invitee);
+	await sees('New alert: You are invited to a group');
 });

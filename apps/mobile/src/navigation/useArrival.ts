@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMarkRead, type Alerts } from '../api/alerts';
 import { useFlash } from '../hooks/useFlash';
 import { useIsForeground } from '../hooks/useIsForeground';
+import { alertText } from '../i18n/alert-text';
 import { useStack } from '../routes';
 import { useServices, useSignedIn } from '../session/services';
 
@@ -71,9 +72,7 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 		hideNews.current = flash(
 			unreadCount > 1
 				? t('alerts.announceMany', { count: unreadCount })
-				: t('alerts.announceOne', {
-						kind: t(`alerts.kind.${newest.kind}`),
-					}),
+				: t('alerts.announceOne', { kind: alertText(newest) }),
 			{ label: t('alerts.view'), onPress: () => navigation.popTo('Tabs', { screen: 'Alerts' }) },
 		).hide;
 	});

@@ -12,6 +12,7 @@ import { FailureCallout } from '../../components/ui/Callout';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Tappable } from '../../components/ui/Tappable';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { alertText } from '../../i18n/alert-text';
 import { useStack } from '../../routes';
 import { useLook } from '../../theme/useLook';
 
@@ -51,9 +52,7 @@ function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
 				<Icon name={ICONS[kind]} color={read ? 'muted' : 'primary'} />
 			</View>
 			<View style={tw`flex-1`}>
-				<AppText bold={!read}>
-					{t(kind === 'invite' && !electionId ? 'alerts.groupInvite' : `alerts.kind.${kind}`)}
-				</AppText>
+				<AppText bold={!read}>{alertText(alert)}</AppText>
 				<Caption color="ink">
 					{[alert.electionTitle, alert.groupName].filter(Boolean).join(' · ')}
 				</Caption>
