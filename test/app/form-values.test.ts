@@ -57,7 +57,8 @@ test('no mix of type, options and rules is refused', () => {
 
 test('a draft that is opened and saved again is the same draft', () => {
 	const saved = (values) => checkElection(toFields(values, 0)).value;
-	forAll(forms, (values) => void expect(saved(draftValues(saved(values)))).toEqual(saved(values)));
+	const reopened = (values) => draftValues({ ...saved(values), turnout: { notJoined: 0 } });
+	forAll(forms, (values) => void expect(saved(reopened(values))).toEqual(saved(values)));
 });
 
 test.each(['', '0', '1.000', '1e3', '-3'])('a quorum of %j is refused', (quorumSize) => {
