@@ -38,15 +38,15 @@ export async function wordingOf(
 	const entry = invitationId ? await store.invitations.find({ id: invitationId }) : null;
 	if (entry?.state === 'accepted') return null;
 	// The code comes first, because some gateways cut a long text.
-	const withCode = (request: string): string =>
+	const withCode = (request: string, title: string): string =>
 		aroundTitle(
 			`${roll.inviteCode} is your Quorate invite code. ${request}`,
-			roll.title,
+			title,
 			inviteLink(context, roll.inviteCode),
 		);
 	if (kind === 'invitation') {
 		const verb = roll.kind === 'group' ? 'join' : 'vote on';
-		return withCode(`${sender.displayName} asks you to ${verb}`);
+		return withCode(`${sender.displayName} asks you to ${verb}`, roll.title);
 	}
 
 	const election = await store.elections.find({ id: rollId });
@@ -54,6 +54,6 @@ export async function wordingOf(
 	const reminder = `${sender.displayName} reminds you to vote on`;
 	// A voter may have been removed from the group since, and must not get its code.
 	return kind === 'reminder_to_join'
-		? withCode(reminder)
-		: aroundTitle(reminder, roll.title, `in Quorate. ${settings.PUBLIC_URL}`);
+		? withCode(reminder, election.title)
+		: aroundTitle(reminder, election.title, `in Quorate. ${settings.PUBLIC_URL}`);
 }
