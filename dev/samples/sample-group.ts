@@ -10,7 +10,8 @@ export const YET_TO_JOIN = ['Nora Quist', 'Omar Haddad'].map((name, index) => ({
 }));
 
 const atLastMeeting = (item: number): Pick<SampleElection, 'opensIn' | 'lasts' | 'endsAfter'> => ({
-	opensIn: -28 * DAY + item * 10 * MINUTE,
+	// From noon UTC, so that the meeting never runs over midnight.
+	opensIn: -28 * DAY + 12 * HOUR - (Date.now() % DAY) + item * 10 * MINUTE,
 	lasts: HOUR,
 	endsAfter: 5 * MINUTE,
 });

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { afterEach, expect, test, vi } from 'vitest';
 import { times } from '../support/people';
 import { serverForFile, statusOf } from './suite';
@@ -34,12 +36,10 @@ test('a poll whose phone has given up is not worked on', async () => {
 	const { chair, path } = await server.meeting();
 	const stall = stallSessions();
 	const view = vi.spyOn(server.store.elections, 'view');
-	const phone = new AbortController();
-	const abandoned = fetch(server.url + path, { headers: chair.headers, signal: phone.signal });
+	const abandoned = get(server.url + path, { headers: chair.headers });
 	await stall.holds(1);
-	phone.abort();
-	await expect(abandoned).rejects.toThrow();
-	for (const _ of [1, 2]) await server.visitor.ok('GET /health');
+	await once(abandoned.destroy(), 'error');
+	await server.visitor.ok('GET /health');
 
 	stall.release();
 	await chair.ok('GET /me');
