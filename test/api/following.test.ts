@@ -12,10 +12,10 @@ async function follower(person, moreRollIds = []) {
 	following.rollIds.push(...moreRollIds);
 	return {
 		call: () => person.call('POST /changes', { following }),
-		async next() {
+		async next(part = 'items') {
 			const answer = await person.ok('POST /changes', { following });
 			following = answer.following;
-			return answer.items;
+			return answer[part];
 		},
 	};
 }
@@ -50,18 +50,25 @@ test('a member hears of a new vote, its opening, added time, the close and the r
 	expect(await phone.next()).toMatchObject([{ result: await member.ok(`GET ${path}/results`) }]);
 });
 
-test('a stranger and a removed member hear nothing of a group that they name', async () => {
+test('a member hears of their new role and their removal, then no more than a stranger', async () => {
 	const { chair, member, group, publish, participantId } = await club();
 	const other = await server.meeting(1);
 	await member.join(other.election);
 	const phones = [await follower(member), await follower(other.voters[0], [group.id])];
+	await chair.ok(`POST /groups/${group.id}/organizers`, { participantId });
+	expect(await phones[0].next('groups')).toMatchObject([{ id: group.id, canManage: true }]);
 	await chair.ok(`POST /participants/${participantId}/reject`);
+	expect(await phones[0].next('groups')).toMatchObject([
+		{ canManage: false, inviteCode: null, me: { state: 'rejected' } },
+	]);
 	await publish();
 	await other.chair.ok(`POST ${other.path}/close`);
 	for (const phone of phones) {
 		const { body } = await phone.call();
 		expect(body.items.map(({ election }) => election.id)).toEqual([other.election.id]);
-		expect(body.following.seen.split(' ')).toHaveLength(2);
+		expect(body.groups).toEqual([]);
+		const marks = body.following.seen.split(' ');
+		expect(marks.filter((mark) => mark !== `removed:${group.id}`)).toHaveLength(2);
 	}
 });
 

@@ -20,6 +20,15 @@ export function followingTables(data) {
 					.map(({ id }) => id)
 					.slice(0, limit);
 			},
+			roles: (rollIds) =>
+				groups
+					.where(({ id }) => rollIds.includes(id))
+					.flatMap(({ id: groupId }) =>
+						Object.entries({
+							organizer: organizers.where({ groupId }),
+							removed: participants.where({ rollId: groupId, state: 'rejected' }),
+						}).flatMap(([role, rows]) => rows.map(({ userId }) => ({ groupId, userId, role }))),
+					),
 			pulses: (rollIds, endedBefore) =>
 				elections
 					.where((row) => rollIds.includes(row.id) || rollIds.includes(row.groupId))

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { IdSchema } from '../api/conventions';
 import type { Election } from '../elections/types';
+import type { Group } from '../groups/types';
 import { LIMITS } from '../limits';
 import type { Result } from '../results/types';
 
@@ -26,4 +27,6 @@ export interface Changes {
 	/** To send with the next request. */
 	readonly following: Following;
 	readonly items: readonly Change[];
+	/** Those that the caller was removed from, or made an organizer of. */
+	readonly groups: readonly Group[];
 }

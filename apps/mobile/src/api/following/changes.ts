@@ -1,12 +1,13 @@
-import type { Change } from '@quorate/core';
+import type { Change, Group } from '@quorate/core';
 import { useEffect } from 'react';
 import { useObserved } from '../../session/observable';
-import { resultPath } from '../../session/paths';
+import { groupPath, resultPath } from '../../session/paths';
 import { findElection, replaceCached } from '../../session/query-cache';
 import { useServices, useSignedIn } from '../../session/services';
 import type { SignedIn } from '../../session/session';
 import { expectAlerts } from '../alerts';
 import { cacheElection } from '../elections/elections';
+import { cacheGroup, expireElections } from '../groups/groups';
 import { useFollower } from './following';
 
 async function applyChange({ queryClient }: SignedIn, { election, result }: Change): Promise<void> {
@@ -17,6 +18,15 @@ async function applyChange({ queryClient }: SignedIn, { election, result }: Chan
 	if (known?.status !== election.status) await expectAlerts(queryClient);
 }
 
+async function applyRole({ queryClient }: SignedIn, group: Group): Promise<void> {
+	const known = queryClient.getQueryData<Group>([groupPath(group.id)]);
+	await cacheGroup(queryClient, group);
+	// An organizer is told so at each start, which is no news.
+	if (group.canManage && known?.canManage !== false) return;
+	void expireElections(queryClient);
+	await expectAlerts(queryClient);
+}
+
 /** Has this phone hear from the chair, for as long as it is active and can reach the server. */
 export function useFollowChair(isActive: boolean): void {
 	const signedIn = useSignedIn();
@@ -24,7 +34,12 @@ export function useFollowChair(isActive: boolean): void {
 	const isReachable = useObserved(useServices().connection.reachable);
 	useEffect(() => {
 		if (!isActive || !isReachable) return;
-		follower.start((change) => applyChange(signedIn, change));
+		follower.start(async ({ items, groups }) => {
+			await Promise.all([
+				...items.map((change) => applyChange(signedIn, change)),
+				...groups.map((group) => applyRole(signedIn, group)),
+			]);
+		});
 		return () => follower.stop();
 	}, [signedIn, follower, isActive, isReachable]);
 }

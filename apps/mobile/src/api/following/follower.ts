@@ -1,21 +1,13 @@
-import {
-	LIMITS,
-	MINUTE,
-	SECOND,
-	TIMING,
-	type Change,
-	type Changes,
-	type Following,
-} from '@quorate/core';
+import { LIMITS, MINUTE, SECOND, TIMING, type Changes, type Following } from '@quorate/core';
 import { ApiClient } from '../../session/api-client';
 import { Observable } from '../../session/observable';
 
 const TIMEOUT_MS = TIMING.changesHoldMs + 10 * SECOND;
 const FIRST_PAUSE_MS = 2 * SECOND;
 
-type Listener = (change: Change) => Promise<void>;
+type Listener = (changes: Changes) => Promise<void>;
 
-/** Keeps one request waiting at the server, which answers it when a followed election changes. */
+/** Keeps one request waiting at the server, which answers it when a followed roll has news. */
 export class Follower {
 	/** The rolls whose news is arriving. None while waiting fails, so that screens poll instead. */
 	readonly rollIds = new Observable<readonly string[]>([]);
@@ -68,7 +60,7 @@ export class Follower {
 				signal,
 			});
 			if (signal.aborted) return;
-			await Promise.all(data.items.map(onChange));
+			await onChange(data);
 			this.following = data.following;
 			this.rollIds.set(signal.aborted ? [] : data.following.rollIds);
 			void this.follow(signal, onChange);

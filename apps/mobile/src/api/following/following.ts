@@ -11,7 +11,7 @@ export const RARE_POLL_MS = 10 * MINUTE;
 // There is one organizer to a hall of voters, and they act on what they see.
 const ORGANIZER_POLL_MS = 3 * SECOND;
 
-/** Following tells of votes, and not of who joins or is admitted. */
+/** Following tells of votes and of one's own removal, and not of who joins or is admitted. */
 export function rollPollMs(roll: Election | Group | undefined, isFollowed: boolean): number {
 	if (roll?.canManage) return ORGANIZER_POLL_MS;
 	return isFollowed && roll?.me?.state === 'admitted' ? RARE_POLL_MS : POLL_MS;

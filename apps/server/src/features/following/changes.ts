@@ -5,6 +5,7 @@ import {
 	type Change,
 	type Changes,
 	type Following,
+	type Group,
 	type Result,
 } from '@quorate/core';
 import { LRUCache } from 'lru-cache';
@@ -13,10 +14,11 @@ import type { Claims } from '../../crypto/access-token';
 import { isInsider, isVisible } from '../../domain/access';
 import { accountOf } from '../../domain/account';
 import { presentElection } from '../../domain/present-election';
+import { presentGroup } from '../../domain/present-group';
 import { presentResult } from '../../domain/present-result';
 import { Refusal } from '../../domain/refusal';
 import type { ElectionView } from '../../store/elections';
-import { Watcher, type Marks } from './watcher';
+import { Watcher, type Marks, type RoleMark } from './watcher';
 
 // Turnout moves with every ballot, so a phone hears of it only about this often.
 const TURNOUT_EVERY_MS = TIMING.liveResultsMs;
@@ -25,7 +27,7 @@ interface Follower extends Claims {
 	readonly hasLeft: () => boolean;
 }
 
-/** Holds a phone's request until an election that it follows has changed. */
+/** Holds a phone's request until an election that it follows, or its own role, has changed. */
 export class ChangeFeed {
 	// A whole room asks at once. Kept briefly, because a name in it can be deleted.
 	private readonly results = new LRUCache<string, Result, ElectionView>({
@@ -63,24 +65,29 @@ export class ChangeFeed {
 		const hasWaited = (ms: number): boolean => performance.now() - start >= ms;
 		const isNew = ({ stage, turnout }: Marks): boolean =>
 			!isKnown(stage) || (!isKnown(turnout) && hasWaited(turnoutAfterMs));
+		const isNewRole = ({ mark }: RoleMark): boolean => !seen.has(mark);
 
 		for (;;) {
-			const all = await this.watcher.until(
+			const reading = await this.watcher.until(
+				follower.userId,
 				rollIds,
-				(marks) => follower.hasLeft() || hasWaited(holdMs) || marks.some(isNew),
+				({ elections, roles }) =>
+					follower.hasLeft() || hasWaited(holdMs) || elections.some(isNew) || roles.some(isNewRole),
 			);
-			if (!all || follower.hasLeft()) throw new Refusal('busy', { retryAfterMs: SECOND });
-			const news = [...new Set(all.filter(isNew))];
+			if (!reading || follower.hasLeft()) throw new Refusal('busy', { retryAfterMs: SECOND });
+			const news = [...new Set(reading.elections.filter(isNew))];
 			const items = await this.changesTo(news, follower);
 			for (const { electionId, stage, turnout } of news) {
 				const isTold = items.some(({ election }) => election.id === electionId);
 				(isTold ? seen : withheld).add(stage).add(turnout);
 			}
-			if (items.length === 0 && !hasWaited(holdMs)) continue;
-			const current = all
+			const groups = await this.groupsOf(reading.roles.filter(isNewRole), follower);
+			if (items.length + groups.length === 0 && !hasWaited(holdMs)) continue;
+			const current = reading.elections
 				.flatMap(({ stage, turnout }) => [stage, turnout])
-				.filter((mark) => seen.has(mark));
-			return { items, following: { rollIds, seen: current.join(' ') } };
+				.filter((mark) => seen.has(mark))
+				.concat(reading.roles.map(({ mark }) => mark));
+			return { items, groups, following: { rollIds, seen: current.join(' ') } };
 		}
 	}
 
@@ -100,5 +107,14 @@ export class ChangeFeed {
 			changes.push({ election: presentElection(context, view), result: result ?? null });
 		}
 		return changes;
+	}
+
+	private async groupsOf(roles: readonly RoleMark[], claims: Claims): Promise<Group[]> {
+		if (roles.length === 0) return [];
+		const { context } = this;
+		const account = await accountOf(context, claims);
+		const ids = roles.map(({ groupId }) => groupId);
+		const views = await context.store.groups.views(ids, account.id);
+		return views.map((view) => presentGroup(context, account, view));
 	}
 }

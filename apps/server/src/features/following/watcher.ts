@@ -19,10 +19,22 @@ export interface Marks {
 	readonly isCounted: boolean;
 }
 
+export interface RoleMark {
+	readonly groupId: string;
+	readonly mark: string;
+}
+
+interface Reading {
+	readonly elections: readonly Marks[];
+	/** The waiting user's own. */
+	readonly roles: readonly RoleMark[];
+}
+
 interface Waiter {
+	readonly userId: string;
 	readonly rollIds: readonly string[];
 	/** Null when there will be no more readings. */
-	readonly tell: (marks: Marks[] | null) => void;
+	readonly tell: (reading: Reading | null) => void;
 	toldAt: number;
 }
 
@@ -38,7 +50,7 @@ function marksOf({ keys, clock }: Context, pulse: ElectionPulse): Marks {
 	};
 }
 
-/** Reads, in one statement for all of this process's waiting phones, how their elections stand. */
+/** Reads, for all of this process's waiting phones at once, how their elections and roles stand. */
 export class Watcher {
 	private readonly waiters = new Set<Waiter>();
 	private lastStages = new Set<string>();
@@ -48,16 +60,21 @@ export class Watcher {
 	constructor(private readonly context: Context) {}
 
 	/** The first reading of these rolls that `isNews`, or null if the watch ends before one. */
-	until(rollIds: readonly string[], isNews: (marks: Marks[]) => boolean): Promise<Marks[] | null> {
+	until(
+		userId: string,
+		rollIds: readonly string[],
+		isNews: (reading: Reading) => boolean,
+	): Promise<Reading | null> {
 		if (this.isStopped) return Promise.resolve(null);
 		return new Promise((resolve) => {
 			const waiter: Waiter = {
+				userId,
 				rollIds,
 				toldAt: -Infinity,
-				tell: (marks) => {
-					if (marks && !isNews(marks)) return;
+				tell: (reading) => {
+					if (reading && !isNews(reading)) return;
 					this.waiters.delete(waiter);
-					resolve(marks);
+					resolve(reading);
 				},
 			};
 			this.waiters.add(waiter);
@@ -95,6 +112,7 @@ export class Watcher {
 			[...watched],
 			new Date(clock.now().getTime() - RECENT_MS),
 		);
+		const roles = await store.following.roles([...watched]);
 		const byRoll = new Map([...watched].map((id): [string | null, Marks[]] => [id, []]));
 		const changed = new Set<string | null>();
 		const { lastStages } = this;
@@ -107,13 +125,24 @@ export class Watcher {
 				if (!lastStages.has(marks.stage)) changed.add(id);
 			}
 		}
+		const byUser = new Map<string, RoleMark[]>();
+		for (const { groupId, userId, role } of roles) {
+			const mark = `${role}:${groupId}`;
+			byUser.set(userId, [...(byUser.get(userId) ?? []), { groupId, mark }]);
+			this.lastStages.add(userId + mark);
+			if (!lastStages.has(userId + mark)) changed.add(groupId);
+		}
 
 		const now = performance.now();
 		for (const waiter of waiters) {
 			const hasChanged = changed.size > 0 && waiter.rollIds.some((id) => changed.has(id));
 			if (!hasChanged && now - waiter.toldAt < UNCHANGED_EVERY_MS) continue;
 			waiter.toldAt = now;
-			waiter.tell(waiter.rollIds.flatMap((id) => byRoll.get(id) ?? []));
+			const { userId, rollIds } = waiter;
+			waiter.tell({
+				elections: rollIds.flatMap((id) => byRoll.get(id) ?? []),
+				roles: byUser.get(userId)?.filter(({ groupId }) => rollIds.includes(groupId)) ?? [],
+			});
 		}
 	}
 }
