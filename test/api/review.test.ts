@@ -92,6 +92,10 @@ test.each([
 		expect(await stateOnJoining(returned, election)).toBe('awaiting_review');
 		expect(await statusOf(returned.vote(election, [p]))).toBe(hasVoted ? 409 : 403);
 		expect(await election.turnout()).toEqual(turnout);
+		const { items, totals } = await election.chair.ok(
+			`GET ${election.path}/participants?state=admitted`,
+		);
+		expect([items.length, totals]).toMatchObject([2, { admitted: 2, awaiting_review: 1 }]);
 		await election[decision](returned);
 		expect(await election.turnout()).toEqual(turnout);
 

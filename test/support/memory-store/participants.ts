@@ -44,6 +44,9 @@ export function participantTables({ participants, users, headcounts }) {
 					.where({ rollId, state: 'admitted', hasVoted: false })
 					.flatMap(({ userId }) => users.find({ id: userId }).phone ?? []),
 			count: (rollId, state) => participants.where({ rollId, state }).length,
+			countKeptPlaces: (rollId) =>
+				participants.where({ rollId, keepsPlace: true }).filter(({ state }) => state !== 'admitted')
+					.length,
 			nameNumbers: (rollId, claims) =>
 				claims.map(({ key, number }) => {
 					const numbers = participants.where({ rollId, nameKey: key }).map((row) => row.nameNumber);

@@ -76,6 +76,8 @@ export interface ParticipantTables {
 		admittedIds(rollId: string): Promise<string[]>;
 		phonesYetToVote(electionId: string): Promise<string[]>;
 		count(rollId: string, state: ParticipantState): Promise<number>;
+		/** Those in the headcount's `admitted` only by `keepsPlace`. */
+		countKeptPlaces(rollId: string): Promise<number>;
 		/** For each claim, the highest number that its name has on the roll, and whether its own is in use. */
 		nameNumbers(
 			rollId: string,

@@ -83,6 +83,12 @@ export function participantTables(db: EntityManager): ParticipantTables {
 			phonesYetToVote: async (electionId) =>
 				(await db.query<{ phone: string }[]>(YET_TO_VOTE, [electionId])).map(({ phone }) => phone),
 			count: (rollId, state) => db.countBy(Participants, { rollId, state }),
+			countKeptPlaces: (rollId) =>
+				db.countBy(Participants, {
+					rollId,
+					state: Any(['awaiting_review', 'rejected']),
+					keepsPlace: true,
+				}),
 			nameNumbers: (rollId, claims) =>
 				db.query(NAME_NUMBERS, [
 					rollId,

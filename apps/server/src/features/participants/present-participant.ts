@@ -57,7 +57,9 @@ export async function listParticipants(
 			(row) => presentParticipant(roll, row, users.get(row.userId)),
 		),
 		totals: {
-			admitted: headcount?.admitted ?? (await count('admitted')),
+			admitted: headcount
+				? headcount.admitted - (await store.participants.countKeptPlaces(own.id))
+				: await count('admitted'),
 			awaiting_review: headcount?.waiting ?? (await count('awaiting_review')),
 			rejected: await count('rejected'),
 		},
