@@ -7,10 +7,16 @@ import {
 	type Result,
 } from '@quorate/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { dehydrate, type InfiniteData, type QueryKey } from '@tanstack/react-query';
-import type {
-	PersistedClient,
-	PersistQueryClientOptions,
+import {
+	dehydrate,
+	type InfiniteData,
+	type QueryClient,
+	type QueryKey,
+} from '@tanstack/react-query';
+import {
+	persistQueryClientSave,
+	type PersistedClient,
+	type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../device/device';
@@ -146,4 +152,12 @@ export function persistOptions(
 				state.data !== undefined && !meta?.inMemoryOnly && routeOf(queryKey) in STORED_ROUTES,
 		},
 	};
+}
+
+/** The cache is otherwise stored up to a second late. A full disk leaves it in memory. */
+export function storeCacheNow(
+	queryClient: QueryClient,
+	storage: Omit<KeyValueStorage, 'clear'>,
+): Promise<void> {
+	return persistQueryClientSave({ queryClient, ...persistOptions(storage) });
 }

@@ -18,6 +18,7 @@ import { POLL_MS } from '../../session/polling';
 import { findElection, IN_MEMORY_ONLY } from '../../session/query-cache';
 import { keepSentBallots, sentBallotsKey } from '../../session/sent-ballots';
 import { useServices, useSignedIn } from '../../session/services';
+import { storeCacheNow } from '../../session/stored-cache';
 import { usePaged, type Paged } from '../paged';
 import { cacheElection } from './elections';
 
@@ -74,7 +75,8 @@ export function useCast(election: Election): UseMutationResult<Receipt, Error, B
 			}),
 		async onSuccess(receipt, { clientBallotId }, unanswered) {
 			await learn({ me: me && { ...me, hasVoted: true, receipt } });
-			// The id of a ballot that was taken stays, in case the app is killed before the cache is stored.
+			await storeCacheNow(queryClient, signedIn.storage);
+			// The id of a ballot that was taken stays, in case the cache could not be stored.
 			if (receipt.clientBallotId !== clientBallotId && unanswered.length === 0) {
 				await keepSentBallots(signedIn, id, []);
 			}
