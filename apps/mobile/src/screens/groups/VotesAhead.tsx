@@ -1,4 +1,5 @@
 import { isUnderway, type Election, type Group } from '@quorate/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { shownStatus } from '../../hooks/useStanding';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useStack } from '../../routes';
 import { useLook } from '../../theme/useLook';
+import { topPlaces } from './top-places';
 import { VoteRow } from './VoteRow';
 
 interface Props {
@@ -19,17 +21,27 @@ interface Props {
 	readonly votes: readonly Election[];
 }
 
+/** As tall as the tile that takes its place. */
 function NoneOpen({ hint }: { readonly hint: 'member' | 'organizer' | 'agenda' }): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	return (
-		<View style={tw`gap-1 rounded-xl border border-dashed border-edge px-4 py-6`}>
+		<View
+			style={tw`min-h-[171px] justify-center gap-1 rounded-xl border border-dashed border-edge px-4 py-6`}
+		>
 			<AppText bold centered>
 				{t('group.noneOpen')}
 			</AppText>
 			<Caption centered>{t(`group.noneOpenHint.${hint}`)}</Caption>
 		</View>
 	);
+}
+
+function useTopPlaces(openIds: readonly string[]): readonly string[] {
+	const [shownIds, setShownIds] = useState(openIds);
+	const ids = useIsFocused() ? topPlaces(shownIds, openIds) : [];
+	if (ids.join() !== shownIds.join()) setShownIds(ids);
+	return ids.length > 0 ? ids : openIds;
 }
 
 /** A group's open votes, its scheduled ones, and for organizers its drafts. */
@@ -44,6 +56,9 @@ export function VotesAhead({ group: { canManage }, votes }: Props): ReactNode {
 		underway.flatMap((vote) => (shownStatus(vote, now) === 'open' ? vote.id : [])).join(),
 	);
 	const open = underway.filter(({ id }) => openIds.includes(id));
+	const onTop = useTopPlaces(open.map(({ id }) => id)).flatMap(
+		(id) => votes.find((vote) => vote.id === id) ?? [],
+	);
 	const coming = underway.filter(({ id }) => !openIds.includes(id));
 	const drafts = votes.filter(({ status }) => canManage && status === 'draft');
 	const publishing = votes.find(({ id }) => id === publishingId);
@@ -52,8 +67,8 @@ export function VotesAhead({ group: { canManage }, votes }: Props): ReactNode {
 
 	return (
 		<>
-			{open.length === 0 && <NoneOpen hint={canManage ? organizerHint : 'member'} />}
-			{open.map((vote) => (
+			{onTop.length === 0 && <NoneOpen hint={canManage ? organizerHint : 'member'} />}
+			{onTop.map((vote) => (
 				<ElectionTile key={vote.id} election={vote} inGroup />
 			))}
 
