@@ -74,31 +74,36 @@ test('a secretary runs a meeting in which members join once and a guest is kept 
 	await member.cast();
 
 	const [budget] = await itemsAt(sam, `/groups/${group.id}/elections`);
-	const draft = (title) =>
-		sam.ok('POST /elections', server.electionInput({ title, isMotion: true, groupId: group.id }));
-	const shed = await draft('Buy a shed');
-	const hedge = await draft('Plant a hedge');
+	const shed = await sam.ok(
+		'POST /elections',
+		server.electionInput({ title: 'Buy a shed', isMotion: true, groupId: group.id }),
+	);
 	await sam.ok(`POST /elections/${budget.id}/close`);
-	await secretary.tap('Group: Garden club');
+	await member.sees('Voting closed. See results');
+	await secretary.tap('See results', 'Group: Garden club', 'New vote');
+	await secretary.type('Title', 'Plant a hedge');
+	await secretary.tap('Yes / No / Abstain', 'Save draft');
 	await inspect(secretary, 'group-organizer', '1 waiting for review', 'Agenda');
 	await secretary.loseReply('**/open');
 	await secretary.tap('Publish: Buy a shed', 'Publish now');
 	await inspect(member, 'receipt-next', 'Next vote is open');
 	expect(await tapsFor(member, () => voteInNext(member, 'Buy a shed', 'No'))).toBe(4);
 
+	await expect(secretary.button('Vote now: Buy a shed')).toBeVisible();
 	await sam.ok(`POST /elections/${shed.id}/withdraw`, { reason: 'No price was named.' });
+	await expect(secretary.button('See results: Buy a shed')).toBeVisible();
 	await member.tap('Done', 'Group: Garden club', /^Adopt the budget Carried/);
 	await secretary.tap('Publish: Plant a hedge', 'Publish now');
 	await inspect(member, 'results-next', 'Next vote is open');
 	expect(await tapsFor(member, () => voteInNext(member, 'Plant a hedge', 'Yes'))).toBe(4);
+	await member.goOffline();
+	await member.restart();
 	expect(await itemsAt(gus, '/elections?tab=to_vote')).toEqual([]);
 
 	expect(await secretary.shared(/^Share the day’s reports/)).toMatch(
 		/Garden club\nAdopt the budget.*Carried: 1 for.*Buy a shed.*No price was named\.$/s,
 	);
 
-	await member.goOffline();
-	await member.restart((await mia.ok(`GET /elections/${hedge.id}`)).me.receipt.receiptCode);
 	await openGroup(member);
 	await inspect(member, 'group-member', 'Offline', 'You voted', 'Carried: 1 for, 0 against');
 
@@ -189,8 +194,9 @@ test('a member dismisses an invitation, leaves one group and is removed from ano
 	await phone.sees('You have left Garden club');
 	await expect(phone.button(/^Garden club/)).toHaveCount(0);
 
-	await choir.reject(mia);
 	await phone.tap(/^Choir/);
+	await phone.sees('No vote is open');
+	await choir.reject(mia);
 	await phone.sees('An organizer has removed you');
 	await phone.tap('Back');
 	await phone.sees('No groups yet');

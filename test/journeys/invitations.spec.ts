@@ -44,7 +44,7 @@ test('an invite link outlasts a restart, sign-in and the selfie, and joins nobod
 }) => {
 	const { chair, election, path } = await server.meeting();
 	const phone = await openPhone(null, { link: `i/${election.inviteCode}` });
-	await phone.sees('Welcome to Quorate');
+	await phone.sees('Welcome to Quorate', 'Sign in to open your invitation');
 	await phone.page.goto(new URL('/', phone.page.url()).href);
 	await phone.signIn(newPhone());
 	await phone.takeSelfie('Ben');

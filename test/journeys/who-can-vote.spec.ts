@@ -95,8 +95,9 @@ test('a draft names the number that it could not list, and an edit adds to its l
 	await phone.tap('Save draft');
 	await phone.sees('Not saved');
 	await phone.tap('Save draft');
-	await phone.sees('2 people on the list');
-	await phone.tap('Publish');
+	await phone.tap('2 people on the list');
+	await phone.sees('Ben', 'You can text the list when you publish');
+	await phone.tap('Back', 'Publish');
 	await phone.tick(/^Text the invitation/);
 	await phone.tap('Publish now');
 	await phone.sees('2 more are on the list');

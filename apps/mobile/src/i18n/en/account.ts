@@ -3,6 +3,8 @@ export const account = {
 		step: 'Step {{step}} of {{steps}}',
 		welcome: 'Welcome to Quorate',
 		intro: 'Decide together. Your phone number makes sure that each member gets one vote.',
+		invited:
+			'Sign in to open your invitation. Your phone number makes sure that each member gets one vote.',
 		country: 'Country',
 		countryIs: 'Country: {{name}}',
 		searchCountries: 'Search by name or code',

@@ -48,6 +48,7 @@ export const ballots = {
 		withdrawn: 'This vote was withdrawn, so your ballot decides nothing.',
 	},
 	receipt: {
+		seeResults: 'Voting closed. See results',
 		title: 'Receipt',
 		cast: 'Your vote is in',
 		votedBefore: 'You had already voted',

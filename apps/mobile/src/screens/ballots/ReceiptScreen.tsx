@@ -50,9 +50,21 @@ function Receipt({ election, votedBefore }: Props): ReactNode {
 	const navigation = useStack();
 	const copy = useCopy();
 	const nextVote = useNextVote(election);
-	const { id: electionId, title, me } = election;
+	const { id: electionId, title, status, me } = election;
 	if (!me?.receipt) return null;
 	const { receiptCode, castAt } = me.receipt;
+	const onward = nextVote ? (
+		<NextVoteButton vote={nextVote} />
+	) : (
+		status === 'closed' && (
+			<Button
+				kind="filled"
+				icon="chart-simple"
+				label={t('receipt.seeResults')}
+				onPress={() => navigation.replace('Results', { electionId })}
+			/>
+		)
+	);
 	return (
 		<>
 			<ScreenBody>
@@ -68,7 +80,7 @@ function Receipt({ election, votedBefore }: Props): ReactNode {
 					</Card>
 				</Outcome>
 			</ScreenBody>
-			<ActionBar above={nextVote && <NextVoteButton vote={nextVote} />}>
+			<ActionBar above={onward}>
 				<Button
 					grow
 					icon="copy"
@@ -77,7 +89,7 @@ function Receipt({ election, votedBefore }: Props): ReactNode {
 				/>
 				<Button
 					grow
-					kind={nextVote ? 'outline' : 'filled'}
+					kind={onward ? 'outline' : 'filled'}
 					label={t('common.done')}
 					onPress={() => navigation.popTo('Overview', { electionId })}
 				/>

@@ -80,6 +80,8 @@ export function useSending(
 		if (election.group) {
 			navigation.popTo('Tabs');
 			navigation.navigate('Group', { groupId: election.group.id });
+			// The agenda shows it, and the next item starts there.
+			if (election.status === 'draft') return;
 		} else {
 			navigation.popTo('Tabs', { screen: 'Home', params: { tab: 'organizing' } });
 		}

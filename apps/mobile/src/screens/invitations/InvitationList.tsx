@@ -9,6 +9,7 @@ import { LoadingShapes } from '../../components/layout/PendingContent';
 import type { Roll } from '../../components/roll/WithRoll';
 import { Caption } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
 import { SearchField } from '../../components/ui/SearchField';
 import { Segments } from '../../components/ui/Segments';
 import { useSettled } from '../../hooks/useSettled';
@@ -79,17 +80,21 @@ export function InvitationList({ roll, outcome, onAdd }: Props): ReactNode {
 									value={typed}
 									onChangeText={setTyped}
 								/>
-								<Segments
-									chips
-									values={[
-										...FILTERS,
-										...FILTERS_IF_ANY.filter((state) => state === filter || totals?.[state]),
-									]}
-									selected={filter}
-									labelOf={(value) => t(`invitations.state.${value}`)}
-									countOf={(value) => totals && countOf(totals, value)}
-									onSelect={setFilter}
-								/>
+								{roll.phase === 'draft' ? (
+									<Callout text={t('invitations.add.draft')} />
+								) : (
+									<Segments
+										chips
+										values={[
+											...FILTERS,
+											...FILTERS_IF_ANY.filter((state) => state === filter || totals?.[state]),
+										]}
+										selected={filter}
+										labelOf={(value) => t(`invitations.state.${value}`)}
+										countOf={(value) => totals && countOf(totals, value)}
+										onSelect={setFilter}
+									/>
+								)}
 							</>
 						)}
 					</View>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResult } from '../../api/elections/results';
 import { ElectionFrame } from '../../components/election/ElectionFrame';
+import { GroupLink } from '../../components/election/GroupLink';
 import { RuleFact } from '../../components/election/RuleFact';
 import { TurnoutCard } from '../../components/election/TurnoutCard';
 import { VerdictCard } from '../../components/election/VerdictCard';
@@ -93,6 +94,7 @@ function Results({
 			<ScreenBody>
 				{closedOnBallot && <ClosedOnBallotNotice election={election} />}
 				<Heading size="title">{election.title}</Heading>
+				<GroupLink group={election.group} />
 				{content()}
 				{hasReport && election.canManage && <ShareNamesButton election={election} />}
 			</ScreenBody>

@@ -45,6 +45,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 	const request = useRequestCode();
 	const services = useServices();
 	const ending = useObserved(services.session.ending);
+	const isInvited = useObserved(services.session.heldInvite) !== null;
 	const [{ typed, country }, setValues] = useState(() => initialValues(services));
 	const [hasTried, setTried] = useState(false);
 	const phone = parsePhone(typed, country);
@@ -65,7 +66,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>): ReactNode {
 				<StepHeading
 					step="phone"
 					title={t('signIn.welcome')}
-					text={ending ? undefined : t('signIn.intro')}
+					text={ending ? undefined : t(isInvited ? 'signIn.invited' : 'signIn.intro')}
 				/>
 				{ending && (
 					<Callout

@@ -1,11 +1,11 @@
 import type { Election } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/ui/AppText';
-import { Icon } from '../../components/ui/Icon';
-import { Tappable } from '../../components/ui/Tappable';
 import { useStack } from '../../routes';
 import { useLook } from '../../theme/useLook';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 
 export function GroupLink({ group }: Pick<Election, 'group'>): ReactNode {
 	const { t } = useTranslation();
