@@ -20,15 +20,17 @@ export function followingTables(data) {
 					.map(({ id }) => id)
 					.slice(0, limit);
 			},
-			roles: (rollIds) =>
-				groups
-					.where(({ id }) => rollIds.includes(id))
-					.flatMap(({ id: groupId }) =>
-						Object.entries({
-							organizer: organizers.where({ groupId }),
-							removed: participants.where({ rollId: groupId, state: 'rejected' }),
-						}).flatMap(([role, rows]) => rows.map(({ userId }) => ({ groupId, userId, role }))),
-					),
+			groupFacts: (id) =>
+				groups.where({ id }).flatMap((group) => {
+					const about =
+						(fact) =>
+						({ userId }) => ({ groupId: group.id, userId, fact });
+					return [
+						about(JSON.stringify(group))({ userId: null }),
+						...organizers.where({ groupId: group.id }).map(about('organizer')),
+						...participants.where({ rollId: group.id, state: 'rejected' }).map(about('removed')),
+					];
+				}),
 			pulses: (rollIds, endedBefore) =>
 				elections
 					.where((row) => rollIds.includes(row.id) || rollIds.includes(row.groupId))

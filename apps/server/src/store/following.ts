@@ -8,11 +8,13 @@ export interface ElectionPulse extends Pick<
 	readonly isCounted: boolean;
 }
 
-/** A place in a group that someone else can give a member, who is not waiting to hear of it. */
-export interface GroupRole {
+/** Something about a group that an organizer can change while its members are not asking. */
+export interface GroupFact {
 	readonly groupId: string;
-	readonly userId: string;
-	readonly role: 'organizer' | 'removed';
+	/** Whom it concerns, or null for everyone. */
+	readonly userId: string | null;
+	/** That they organize it or were removed, or for everyone its settings. Only ever compared. */
+	readonly fact: string;
 }
 
 export interface FollowingTables {
@@ -21,6 +23,6 @@ export interface FollowingTables {
 		rollIdsOf(userId: string, limit: number): Promise<string[]>;
 		/** The published elections that these ids name or hold, unless they ended before a time. */
 		pulses(rollIds: readonly string[], endedBefore: Date): Promise<ElectionPulse[]>;
-		roles(rollIds: readonly string[]): Promise<GroupRole[]>;
+		groupFacts(rollIds: readonly string[]): Promise<GroupFact[]>;
 	};
 }

@@ -18,11 +18,12 @@ const PULSES = `
 	FROM elections e
 	WHERE (id = ANY($1) OR group_id = ANY($1)) AND was_published AND (closed_at < $2) IS NOT TRUE`;
 
-const ROLES = `
-	SELECT group_id AS "groupId", user_id AS "userId", 'organizer' AS role
+const GROUP_FACTS = `
+	SELECT group_id AS "groupId", user_id AS "userId", 'organizer' AS fact
 	FROM organizers WHERE group_id = ANY($1)
 	UNION ALL SELECT roll_id, user_id, 'removed' FROM participants
-	WHERE state = 'rejected' AND roll_id IN (SELECT id FROM groups WHERE id = ANY($1))`;
+	WHERE state = 'rejected' AND roll_id IN (SELECT id FROM groups WHERE id = ANY($1))
+	UNION ALL SELECT id, NULL, g::text FROM groups g WHERE id = ANY($1)`;
 
 export function followingTables(db: EntityManager): FollowingTables {
 	return {
@@ -30,7 +31,7 @@ export function followingTables(db: EntityManager): FollowingTables {
 			rollIdsOf: async (userId, limit) =>
 				(await db.query<{ id: string }[]>(ROLL_IDS, [userId, limit])).map(({ id }) => id),
 			pulses: (rollIds, endedBefore) => db.query(PULSES, [rollIds, endedBefore]),
-			roles: (rollIds) => db.query(ROLES, [rollIds]),
+			groupFacts: (rollIds) => db.query(GROUP_FACTS, [rollIds]),
 		},
 	};
 }

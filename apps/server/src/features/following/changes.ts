@@ -18,7 +18,7 @@ import { presentGroup } from '../../domain/present-group';
 import { presentResult } from '../../domain/present-result';
 import { Refusal } from '../../domain/refusal';
 import type { ElectionView } from '../../store/elections';
-import { Watcher, type Marks, type RoleMark } from './watcher';
+import type { GroupMark, Marks, Watcher } from './watcher';
 
 // Turnout moves with every ballot, so a phone hears of it only about this often.
 const TURNOUT_EVERY_MS = TIMING.liveResultsMs;
@@ -27,7 +27,7 @@ interface Follower extends Claims {
 	readonly hasLeft: () => boolean;
 }
 
-/** Holds a phone's request until an election that it follows, or its own role, has changed. */
+/** Holds a phone's request until an election or group that it follows has changed. */
 export class ChangeFeed {
 	// A whole room asks at once. Kept briefly, because a name in it can be deleted.
 	private readonly results = new LRUCache<string, Result, ElectionView>({
@@ -65,14 +65,17 @@ export class ChangeFeed {
 		const hasWaited = (ms: number): boolean => performance.now() - start >= ms;
 		const isNew = ({ stage, turnout }: Marks): boolean =>
 			!isKnown(stage) || (!isKnown(turnout) && hasWaited(turnoutAfterMs));
-		const isNewRole = ({ mark }: RoleMark): boolean => !seen.has(mark);
+		const isNewInGroup = ({ mark }: GroupMark): boolean => !isKnown(mark);
 
 		for (;;) {
 			const reading = await this.watcher.until(
 				follower.userId,
 				rollIds,
-				({ elections, roles }) =>
-					follower.hasLeft() || hasWaited(holdMs) || elections.some(isNew) || roles.some(isNewRole),
+				({ elections, groups }) =>
+					follower.hasLeft() ||
+					hasWaited(holdMs) ||
+					elections.some(isNew) ||
+					groups.some(isNewInGroup),
 			);
 			if (!reading || follower.hasLeft()) throw new Refusal('busy', { retryAfterMs: SECOND });
 			const news = [...new Set(reading.elections.filter(isNew))];
@@ -81,12 +84,16 @@ export class ChangeFeed {
 				const isTold = items.some(({ election }) => election.id === electionId);
 				(isTold ? seen : withheld).add(stage).add(turnout);
 			}
-			const groups = await this.groupsOf(reading.roles.filter(isNewRole), follower);
+			const groupNews = reading.groups.filter(isNewInGroup);
+			const groups = await this.groupsOf(groupNews, follower);
+			for (const { groupId, mark } of groupNews) {
+				(groups.some(({ id }) => id === groupId) ? seen : withheld).add(mark);
+			}
 			if (items.length + groups.length === 0 && !hasWaited(holdMs)) continue;
 			const current = reading.elections
 				.flatMap(({ stage, turnout }) => [stage, turnout])
-				.filter((mark) => seen.has(mark))
-				.concat(reading.roles.map(({ mark }) => mark));
+				.concat(reading.groups.map(({ mark }) => mark))
+				.filter((mark) => seen.has(mark));
 			return { items, groups, following: { rollIds, seen: current.join(' ') } };
 		}
 	}
@@ -109,12 +116,14 @@ export class ChangeFeed {
 		return changes;
 	}
 
-	private async groupsOf(roles: readonly RoleMark[], claims: Claims): Promise<Group[]> {
-		if (roles.length === 0) return [];
+	private async groupsOf(news: readonly GroupMark[], claims: Claims): Promise<Group[]> {
+		if (news.length === 0) return [];
 		const { context } = this;
 		const account = await accountOf(context, claims);
-		const ids = roles.map(({ groupId }) => groupId);
+		const ids = news.map(({ groupId }) => groupId);
 		const views = await context.store.groups.views(ids, account.id);
-		return views.map((view) => presentGroup(context, account, view));
+		return views
+			.map((view) => presentGroup(context, account, view))
+			.filter(({ me, canManage }) => me || canManage);
 	}
 }

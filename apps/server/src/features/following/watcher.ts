@@ -19,15 +19,15 @@ export interface Marks {
 	readonly isCounted: boolean;
 }
 
-export interface RoleMark {
+export interface GroupMark {
 	readonly groupId: string;
 	readonly mark: string;
 }
 
 interface Reading {
 	readonly elections: readonly Marks[];
-	/** The waiting user's own. */
-	readonly roles: readonly RoleMark[];
+	/** Those that concern the waiting user. */
+	readonly groups: readonly GroupMark[];
 }
 
 interface Waiter {
@@ -38,19 +38,28 @@ interface Waiter {
 	toldAt: number;
 }
 
-function marksOf({ keys, clock }: Context, pulse: ElectionPulse): Marks {
+const digestOf = ({ keys }: Context, ...parts: unknown[]): string =>
+	keys.hash('mark', JSON.stringify(parts)).slice(0, 8);
+
+function marksOf(context: Context, pulse: ElectionPulse): Marks {
 	const { id, groupId, opensAt, closesAt, isCounted, headcount } = pulse;
-	const digest = (...parts: unknown[]): string =>
-		keys.hash('mark', id, JSON.stringify(parts)).slice(0, 8);
 	return {
 		electionId: id,
-		stage: digest(statusAt(pulse, clock.now()), groupId, opensAt, closesAt, isCounted),
-		turnout: digest(headcount),
+		stage: digestOf(
+			context,
+			id,
+			statusAt(pulse, context.clock.now()),
+			groupId,
+			opensAt,
+			closesAt,
+			isCounted,
+		),
+		turnout: digestOf(context, id, headcount),
 		isCounted,
 	};
 }
 
-/** Reads, for all of this process's waiting phones at once, how their elections and roles stand. */
+/** Reads, for all of this process's waiting phones at once, how their elections and groups stand. */
 export class Watcher {
 	private readonly waiters = new Set<Waiter>();
 	private lastStages = new Set<string>();
@@ -112,7 +121,7 @@ export class Watcher {
 			[...watched],
 			new Date(clock.now().getTime() - RECENT_MS),
 		);
-		const roles = await store.following.roles([...watched]);
+		const facts = await store.following.groupFacts([...watched]);
 		const byRoll = new Map([...watched].map((id): [string | null, Marks[]] => [id, []]));
 		const changed = new Set<string | null>();
 		const { lastStages } = this;
@@ -125,12 +134,12 @@ export class Watcher {
 				if (!lastStages.has(marks.stage)) changed.add(id);
 			}
 		}
-		const byUser = new Map<string, RoleMark[]>();
-		for (const { groupId, userId, role } of roles) {
-			const mark = `${role}:${groupId}`;
-			byUser.set(userId, [...(byUser.get(userId) ?? []), { groupId, mark }]);
-			this.lastStages.add(userId + mark);
-			if (!lastStages.has(userId + mark)) changed.add(groupId);
+		const groupMarks = new Map<string, GroupMark>();
+		for (const { groupId, userId, fact } of facts) {
+			const mark = digestOf(this.context, groupId, userId, fact);
+			groupMarks.set(groupId + (userId ?? ''), { groupId, mark });
+			this.lastStages.add(mark);
+			if (!lastStages.has(mark)) changed.add(groupId);
 		}
 
 		const now = performance.now();
@@ -141,7 +150,9 @@ export class Watcher {
 			const { userId, rollIds } = waiter;
 			waiter.tell({
 				elections: rollIds.flatMap((id) => byRoll.get(id) ?? []),
-				roles: byUser.get(userId)?.filter(({ groupId }) => rollIds.includes(groupId)) ?? [],
+				groups: rollIds.flatMap((id) =>
+					[id, id + userId].flatMap((key) => groupMarks.get(key) ?? []),
+				),
 			});
 		}
 	}
