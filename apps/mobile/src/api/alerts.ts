@@ -3,6 +3,7 @@ import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack
 import { useSignedIn } from '../session/services';
 import { RARE_POLL_MS, useFollowing } from './following/following';
 import { usePaged, type Paged } from './paged';
+import { expectInvitation } from './rolls/pending-invitations';
 
 const PATH = '/alerts';
 const POLL_MS = 30 * SECOND;
@@ -14,6 +15,7 @@ export interface Alerts extends Paged<Alert, AlertPage> {
 }
 
 export function useAlerts(): Alerts {
+	const { queryClient } = useSignedIn();
 	const isFollowing = useFollowing([]);
 	const { items, query } = usePaged<Alert, AlertPage>(
 		PATH,
@@ -22,6 +24,12 @@ export function useAlerts(): Alerts {
 			refetchInterval: ({ state }) => {
 				if (state.isInvalidated) return SOON_MS;
 				return isFollowing && state.data ? RARE_POLL_MS : POLL_MS;
+			},
+			onPage(page) {
+				if (page.items.some(({ kind, read }) => kind === 'invite' && !read)) {
+					expectInvitation(queryClient);
+				}
+				return page;
 			},
 		},
 	);

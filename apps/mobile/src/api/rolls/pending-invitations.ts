@@ -2,15 +2,24 @@ import { SECOND, type PendingInvitation } from '@quorate/core';
 import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useSignedIn } from '../../session/services';
 import { expectAlerts } from '../alerts';
-import { untilRarePoll, useFollowing } from '../following/following';
+import { useFollowing } from '../following/following';
 import { changeCachedLists, usePaged, type Paged } from '../paged';
 import { ONCE_MORE_IF_LOST } from '../retrying';
 
 const PATH = '/invitations';
 
 export function usePendingInvitations(enabled: boolean): Paged<PendingInvitation> {
-	const refetchInterval = useFollowing([]) ? untilRarePoll : 30 * SECOND;
-	return usePaged<PendingInvitation>(PATH, {}, { enabled, refetchInterval });
+	const isFollowing = useFollowing([]);
+	return usePaged<PendingInvitation>(
+		PATH,
+		{},
+		{ enabled, refetchInterval: ({ state }) => !(isFollowing && state.data) && 30 * SECOND },
+	);
+}
+
+/** While a phone follows, it learns of a new invitation from the alert that comes with it. */
+export function expectInvitation(queryClient: QueryClient): void {
+	void queryClient.invalidateQueries({ queryKey: [PATH] }, { cancelRefetch: false });
 }
 
 /** Drops the invitation to an election or group that has been answered. */

@@ -18,7 +18,8 @@ import { presentGroup } from '../../domain/present-group';
 import { presentResult } from '../../domain/present-result';
 import { Refusal } from '../../domain/refusal';
 import type { ElectionView } from '../../store/elections';
-import type { GroupMark, Marks, Watcher } from './watcher';
+import type { GroupMark, Marks } from './marks';
+import type { Watcher } from './watcher';
 
 // Turnout moves with every ballot, so a phone hears of it only about this often.
 const TURNOUT_EVERY_MS = TIMING.liveResultsMs;
