@@ -52,9 +52,10 @@ export class Phone {
 		await steps[0].hover();
 		let timestamp = Date.now() / 1000;
 		let box;
-		for (const step of steps) {
+		for (const [turn, step] of steps.entries()) {
 			if (typeof step === 'function') await step();
-			else box = await step.boundingBox();
+			// A control that is tapped twice may be gone by the second tap.
+			else if (String(step) !== String(steps[turn - 1])) box = await step.boundingBox();
 			const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2, timestamp };
 			for (const type of ['mousePressed', 'mouseReleased'] as const) {
 				await input.send('Input.dispatchMouseEvent', {
@@ -85,7 +86,8 @@ export class Phone {
 	/** Waits for the app to have stored this text, then starts it anew. */
 	async restart(onceStored = '') {
 		await expect.poll(this.stored).toMatch(onceStored);
-		await this.page.reload();
+		// Chromium drops a reload that meets one of the app's own steps through the history.
+		await expect(() => this.page.reload()).toPass();
 	}
 
 	async returnToApp() {
