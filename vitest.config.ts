@@ -14,6 +14,7 @@ export default defineConfig({
 				test: {
 					name: 'rules',
 					include: ['{packages,apps}/*/test/*.test.ts', 'test/{app,phones}/*.test.ts'],
+					isolate: false,
 				},
 			},
 			{
