@@ -26,4 +26,4 @@ const project = (platform) => ({
 	],
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 90_000 };
+export default { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };

@@ -8,7 +8,8 @@ import { Session } from '../../apps/mobile/src/session/session';
 import { startTestServer } from '../support/test-server';
 import { scriptedDevice } from './scripted-device';
 
-configure({ asyncUtilTimeout: 20_000 });
+// Without Jest's cache, a screen is compiled when it is first opened.
+configure({ asyncUtilTimeout: 60_000 });
 
 export const isAndroid = Platform.OS === 'android';
 export let server;
@@ -51,8 +52,12 @@ const pressing =
 	(role) =>
 	async (...names) => {
 		for (const name of names) {
+			const wanted = { name, disabled: false };
+			// Looked up again, because a render just after the wait can replace what it found.
+			do await screen.findAllByRole(role, wanted);
+			while (screen.queryAllByRole(role, wanted).length === 0);
 			// A sheet comes last, and may repeat the name of the button that opened it.
-			fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+			fireEvent.press(screen.getAllByRole(role, wanted).at(-1));
 		}
 	};
 
