@@ -7,14 +7,11 @@ import type { Plugin, UserConfig } from 'vite';
 const require = createRequire(import.meta.url);
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-// Without it, dragging does nothing.
+// Without it, dragging does nothing: the list's animation hooks name no dependencies.
 const worklets = {
 	name: 'worklets',
 	transform: {
-		filter: {
-			id: /node_modules\/react-native-(reanimated|worklets|gesture-handler|reorderable-list)\/.*\.js$/,
-			code: /worklet|useAnimated|useDerivedValue|useFrameCallback|Gesture\./,
-		},
+		filter: { id: /node_modules\/react-native-reorderable-list\/.*\.js$/ },
 		async handler(code: string, filename: string) {
 			const options = {
 				filename,
