@@ -13,7 +13,7 @@ const CONTACTS = [
 ];
 
 // Session storage makes each tab a phone of its own.
-const browser = browserDevice(sessionStorage);
+const browser = browserDevice(sessionStorage, previewCamera);
 
 const network: Network = {
 	watch(listener) {
@@ -26,7 +26,6 @@ const network: Network = {
 /** The browser's real parts, with stand-ins for what only a phone has. */
 export const previewDevice: Device = {
 	...browser,
-	camera: previewCamera,
 	network,
 	// A reload is a restart.
 	tab: browser.tab && { ...browser.tab, placeBeforeReload: null },

@@ -1,9 +1,7 @@
+import type { SelfieCamera } from '@quorate/mobile/src/device/camera';
 import type { Device, Locale, Network } from '@quorate/mobile/src/device/device';
 import { announce } from './announce';
 import { browserTab } from './browser-tab';
-import { faceCheck } from './face-check';
-import { fileCamera } from './file-camera';
-import { liveCamera, openFrontCamera } from './live-camera';
 import { fillWindow, keepAwake } from './screen';
 import { copy, share } from './sharing';
 import { storageIn, vaultIn } from './storage';
@@ -29,10 +27,9 @@ const locale: Locale = {
 };
 
 /** A browser's real parts. It has no address book, and no page can open its settings. */
-export function browserDevice(area: Storage): Device {
+export function browserDevice(area: Storage, camera: SelfieCamera): Device {
 	return {
-		camera:
-			'mediaDevices' in navigator ? liveCamera(openFrontCamera, faceCheck) : fileCamera(faceCheck),
+		camera,
 		tokenVault: vaultIn(area),
 		storage: storageIn(area),
 		network,
