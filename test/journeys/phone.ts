@@ -1,22 +1,14 @@
 import { expect, type Page } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 // A little more than the app takes for one.
-const DOUBLE_TAP = { ms: 410, points: 60 };
-
-/** Runs in the page. Waits only if a click on the element now would be half of a double tap. */
-async function outlastDoubleTap(element, { ms, points }) {
-	window.noteClick ??= (event) => (window.lastClick = event);
-	addEventListener('click', window.noteClick, true);
-	if (!window.lastClick) return;
-	element.scrollIntoViewIfNeeded();
-	const { x, y, timeStamp } = window.lastClick;
-	const box = element.getBoundingClientRect();
-	if (Math.hypot(box.x + box.width / 2 - x, box.y + box.height / 2 - y) > points) return;
-	await new Promise((resolve) => setTimeout(resolve, timeStamp + ms - performance.now()));
-}
+const DOUBLE_TAP_MS = 410;
 
 /** One person's phone, driven by the names that a screen reader gives its controls. */
 export class Phone {
+	/** Resolves once a tap can no longer be taken for the second half of the last one. */
+	private fingerLifted = Promise.resolve();
+
 	constructor(
 		readonly page: Page,
 		readonly server,
@@ -33,8 +25,9 @@ export class Phone {
 
 	/** Use it in place of `click`, which can be fast enough to count as half of a double tap. */
 	async press(control) {
-		await control.evaluate(outlastDoubleTap, DOUBLE_TAP);
+		await this.fingerLifted;
 		await control.click();
+		this.fingerLifted = sleep(DOUBLE_TAP_MS);
 	}
 
 	async tap(...names) {
@@ -47,7 +40,7 @@ export class Phone {
 	 */
 	async tapFast(...steps) {
 		const input = await this.page.context().newCDPSession(this.page);
-		await steps[0].evaluate(outlastDoubleTap, DOUBLE_TAP);
+		await this.fingerLifted;
 		await expect(steps[0]).toBeEnabled();
 		await steps[0].hover();
 		let timestamp = Date.now() / 1000;
@@ -67,6 +60,7 @@ export class Phone {
 			}
 			timestamp += 0.15;
 		}
+		this.fingerLifted = sleep(Math.max(timestamp * 1000 - Date.now(), 0) + DOUBLE_TAP_MS);
 	}
 
 	tab = (name) => this.press(this.control('tab', new RegExp(`^${name}`)));
