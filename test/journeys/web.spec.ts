@@ -8,9 +8,6 @@ import { newPhone, options } from '../support/people';
 import { test } from './built-site';
 import { inspect } from './inspect';
 
-// In one worker, which builds once.
-test.describe.configure({ mode: 'default' });
-
 const LAPTOP = { viewport: { width: 1280, height: 720 } };
 
 async function scan({ page }) {
@@ -19,6 +16,12 @@ async function scan({ page }) {
 		.raw();
 	const { data, info } = await picture.toBuffer({ resolveWithObject: true });
 	return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
+}
+
+/** Runs in the page. */
+function goBack() {
+	history.back();
+	return new Promise((resolve) => addEventListener('popstate', () => resolve(null)));
 }
 
 /** A finger that rests on the control, and then slides up the screen. */
@@ -99,7 +102,15 @@ test('a stranger scans the chair’s screen, signs up and votes', async ({ site,
 		await expect(phone.control('radio', 'No')).toBeChecked();
 		await phone.page.reload();
 		await expect(phone.control('radio', 'No')).not.toBeChecked();
-		await phone.page.goBack();
+	});
+
+	await test.step('Back counts also while the page is still loading', async () => {
+		await phone.page.route(
+			'**/MemberScreens*',
+			(route) => phone.page.evaluate(goBack).then(() => route.continue()),
+			{ times: 1 },
+		);
+		await phone.page.reload();
 		await phone.tap('Vote now');
 	});
 

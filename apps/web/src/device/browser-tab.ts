@@ -11,6 +11,7 @@ const entryDepth = (): number | undefined => (history.state as { depth?: number 
 export function browserTab(): BrowserTab {
 	const sheets = new Set<() => void>();
 	let screens: ShownScreens | undefined;
+	const wasReloaded = entryDepth() !== undefined;
 	let depth = entryDepth() ?? 0;
 	let isRewinding = false;
 
@@ -23,27 +24,36 @@ export function browserTab(): BrowserTab {
 			return;
 		}
 		const address = document.baseURI + screens.path;
-		history.replaceState({ depth }, '', address);
+		// Browsers limit how often a page may write to its history.
+		if (entryDepth() !== depth || location.href !== address) {
+			history.replaceState({ depth }, '', address);
+		}
 		while (depth < wanted) history.pushState({ depth: ++depth }, '', address);
 	}
 	// A sheet often closes in the same moment as a screen opens, which needs no change at all.
 	const matchHistorySoon = (): void => void setTimeout(matchHistory);
 
+	function goBack(steps: number): void {
+		const openSheets = [...sheets];
+		for (let step = 0; step < steps; step += 1) (openSheets.pop() ?? screens?.goBack)?.();
+		matchHistorySoon();
+	}
+
 	window.addEventListener('popstate', () => {
 		const stepsBack = isRewinding ? 0 : depth - (entryDepth() ?? 0);
 		depth = entryDepth() ?? 0;
 		isRewinding = false;
-		const openSheets = [...sheets];
-		for (let step = 0; step < stepsBack; step += 1) (openSheets.pop() ?? screens?.goBack)?.();
-		matchHistorySoon();
+		goBack(stepsBack);
 	});
 
 	return {
-		placeBeforeReload: entryDepth() === undefined ? null : sessionStorage.getItem(PLACE_KEY),
+		placeBeforeReload: wasReloaded ? sessionStorage.getItem(PLACE_KEY) : null,
 		showScreens(shown) {
+			// Back may have been pressed while the page was loading.
+			const missedSteps = wasReloaded && !screens ? shown.depth - depth : 0;
 			screens = shown;
-			matchHistorySoon();
 			sessionStorage.setItem(PLACE_KEY, shown.place);
+			goBack(missedSteps);
 		},
 		showSheet(dismiss) {
 			sheets.add(dismiss);
