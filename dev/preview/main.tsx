@@ -29,7 +29,7 @@ createRoot(document.body.appendChild(document.createElement('div'))).render(
 				<App device={previewDevice} serverUrl={API_PATH} />
 			)}
 		</main>
-		{!isInFrame && <Panel />}
+		{!isInFrame && <Panel startsOpen={isWide} />}
 	</div>,
 );
 if (isWide && !isInFrame) history.replaceState(null, '', '/');

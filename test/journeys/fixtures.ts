@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import express from 'express';
 import { preview } from 'vite';
 import { preparePhone } from '../../dev/server/chromium';
 import { panelRoutes } from '../../dev/server/panel-routes';
@@ -9,24 +10,28 @@ import { Phone } from './phone';
 export { expect };
 
 export const test = base.extend({
-	/** Each journey has its own server, database and clock. */
-	// eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-	async server({}, provide) {
-		const server = await startTestServer('postgres');
+	store: ['memory', { option: true }],
+
+	/** Each journey has its own server, store and clock. */
+	async server({ store }, provide) {
+		const server = await startTestServer(store);
 		server.scheduler.start();
 		await provide(server);
 		await server.stop();
 	},
 
-	/** Opens the app on a new phone, signed in as `person` if one is given. */
+	/** Opens the app on a new phone, signed in as `person` if one is given. With `clock`, its time starts there and can be moved. */
 	async openPhone({ browser, server }, provide) {
-		const site = await preview(servedPreview('production', 0, server.url, panelRoutes(server)));
+		// Vite would compress the script anew for each phone.
+		const routes = panelRoutes(server).use(express.static('dev/preview/dist'));
+		const site = await preview(servedPreview('production', 0, server.url, routes));
 		const pages = [];
 		const crashes = [];
-		await provide(async (person, { link = '', switches, ...options } = {}) => {
+		await provide(async (person, { link = '', switches, clock, ...options } = {}) => {
 			const page = await browser.newPage(options);
 			pages.push(page);
 			page.on('pageerror', (error) => crashes.push(error));
+			if (clock) await page.clock.install({ time: clock });
 			await preparePhone(page, person?.signIn, switches);
 			await page.goto(site.resolvedUrls.local[0] + link);
 			return new Phone(page, server);

@@ -46,9 +46,8 @@ test('behind a proxy that holds no request, a phone polls and is not offline', a
 	openPhone,
 }) => {
 	const { member, publish } = await memberOfClub(server);
-	const phone = await openPhone(member);
+	const phone = await openPhone(member, { clock: Date.now() });
 	await phone.sees('Nothing to vote on');
-	await phone.page.clock.install();
 	await phone.page.route('**/changes', (route) => route.fulfill({ status: 504 }));
 	const refused = phone.page.waitForResponse('**/changes');
 	await phone.restart();

@@ -86,9 +86,7 @@ test('only the server closes a vote: not a wrong clock, and not one that has mis
 }) => {
 	const closesAt = server.fromNow(10 * MINUTE);
 	const { chair, voters, path } = await server.meeting(1, { closesAt });
-	const phone = await openPhone(voters[0]);
-	await phone.page.clock.install({ time: Date.now() + HOUR });
-	await phone.restart();
+	const phone = await openPhone(voters[0], { clock: Date.now() + HOUR });
 	await expect.poll(phone.stored).toMatch(/clock-offset":"-3\d{6}/);
 	await phone.sees('Adopt the budget');
 	await phone.goOffline();
@@ -120,9 +118,7 @@ test('a busy server is not offline: a first load tries again, and polls back off
 	openPhone,
 }) => {
 	const { voters } = await server.meeting(2, { type: 'open' });
-	const phone = await openPhone(voters[0]);
-	await phone.page.clock.install();
-	await phone.restart();
+	const phone = await openPhone(voters[0], { clock: Date.now() });
 	const asked = [];
 	phone.page.on('request', (request) =>
 		asked.push(...(/candidates|health/.exec(request.url()) ?? [])),

@@ -99,7 +99,11 @@ export class Phone {
 		await this.tap('Dev');
 	}
 
-	goOffline = () => this.page.route('**/api/**', (route) => route.abort());
+	/** Also cuts the requests under way, one of which may be waiting for news. */
+	async goOffline() {
+		await this.page.route('**/api/**', (route) => route.abort());
+		await this.page.evaluate(() => window.stop());
+	}
 
 	async goOnline() {
 		await this.page.unroute('**/api/**');

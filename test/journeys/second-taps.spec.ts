@@ -78,9 +78,7 @@ const tops = (controls) => Promise.all(controls.map(async (one) => (await one.bo
 
 /** Opens a phone whose next poll can be brought forward. */
 async function openPolling(openPhone, person) {
-	const phone = await openPhone(person);
-	await phone.page.clock.install();
-	await phone.restart();
+	const phone = await openPhone(person, { clock: Date.now() });
 	return { phone, poll: () => phone.page.clock.fastForward(10 * SECOND) };
 }
 

@@ -24,18 +24,18 @@ async function signInAs(phone: string): Promise<void> {
 	location.reload();
 }
 
-export function Panel(): ReactNode {
-	const [isOpen, setOpen] = useState(false);
+export function Panel({ startsOpen }: { readonly startsOpen: boolean }): ReactNode {
+	const [isOpen, setOpen] = useState(startsOpen);
 	const [state, setState] = useState<PanelState>({ texts: [], smsFails: false });
 	const [problem, setProblem] = useState('');
 
 	useEffect(() => {
-		const timer = setInterval(
-			() => void callPanel<PanelState>('state').then(setState, () => {}),
-			1000,
-		);
+		if (!isOpen) return;
+		const read = (): void => void callPanel<PanelState>('state').then(setState, () => {});
+		const timer = setInterval(read, 1000);
+		read();
 		return () => clearInterval(timer);
-	}, []);
+	}, [isOpen]);
 
 	function failTexts(on: boolean): void {
 		setState({ ...state, smsFails: on });

@@ -69,12 +69,11 @@
 }
 
 @media (min-width: 800px) {
-	.panel-handle {
+	.panel-handle[aria-expanded='true'] {
 		display: none;
 	}
 	.panel-body {
 		position: static;
-		display: block;
 		width: 320px;
 		height: min(864px, 100dvh - 28px);
 		border-radius: 16px;
