@@ -32,15 +32,16 @@ export function accountTables({ users, selfies, signInCodes, sessions, refreshTo
 		},
 		counters: {
 			findAll: (key) => counters.where({ key }),
-			add(key, amount, now, windowMs) {
-				const running = counters.find(
-					(row) => row.key === key && row.expiresAt > now && row.count > 0,
-				);
-				const count = Math.max(0, (running?.count ?? 0) + amount);
-				const expiresAt = running?.expiresAt ?? new Date(now.getTime() + windowMs);
-				counters.replace({ key }, { key, count, expiresAt });
-				return { count, expiresAt };
-			},
+			add: (asked, amount, now) =>
+				asked.map(({ key, windowMs }) => {
+					const running = counters.find(
+						(row) => row.key === key && row.expiresAt > now && row.count > 0,
+					);
+					const count = Math.max(0, (running?.count ?? 0) + amount);
+					const expiresAt = running?.expiresAt ?? new Date(now.getTime() + windowMs);
+					counters.replace({ key }, { key, count, expiresAt });
+					return { key, count, expiresAt };
+				}),
 		},
 		expired: {
 			remove(now) {

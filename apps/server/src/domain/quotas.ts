@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@quorate/core';
 import type { Context } from '../context';
 import { tellOperator } from '../messaging/tell-operator';
+import type { Counter } from '../store/accounts';
 import type { Transaction } from '../store/store';
 import { Refusal } from './refusal';
 
@@ -71,6 +72,23 @@ function reportLimit(context: Context, what: string, max: number, until: Date): 
 	);
 }
 
+const withKeys = ({ keys }: Context, quotas: readonly Quota[]): (Quota & { key: string })[] =>
+	quotas.map((quota) => ({ ...quota, key: keys.hash('counter', ...quota.of) }));
+
+/** In one statement, because a hall that signs in together queues on the counters that it shares. */
+async function addTo(
+	context: Context,
+	tx: Transaction,
+	quotas: readonly Quota[],
+	amount: number,
+): Promise<(Quota & Counter)[]> {
+	const keyed = withKeys(context, quotas);
+	const counters = await tx.counters.add(keyed, amount, context.clock.now());
+	return keyed.flatMap((quota) =>
+		counters.filter(({ key }) => key === quota.key).map((counter) => ({ ...quota, ...counter })),
+	);
+}
+
 /** A refusal fails the transaction, so a refused request uses up nothing. A negative amount gives back. */
 export async function spend(
 	context: Context,
@@ -78,15 +96,7 @@ export async function spend(
 	quotas: readonly Quota[],
 	amount: number = 1,
 ): Promise<void> {
-	const { clock, keys } = context;
-	const now = clock.now();
-	for (const { of, max, windowMs, reported } of quotas) {
-		const { count, expiresAt } = await tx.counters.add(
-			keys.hash('counter', ...of),
-			amount,
-			now,
-			windowMs,
-		);
+	for (const { count, max, expiresAt, reported } of await addTo(context, tx, quotas, amount)) {
 		if (amount > 0 && count > max) {
 			if (reported) reportLimit(context, reported, max, expiresAt);
 			throw new Refusal('too_often', { retryAfterMs: expiresAt.getTime() - now.getTime() });
@@ -114,16 +124,9 @@ export async function spendUpTo(
 	quotas: readonly Quota[],
 	wanted: number,
 ): Promise<number> {
-	const { clock, keys } = context;
 	let allowed = wanted;
-	for (const { of, max, windowMs, reported } of quotas) {
-		// Adding nothing locks the counter, so it stays as read.
-		const { count, expiresAt } = await tx.counters.add(
-			keys.hash('counter', ...of),
-			0,
-			clock.now(),
-			windowMs,
-		);
+	// Adding nothing locks the counters, so they stay as read.
+	for (const { count, max, expiresAt, reported } of await addTo(context, tx, quotas, 0)) {
 		if (reported && count + wanted > max) reportLimit(context, reported, max, expiresAt);
 		allowed = Math.min(allowed, Math.max(0, max - count));
 	}
@@ -133,15 +136,15 @@ export async function spendUpTo(
 
 /** For each quota, in one read: the refusal that spending from it would give, or null. */
 export async function refusalsOf(
-	{ clock, keys }: Context,
+	context: Context,
 	tx: Transaction,
 	quotas: readonly Quota[],
 ): Promise<(Refusal | null)[]> {
-	const keyed = quotas.map(({ of, max }) => ({ key: keys.hash('counter', ...of), max }));
+	const keyed = withKeys(context, quotas);
 	const counters = await tx.counters.findAll(keyed.map(({ key }) => key));
 	return keyed.map(({ key, max }) => {
 		const spent = counters.find((counter) => counter.key === key && counter.count >= max);
-		const retryAfterMs = (spent?.expiresAt.getTime() ?? 0) - clock.now().getTime();
+		const retryAfterMs = (spent?.expiresAt.getTime() ?? 0) - context.clock.now().getTime();
 		return retryAfterMs > 0 ? new Refusal('too_often', { retryAfterMs }) : null;
 	});
 }

@@ -6,8 +6,9 @@ async function tellOncePerHour(
 	subject: string,
 	paragraphs: readonly string[],
 ): Promise<void> {
-	const { count } = await store.counters.add(`notice: ${subject}`, 1, clock.now(), HOUR);
-	if (count > 1) return;
+	const counter = { key: `notice: ${subject}`, windowMs: HOUR };
+	const [told] = await store.counters.add([counter], 1, clock.now());
+	if (told?.count !== 1) return;
 	log.warn(subject);
 	const footer = `The Quorate server at ${settings.PUBLIC_URL} sends this notice at most once an hour.`;
 	await mail?.sendToOperator(subject, [...paragraphs, footer].join('\n\n'));

@@ -43,6 +43,7 @@ export interface RefreshTokenRecord {
 }
 
 export interface Counter {
+	readonly key: string;
 	readonly count: number;
 	readonly expiresAt: Date;
 }
@@ -78,9 +79,13 @@ export interface AccountTables {
 		markUsed(hash: string): Promise<void>;
 	};
 	readonly counters: {
-		findAll(keys: readonly string[]): Promise<(Counter & { key: string })[]>;
-		/** Adds to a count, which starts anew, for `windowMs`, once it has expired. */
-		add(key: string, amount: number, now: Date, windowMs: number): Promise<Counter>;
+		findAll(keys: readonly string[]): Promise<Counter[]>;
+		/** Adds to each count, and locks them in this order. One that has expired starts anew, for `windowMs`. */
+		add(
+			counters: readonly { key: string; windowMs: number }[],
+			amount: number,
+			now: Date,
+		): Promise<Counter[]>;
 	};
 	readonly expired: {
 		/** Removes expired codes, tokens and counters, and sessions left without a token. */

@@ -64,7 +64,7 @@ export const RefreshTokens = table<RefreshTokenRecord>(
 	{ indices: [{ columns: ['sessionId'] }, { columns: ['expiresAt'] }] },
 );
 
-export const Counters = table<Counter & { key: string }>('counters', {
+export const Counters = table<Counter>('counters', {
 	key: primary(text),
 	count: integer,
 	expiresAt: time,

@@ -1,7 +1,6 @@
 import { Any, LessThanOrEqual, type EntityManager } from 'typeorm';
 import type { Account, AccountTables } from '../../store/accounts';
 import { batchedByKey } from '../../store/batched';
-import { onlyRow } from '../rows';
 import { selectList } from '../table';
 import { Counters, RefreshTokens, Selfies, Sessions, SignInCodes, Users } from './entities';
 
@@ -12,12 +11,15 @@ const ACCOUNTS_OF_SESSIONS = `
 	) u ON true
 	ORDER BY turn`;
 
-const ADD_TO_COUNTER = `
-	INSERT INTO counters AS c VALUES ($1, greatest($2, 0), $4)
+const ADD_TO_COUNTERS = `
+	INSERT INTO counters AS c
+	SELECT key, greatest($2, 0), expires_at
+	FROM unnest($1::text[], $4::timestamptz[]) WITH ORDINALITY AS asked (key, expires_at, turn)
+	ORDER BY turn
 	ON CONFLICT (key) DO UPDATE SET
 		count = CASE WHEN c.expires_at > $3 THEN greatest(c.count + $2, 0) ELSE excluded.count END,
-		expires_at = CASE WHEN c.expires_at > $3 AND c.count > 0 THEN c.expires_at ELSE $4 END
-	RETURNING count, expires_at AS "expiresAt"`;
+		expires_at = CASE WHEN c.expires_at > $3 AND c.count > 0 THEN c.expires_at ELSE excluded.expires_at END
+	RETURNING key, count, expires_at AS "expiresAt"`;
 
 const REMOVE_EXPIRED_TOKENS = `
 	WITH gone AS (DELETE FROM refresh_tokens WHERE expires_at <= $1 RETURNING session_id)
@@ -63,8 +65,13 @@ export function accountTables(db: EntityManager): AccountTables {
 		},
 		counters: {
 			findAll: (keys) => db.findBy(Counters, { key: Any(keys) }),
-			add: (key, amount, now, windowMs) =>
-				onlyRow(db, ADD_TO_COUNTER, [key, amount, now, new Date(now.getTime() + windowMs)]),
+			add: (counters, amount, now) =>
+				db.query(ADD_TO_COUNTERS, [
+					counters.map(({ key }) => key),
+					amount,
+					now,
+					counters.map(({ windowMs }) => new Date(now.getTime() + windowMs)),
+				]),
 		},
 		expired: {
 			async remove(now) {
