@@ -52,6 +52,7 @@ function transactionOf(db: EntityManager): Transaction {
 				.flat()
 				.sort()
 				.map((id) => `${scope}:${id}`);
+			if (names.length === 0) return;
 			await db.query(`SELECT ${take}(hashtextextended(name, 0)) FROM unnest($1::text[]) name`, [
 				names,
 			]);

@@ -27,6 +27,6 @@ export interface Changes {
 	/** To send with the next request. */
 	readonly following: Following;
 	readonly items: readonly Change[];
-	/** Those that the caller was removed from, or made an organizer of. */
+	/** Those whose settings, or the caller's standing in them, have changed. */
 	readonly groups: readonly Group[];
 }

@@ -11,7 +11,7 @@ export function electionTables(db: EntityManager): ElectionTables {
 		elections: {
 			...electionViews(db),
 			find: (where) => db.findOneBy(Elections, where),
-			findAll: (ids) => db.findBy(Elections, { id: Any(ids) }),
+			findAll: async (ids) => (ids.length > 0 ? db.findBy(Elections, { id: Any(ids) }) : []),
 			unfinished: (where) =>
 				db.findBy(Elections, { ...where, status: In(['draft', 'scheduled', 'open']) }),
 			insert: (election) => insertRoll(db, Elections, election),

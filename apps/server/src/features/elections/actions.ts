@@ -59,6 +59,7 @@ function statusAfter(
 
 const open: Action = async ({ context, tx, account, election: draft, now, body }) => {
 	if (draft.status !== 'draft') return void statusAfter(draft, 'open', now);
+	const { textList } = parse(PublishBody, body);
 	requireRevision(draft, body);
 	const { opensAt, closesAt } = scheduleOnPublishing(draft, now);
 	const times = { opensAt: new Date(opensAt), closesAt: new Date(closesAt) };
@@ -70,9 +71,7 @@ const open: Action = async ({ context, tx, account, election: draft, now, body }
 	await tx.elections.update(draft.id, { ...times, wasPublished: true });
 	if (draft.groupId) await takeInMembers(tx, draft, draft.groupId);
 	else await tx.alerts.addForAll({ rollId: draft.id, kind: 'invite', createdAt: now }, 'listed');
-	if (parse(PublishBody, body).textList) {
-		await textAll(context, tx, account, draft.groupId ?? draft.id, 'listed');
-	}
+	if (textList) await textAll(context, tx, account, draft.groupId ?? draft.id, 'listed');
 	if (status) await recordStatus(tx, election, status, now);
 };
 

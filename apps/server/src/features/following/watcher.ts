@@ -7,6 +7,7 @@ import { takeSnapshot, type Reading, type Snapshot } from './marks';
 const READ_EVERY_MS = 250;
 // Going through a whole hall at each reading would be most of what an idle server does.
 const UNCHANGED_EVERY_MS = 3 * SECOND;
+
 interface Waiter {
 	readonly userId: string;
 	readonly rollIds: readonly string[];

@@ -1,22 +1,16 @@
 import {
 	INVITATION_STATES,
 	InviteSchema,
-	LIMITS,
 	ListSchema,
 	TextAllSchema,
 	type InvitationPage,
-	type Page,
-	type PendingInvitation,
 } from '@quorate/core';
 import { Router } from 'express';
 import * as v from 'valibot';
 import type { Context } from '../../context';
 import { asRollOrganizer, ownRoll } from '../../domain/access';
-import { Outbox } from '../../domain/outbox/outbox';
+import type { Outbox } from '../../domain/outbox/outbox';
 import { textAll } from '../../domain/outbox/queue';
-import { Refusal } from '../../domain/refusal';
-import { openInvitations } from '../../domain/roll/list';
-import { idsOfRoll } from '../../domain/roll/roll';
 import { signedIn } from '../../http/authentication';
 import { parse, pathId, ROLL_PATHS } from '../../http/input';
 import { NumberKey, readFilter, readSlice, toPage } from '../../http/paging';
@@ -29,35 +23,21 @@ import {
 	retryInvitation,
 } from './invite';
 import { listPeople, requireTextable } from './list-people';
+import { dismissInvitation, pendingInvitations } from './pending';
 import { remind } from './remind';
 
 const RetryBody = v.object({ evenIfUnconfirmed: v.optional(v.boolean(), false) });
 
 export function invitationRoutes(context: Context, outbox: Outbox): Router {
 	const router = Router();
-	const { store, clock } = context;
+	const { store } = context;
 
 	router.get('/invitations', async (req, res) => {
-		const { phone } = await signedIn(context, req);
-		const items = (await openInvitations(store, phone, clock.now()))
-			.filter(({ entry }) => !entry.isDismissed)
-			.sort((a, b) => b.entry.listedAt.getTime() - a.entry.listedAt.getTime())
-			.slice(0, LIMITS.pageSize)
-			.map(({ entry, roll }) => ({
-				id: entry.id,
-				...idsOfRoll(roll),
-				title: roll.title,
-				inviteCode: roll.inviteCode,
-			}));
-		res.json({ items, nextCursor: null } satisfies Page<PendingInvitation>);
+		res.json(await pendingInvitations(context, await signedIn(context, req)));
 	});
 
 	router.post('/invitations/:id/dismiss', async (req, res) => {
-		const account = await signedIn(context, req);
-		const entry = await store.invitations.find({ id: pathId(req.params.id) });
-		if (entry?.phone !== account.phone) throw new Refusal('not_found');
-		await store.invitations.update([entry.id], { isDismissed: true });
-		await store.alerts.markAllRead([account.id], entry.rollId);
+		await dismissInvitation(context, await signedIn(context, req), pathId(req.params.id));
 		res.sendStatus(204);
 	});
 

@@ -2,6 +2,7 @@ import { hasEnded, PROBLEMS, statusAt, type Problem } from '@quorate/core';
 import type { Context } from '../../context';
 import { QUOTAS, refusalsOf, spend, type Quota } from '../../domain/quotas';
 import { Refusal } from '../../domain/refusal';
+import { findByCode } from '../../domain/roll/codes';
 import { joinRoll } from '../../domain/roll/join';
 import { lockRoll } from '../../domain/roll/lock';
 import type { Roll } from '../../domain/roll/roll';
@@ -24,15 +25,15 @@ async function holderOf(
 ): Promise<{ id: string; groupId: string | null } | Refusal> {
 	const expired = (problem: Problem): Refusal =>
 		new Refusal('invite_expired', { problems: { code: problem } }, PROBLEMS[problem]);
-	const election = await tx.elections.find({ inviteCode });
-	if (election && election.status !== 'draft') {
-		const status = statusAt(election, now);
-		if (!hasEnded(status)) return election;
-		return expired(status === 'closed' ? 'electionClosed' : 'electionCancelled');
+	const holder = await findByCode(tx, inviteCode);
+	if (!holder) return new Refusal('invite_unknown');
+	if (!('status' in holder)) {
+		return holder.closedAt ? expired('groupClosed') : { id: holder.id, groupId: holder.id };
 	}
-	const group = await tx.groups.find({ inviteCode });
-	if (!group) return new Refusal('invite_unknown');
-	return group.closedAt ? expired('groupClosed') : { id: group.id, groupId: group.id };
+	const status = statusAt(holder, now);
+	if (status === 'draft') return new Refusal('invite_unknown');
+	if (!hasEnded(status)) return holder;
+	return expired(status === 'closed' ? 'electionClosed' : 'electionCancelled');
 }
 
 /** Where a code leads. */

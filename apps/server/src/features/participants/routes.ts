@@ -13,7 +13,7 @@ import { hasLeft, requireWaiting } from '../../http/overload';
 import { NumberKey, readFilter, readSlice } from '../../http/paging';
 import type { Account } from '../../store/accounts';
 import { openDoor } from './door';
-import { listParticipants } from './present-participant';
+import { listParticipants } from './list-participants';
 import { reviewParticipant } from './review';
 
 const JoinBody = v.object({ code: v.string() });
