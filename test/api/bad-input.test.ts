@@ -10,6 +10,7 @@ const { chair, election, path } = await server.meeting(0, { type: 'ranked' });
 const trust = await chair.join(await chair.publish(server.electionInput({ type: 'open' })));
 const draft = await chair.ok('POST /elections', server.electionInput());
 await chair.join(election);
+const group = await chair.ok('POST /groups', { name: 'Choir' });
 
 const awkward = fc.oneof(
 	fc.jsonValue({ maxDepth: 2 }),
@@ -62,6 +63,13 @@ test.each([
 		{ clientBallotId: randomUUID(), choices: [{ targetUserId: randomUUID() }] },
 	],
 	[`POST ${path}/invitations`, { channel: 'sms', phones: [newPhone()] }],
+	[`PATCH /elections/${draft.id}`, { groupId: group.id }],
+	[`PATCH /elections/${draft.id}`, { rules: { needed: 'majority', quorum: { ballots: 3 } } }],
+	[`POST ${path}/schedule`, { closesAt: election.closesAt }],
+	['POST /groups', { id: group.id, name: 'Choir', fromElectionId: randomUUID() }],
+	[`PATCH /groups/${group.id}`, { name: 'Choir', listedOnly: true }],
+	[`POST /groups/${group.id}/list`, { people: [{ phone: newPhone(), name: 'Ana' }], text: false }],
+	['POST /alerts/read', { groupId: group.id }],
 ])('no body gets a 500 from %s', async (route, good) => {
 	await fc.assert(
 		fc.asyncProperty(spoiled(good), async (body) => {

@@ -1,5 +1,6 @@
 import {
 	checkElection,
+	IdSchema,
 	PreconditionSchema,
 	toIso,
 	type ElectionFields,
@@ -113,7 +114,7 @@ export function editDraft(
 	id: string,
 	body: unknown,
 ): Promise<ElectionView> {
-	const changes = parse(v.looseObject({}), body);
+	const changes = parse(v.looseObject({ groupId: v.nullish(IdSchema) }), body);
 	async function edit(tx: Transaction, draft: ElectionView): Promise<ElectionView> {
 		if (draft.status !== 'draft') throw new Refusal('not_a_draft');
 		requireRevision(draft, body);
@@ -128,6 +129,5 @@ export function editDraft(
 		await tx.elections.update(id, moves ? { ...content, organizerId: account.id } : content);
 		return ownElection(tx, account, id);
 	}
-	const movesTo = typeof changes.groupId === 'string' ? changes.groupId : undefined;
-	return asOrganizer(context.store, account, id, edit, movesTo);
+	return asOrganizer(context.store, account, id, edit, changes.groupId ?? undefined);
 }
