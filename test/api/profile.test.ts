@@ -1,3 +1,4 @@
+import { request } from 'node:http';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { portraitJpeg, selfieForm } from '../../dev/samples/api-client';
@@ -69,6 +70,20 @@ test('a selfie is limited to 10 MB and 50 megapixels', async () => {
 	expect(await statusOf(upload(person, await padded(10 * 2 ** 20 + 1)))).toBe(413);
 	expect(await statusOf(upload(person, await padded(12 * 2 ** 20)))).toBe(413);
 	expect(await statusOf(upload(person, await blank(7100, 7100).jpeg().toBuffer()))).toBe(413);
+});
+
+test('an account has five uploads under way at most, and one that is cut frees its place', async () => {
+	const [person, other] = [await server.signIn(), await server.signIn()];
+	const jpeg = await portraitJpeg(1);
+	const headers = { ...person.headers, 'content-type': 'multipart/form-data; boundary=b' };
+	const stalled = Array.from({ length: 5 }, () =>
+		request(`${server.url}/me/selfie`, { method: 'POST', headers }).on('error', () => {}),
+	);
+	for (const one of stalled) await new Promise((sent) => one.write('--b\r\n', sent));
+	expect(await statusOf(upload(other, jpeg))).toBe(200);
+	expect(await statusOf(upload(person, jpeg))).toBe(429);
+	for (const one of stalled) one.destroy();
+	await expect.poll(() => statusOf(upload(person, jpeg))).toBe(200);
 });
 
 test('a progressive JPEG is taken, unless it repeats a scan hundreds of times', async () => {

@@ -29,6 +29,7 @@ export const LIMITS = {
 	urlPartLength: 2048,
 	selfieBytes: 10 * 1024 * 1024,
 	selfiePixels: 50_000_000,
+	selfiesAtOnce: 5,
 } as const;
 
 export const TIMING = {

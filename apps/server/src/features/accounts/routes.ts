@@ -6,7 +6,7 @@ import { clientAddress } from '../../http/client-address';
 import { parse, pathId } from '../../http/input';
 import { deleteAccount } from './delete-account';
 import { presentUser, rename } from './profile';
-import { readSelfie } from './selfie-upload';
+import { selfieReader } from './selfie-upload';
 import { saveSelfie, viewSelfie } from './selfies';
 import { endSession, refreshSession } from './sessions';
 import { signIn } from './sign-in';
@@ -14,6 +14,7 @@ import { sendSignInCode } from './sign-in-codes';
 
 export function accountRoutes(context: Context): Router {
 	const router = Router();
+	const readSelfie = selfieReader();
 
 	router.post('/auth/phone', async (req, res) => {
 		const { phone } = parse(CodeRequestSchema, req.body);
@@ -53,7 +54,7 @@ export function accountRoutes(context: Context): Router {
 
 	router.post('/me/selfie', async (req, res) => {
 		const account = await signedIn(context, req);
-		res.json(await saveSelfie(context, account, await readSelfie(req, res)));
+		res.json(await saveSelfie(context, account, await readSelfie(account.id, req, res)));
 	});
 
 	router.get('/selfies/:id', async (req, res) => {

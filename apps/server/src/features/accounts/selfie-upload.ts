@@ -1,10 +1,11 @@
-import { LIMITS } from '@quorate/core';
+import { LIMITS, SECOND } from '@quorate/core';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '../../domain/refusal';
+import { requireWaiting } from '../../http/overload';
 
 const STORED_SIDE = 640;
 const SCAN_MARKER = Buffer.from([0xff, 0xda]);
@@ -46,11 +47,13 @@ function refuseAsTooLarge(): never {
 }
 
 /** The request's selfie, re-encoded upright and square, without its location or other metadata. */
-export async function readSelfie(req: Request, res: Response): Promise<Buffer> {
+async function readSelfie(req: Request, res: Response): Promise<Buffer> {
 	// Multer reads an oversized body to its end before it refuses.
 	if (Number(req.headers['content-length']) > LIMITS.selfieBytes + LIMITS.jsonBytes) {
 		refuseAsTooLarge();
 	}
+	// Multer would wait for ever for a request that was cut before it began to read.
+	requireWaiting(req);
 	await readMultipart(req, res).catch(({ code }: NodeJS.ErrnoException) =>
 		code === 'LIMIT_FILE_SIZE' ? refuseAsTooLarge() : refuseAsUnreadable(),
 	);
@@ -66,4 +69,19 @@ export async function readSelfie(req: Request, res: Response): Promise<Buffer> {
 	return inTurn(() => image.autoOrient().resize(side, side).jpeg().toBuffer()).catch(
 		refuseAsUnreadable,
 	);
+}
+
+/** An upload is held in memory until its turn, so each account may have only a few under way. */
+export function selfieReader(): (userId: string, req: Request, res: Response) => Promise<Buffer> {
+	const underway = new Map<string, Set<Request>>();
+	return (userId, req, res) => {
+		const own = underway.get(userId) ?? new Set();
+		if (own.size >= LIMITS.selfiesAtOnce)
+			throw new Refusal('too_often', { retryAfterMs: 10 * SECOND });
+		underway.set(userId, own.add(req));
+		return readSelfie(req, res).finally(() => {
+			own.delete(req);
+			if (own.size === 0) underway.delete(userId);
+		});
+	};
 }
