@@ -68,7 +68,7 @@ test('a share of the eligible comes and goes with the group', async ({ server, o
 		await phone.tap('Remind those who have not voted', 'Send reminder');
 		await phone.sees('Not confirmed');
 		await phone.tap('Send reminder');
-		await inspect(phone, 'remind-too-soon', 'One went out in the last 12 hours');
+		await inspect(phone, 'remind-too-soon', /A reminder was sent .*\d:\d\d/);
 		const texts = () => server.sms.textsTo(group.members[0].phone);
 		await expect.poll(() => texts().filter((text) => text.includes('budget')).length).toBe(1);
 	});

@@ -40,4 +40,5 @@ export const TIMING = {
 	liveResultsMs: 10 * SECOND,
 	changesHoldMs: 45 * SECOND,
 	closingSoonMs: HOUR,
+	reminderGapMs: 12 * HOUR,
 } as const;

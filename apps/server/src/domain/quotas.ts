@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@quorate/core';
+import { DAY, HOUR, TIMING, type ErrorCode } from '@quorate/core';
 import type { Context } from '../context';
 import { tellOperator } from '../messaging/tell-operator';
 import type { Counter } from '../store/accounts';
@@ -10,6 +10,8 @@ export interface Quota {
 	readonly of: readonly string[];
 	readonly max: number;
 	readonly windowMs: number;
+	/** In place of `too_often`. */
+	readonly refusal?: ErrorCode;
 	/** What the operator is told has run out. */
 	readonly reported?: string;
 }
@@ -57,7 +59,12 @@ export const QUOTAS = {
 	],
 	numbersListed: (phone: string): Quota[] => [daily(10_000, 'listed', phone)],
 	reminders: (rollId: string): Quota[] => [
-		{ of: ['reminder', rollId], max: 1, windowMs: 12 * HOUR },
+		{
+			of: ['reminder', rollId],
+			max: 1,
+			windowMs: TIMING.reminderGapMs,
+			refusal: 'reminded_already',
+		},
 	],
 	groupsCreated: (phone: string): Quota[] => [daily(200, 'group', phone)],
 	electionsCreated: (phone: string): Quota[] => [daily(200, 'election', phone)],
@@ -81,9 +88,10 @@ async function addTo(
 	tx: Transaction,
 	quotas: readonly Quota[],
 	amount: number,
+	now: Date = context.clock.now(),
 ): Promise<(Quota & Counter)[]> {
 	const keyed = withKeys(context, quotas);
-	const counters = await tx.counters.add(keyed, amount, context.clock.now());
+	const counters = await tx.counters.add(keyed, amount, now);
 	return keyed.flatMap((quota) =>
 		counters.filter(({ key }) => key === quota.key).map((counter) => ({ ...quota, ...counter })),
 	);
@@ -96,10 +104,12 @@ export async function spend(
 	quotas: readonly Quota[],
 	amount: number = 1,
 ): Promise<void> {
-	for (const { count, max, expiresAt, reported } of await addTo(context, tx, quotas, amount)) {
+	const now = context.clock.now();
+	const counted = await addTo(context, tx, quotas, amount, now);
+	for (const { count, max, expiresAt, reported, refusal = 'too_often' } of counted) {
 		if (amount > 0 && count > max) {
 			if (reported) reportLimit(context, reported, max, expiresAt);
-			throw new Refusal('too_often', { retryAfterMs: expiresAt.getTime() - now.getTime() });
+			throw new Refusal(refusal, { retryAfterMs: expiresAt.getTime() - now.getTime() });
 		}
 	}
 }

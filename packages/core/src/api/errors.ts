@@ -39,6 +39,7 @@ export const ERRORS = {
 	account_deleted: { status: 410, message: 'This account has been deleted.' },
 	too_large: { status: 413, message: 'This is too large to send.' },
 	resend_too_soon: { status: 429, message: 'A code was sent a moment ago.' },
+	reminded_already: { status: 429, message: 'A reminder went out in the last 12 hours.' },
 	too_often: { status: 429, message: 'Too many tries.' },
 	internal: { status: 500, message: 'Something went wrong on the server. Try again.' },
 	sms_failed: { status: 502, message: 'The text message could not be sent. Try again.' },

@@ -123,9 +123,10 @@ export const overview = {
 				'It goes to at most {{count}} people, and you are not told who. You can send one every 12 hours.',
 			confirm: 'Send reminder',
 			done: 'The reminder is on its way',
-			tooSoonTitle: 'No more reminders for now',
-			tooSoon:
-				'One went out in the last 12 hours, or today’s texts would not cover it. Try again in {{wait}}.',
+			sentTitle: 'A reminder was sent {{time}}',
+			sent: 'You can send the next in {{wait}}.',
+			noTextsTitle: 'No reminder was sent',
+			noTexts: 'Today’s texts would not reach everyone. Try again in {{wait}}.',
 		},
 		close: {
 			action: 'Close early',
