@@ -81,6 +81,15 @@ test('someone never admitted gets no result, and someone signed out nothing', as
 	expect(await statusOf(gone.call())).toBe(401);
 });
 
+test('an answer dates the newest alert', async () => {
+	const [{ chair, path }, person] = [await server.meeting(), await server.member()];
+	const lastAlertAt = async () => (await person.ok('POST /changes')).lastAlertAt;
+	expect(await lastAlertAt()).toBeNull();
+	await chair.ok(`POST ${path}/list`, { people: [{ phone: person.phone }] });
+	const [{ createdAt }] = (await person.ok('GET /alerts')).items;
+	expect(await lastAlertAt()).toBe(createdAt);
+});
+
 test('an answer has the time at which it left, and stopping releases whoever waits', async () => {
 	const own = await startTestServer(inject('store'));
 	const phone = await follower((await own.meeting()).chair);

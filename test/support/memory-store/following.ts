@@ -2,7 +2,7 @@ import { isUnderway } from '@quorate/core';
 import { headcountOf } from './data';
 
 export function followingTables(data) {
-	const { elections, groups, organizers, participants, results } = data;
+	const { alerts, elections, groups, organizers, participants, results, sessions } = data;
 	return {
 		following: {
 			rollIdsOf(userId, limit) {
@@ -20,6 +20,10 @@ export function followingTables(data) {
 					.map(({ id }) => id)
 					.slice(0, limit);
 			},
+			lastAlertAt: (id) =>
+				alerts
+					.where({ userId: sessions.where({ id }).map(({ userId }) => userId) })
+					.reduce((last, { createdAt }) => (createdAt > last ? createdAt : last), null),
 			groupFacts: (id) =>
 				groups.where({ id }).flatMap((group) => {
 					const about =

@@ -1,7 +1,12 @@
-import { SECOND, type Alert, type AlertPage } from '@quorate/core';
-import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { SECOND, type Alert, type AlertPage, type IsoTime } from '@quorate/core';
+import {
+	useMutation,
+	type InfiniteData,
+	type QueryClient,
+	type UseMutationResult,
+} from '@tanstack/react-query';
 import { useSignedIn } from '../session/services';
-import { RARE_POLL_MS, useFollowing } from './following/following';
+import { useFollowing } from './following/following';
 import { usePaged, type Paged } from './paged';
 import { expectInvitation } from './rolls/pending-invitations';
 
@@ -23,7 +28,7 @@ export function useAlerts(): Alerts {
 		{
 			refetchInterval: ({ state }) => {
 				if (state.isInvalidated) return SOON_MS;
-				return isFollowing && state.data ? RARE_POLL_MS : POLL_MS;
+				return !(isFollowing && state.data) && POLL_MS;
 			},
 			onPage(page) {
 				if (page.items.some(({ kind, read }) => kind === 'invite' && !read)) {
@@ -38,6 +43,12 @@ export function useAlerts(): Alerts {
 
 export function expectAlerts(queryClient: QueryClient): Promise<void> {
 	return queryClient.invalidateQueries({ queryKey: [PATH], refetchType: 'none' });
+}
+
+/** Has the alerts fetched soon, unless the phone has the one made at this time. */
+export async function expectAlertOf(queryClient: QueryClient, createdAt: IsoTime): Promise<void> {
+	const known = queryClient.getQueryData<InfiniteData<AlertPage>>([PATH, {}]);
+	if (known?.pages[0]?.items[0]?.createdAt !== createdAt) await expectAlerts(queryClient);
 }
 
 /** Marks one alert read, or without an id all of them. */

@@ -24,5 +24,7 @@ export interface FollowingTables {
 		/** The published elections that these ids name or hold, unless they ended before a time. */
 		pulses(rollIds: readonly string[], endedBefore: Date): Promise<ElectionPulse[]>;
 		groupFacts(rollIds: readonly string[]): Promise<GroupFact[]>;
+		/** The time of the newest alert of a session's user. Null also once the session has ended. */
+		lastAlertAt(sessionId: string): Promise<Date | null>;
 	};
 }

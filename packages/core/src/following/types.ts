@@ -4,6 +4,7 @@ import type { Election } from '../elections/types';
 import type { Group } from '../groups/types';
 import { LIMITS } from '../limits';
 import type { Result } from '../results/types';
+import type { IsoTime } from '../time';
 
 const FollowingSchema = v.object({
 	/** Groups and elections. A phone adds those that it joins or creates. */
@@ -29,4 +30,6 @@ export interface Changes {
 	readonly items: readonly Change[];
 	/** Those whose settings, or the caller's standing in them, have changed. */
 	readonly groups: readonly Group[];
+	/** When the caller's newest alert was made, so that a phone knows when to fetch them. */
+	readonly lastAlertAt: IsoTime | null;
 }

@@ -5,7 +5,7 @@ import { groupPath, resultPath } from '../../session/paths';
 import { findElection, replaceCached } from '../../session/query-cache';
 import { useServices, useSignedIn } from '../../session/services';
 import type { SignedIn } from '../../session/session';
-import { expectAlerts } from '../alerts';
+import { expectAlertOf, expectAlerts } from '../alerts';
 import { cacheElection } from '../elections/elections';
 import { cacheGroup, expireElections } from '../groups/groups';
 import { useFollower } from './following';
@@ -34,7 +34,8 @@ export function useFollowChair(isActive: boolean): void {
 	const isReachable = useObserved(useServices().connection.reachable);
 	useEffect(() => {
 		if (!isActive || !isReachable) return;
-		follower.start(async ({ items, groups }) => {
+		follower.start(async ({ items, groups, lastAlertAt }) => {
+			if (lastAlertAt) await expectAlertOf(signedIn.queryClient, lastAlertAt);
 			await Promise.all([
 				...items.map((change) => applyChange(signedIn, change)),
 				...groups.map((group) => applyRole(signedIn, group)),

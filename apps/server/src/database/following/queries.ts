@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { batchedByKey } from '../../store/batched';
 import type { FollowingTables } from '../../store/following';
 import { headcountOf } from '../rolls/queries';
 
@@ -25,13 +26,22 @@ const GROUP_FACTS = `
 	WHERE state = 'rejected' AND roll_id IN (SELECT id FROM groups WHERE id = ANY($1))
 	UNION ALL SELECT id, NULL, g::text FROM groups g WHERE id = ANY($1)`;
 
+const LAST_ALERTS = `
+	SELECT (
+		SELECT max(created_at) FROM alerts WHERE user_id = (SELECT user_id FROM sessions WHERE id = asked.id)
+	) AS at FROM unnest($1::uuid[]) WITH ORDINALITY AS asked (id, turn) ORDER BY turn`;
+
 export function followingTables(db: EntityManager): FollowingTables {
+	const lastAlertAt = batchedByKey<string, Date | null>(async (_, sessionIds) =>
+		(await db.query<{ at: Date | null }[]>(LAST_ALERTS, [sessionIds])).map(({ at }) => at),
+	);
 	return {
 		following: {
 			rollIdsOf: async (userId, limit) =>
 				(await db.query<{ id: string }[]>(ROLL_IDS, [userId, limit])).map(({ id }) => id),
 			pulses: (rollIds, endedBefore) => db.query(PULSES, [rollIds, endedBefore]),
 			groupFacts: (rollIds) => db.query(GROUP_FACTS, [rollIds]),
+			lastAlertAt: (sessionId) => lastAlertAt('', sessionId),
 		},
 	};
 }

@@ -2,6 +2,7 @@ import {
 	LIMITS,
 	SECOND,
 	TIMING,
+	toIso,
 	type Change,
 	type Changes,
 	type Following,
@@ -95,7 +96,13 @@ export class ChangeFeed {
 				.flatMap(({ stage, turnout }) => [stage, turnout])
 				.concat(reading.groups.map(({ mark }) => mark))
 				.filter((mark) => seen.has(mark));
-			return { items, groups, following: { rollIds, seen: current.join(' ') } };
+			const lastAlertAt = await store.following.lastAlertAt(follower.sessionId);
+			return {
+				items,
+				groups,
+				lastAlertAt: lastAlertAt && toIso(lastAlertAt),
+				following: { rollIds, seen: current.join(' ') },
+			};
 		}
 	}
 
