@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
+import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
@@ -25,9 +26,10 @@ test('the server refuses to start, naming the setting', async () => {
 	);
 });
 
-test('SIGTERM finishes the request in flight, then exits cleanly', async () => {
+test('SIGTERM drops an unused connection, finishes the request in flight, then exits cleanly', async () => {
 	const { start, sms } = await deployment();
 	const server = await start();
+	const unused = once(connect(new URL(server.url).port, '127.0.0.1').resume(), 'close');
 	let deliver;
 	sms.send = () => new Promise((resolve) => (deliver = resolve));
 	const inFlight = server.visitor.call('POST /auth/phone', { phone: newPhone() });
@@ -35,6 +37,7 @@ test('SIGTERM finishes the request in flight, then exits cleanly', async () => {
 
 	const exitCode = server.stop();
 	await expect.poll(server.output).toContain('Stopping');
+	await unused;
 	deliver();
 	expect([await statusOf(inFlight), await exitCode]).toEqual([204, 0]);
 });
