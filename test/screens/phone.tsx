@@ -18,6 +18,7 @@ const heldReplies = [];
 const realFetch = globalThis.fetch;
 
 beforeAll(async () => {
+	expect(Platform.OS).toBe(globalThis.PLATFORM);
 	server = await startTestServer('memory');
 	jest.spyOn(console, 'error').mockImplementation((...parts) => errors.push(format(...parts)));
 });
