@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@quorate/core';
+import { newGroup } from '../support/rolls';
 import { expect, test } from './fixtures';
 
 async function memberOfClub(server) {
@@ -11,9 +12,16 @@ async function memberOfClub(server) {
 	return { chair, member, publish };
 }
 
+/** Moves the phone's clock on, by two minutes at most, until the text shows. */
+const seesInTime = (phone, text) =>
+	expect(async () => {
+		await phone.page.clock.fastForward(11_000);
+		await expect(phone.text(text)).toBeVisible({ timeout: 1500 });
+	}).toPass({ timeout: 20_000 });
+
 test('a phone follows the chair without asking again', async ({ server, openPhone }) => {
 	const { chair, member, publish } = await memberOfClub(server);
-	const phone = await openPhone(member);
+	const phone = await openPhone(member, { clock: Date.now() });
 	await phone.sees('Nothing to vote on');
 	// From here on, whatever the phone asks about an election goes unanswered.
 	await phone.page.route(
@@ -29,7 +37,17 @@ test('a phone follows the chair without asking again', async ({ server, openPhon
 	await phone.sees('Opens in');
 	await chair.ok(`POST /elections/${id}/schedule`, { opensAt: server.fromNow(0) });
 	await phone.sees(/Closes in 5\d minutes/);
-	await chair.ok(`POST /elections/${id}/schedule`, { closesAt: server.fromNow(2.5 * HOUR) });
+
+	await test.step('any answer also brings word of an invitation from elsewhere', async () => {
+		await phone.tap('Back');
+		await phone.tab('Alerts');
+		await phone.sees('Voting is open');
+		await phone.tab('Home');
+		await (await newGroup(server)).list([member]);
+		await chair.ok(`POST /elections/${id}/schedule`, { closesAt: server.fromNow(2.5 * HOUR) });
+		await seesInTime(phone, 'Garden club');
+		await phone.openElection();
+	});
 	await phone.sees('Closes in 2 hours');
 	await phone.tap('Vote now');
 	await phone.choose('Yes');
@@ -54,9 +72,6 @@ test('behind a proxy that holds no request, a phone polls and is not offline', a
 	await refused;
 
 	await publish();
-	await expect(async () => {
-		await phone.page.clock.fastForward(11_000);
-		await expect(phone.text('Adopt the budget')).toBeVisible({ timeout: 2000 });
-	}).toPass();
+	await seesInTime(phone, 'Adopt the budget');
 	await phone.doesNotSee('Offline');
 });
