@@ -32,7 +32,9 @@ test('a typed motion takes a share and a quorum, which Duplicate carries', async
 	await phone.tap('Save draft', 'Duplicate');
 	await expect(markOf(phone, 3)).not.toBeChecked();
 	await phone.choose(/^Multiple/);
-	await phone.tap('How many win: more', 'Save draft', 'Duplicate');
+	await phone.tap('How many win: more', 'How many win: more', 'Publish');
+	await phone.sees('Each voter may pick up to 3.');
+	await phone.tap('Not yet', 'Save draft', 'Duplicate');
 	await phone.choose(/^Ranked/);
 	await phone.tap('Save draft');
 	await phone.sees('Only you can see this draft');
@@ -48,7 +50,7 @@ test('a typed motion takes a share and a quorum, which Duplicate carries', async
 		motion,
 		motion,
 		{ isMotion: false, rules, options: [{}, {}, { isAbstain: false }] },
-		{ type: 'multiple', rules: { ...rules, seats: 2 } },
+		{ type: 'multiple', maxSelections: 3, rules: { ...rules, seats: 3 } },
 		{ type: 'ranked', rules: { ...rules, needed: 'most', of: 'votes' } },
 	]);
 });

@@ -56,6 +56,7 @@ export function PublishSheet({
 			: labels;
 	const kind = t(election.isMotion ? 'publish.motion' : `type.${election.type}`);
 	const ballot = [kind, options].filter(Boolean).join(': ');
+	const picks = election.maxSelections ?? election.votesPerVoter;
 	return (
 		<ConfirmSheet
 			title={t('publish.title')}
@@ -77,6 +78,7 @@ export function PublishSheet({
 				/>
 			)}
 			<Fact large icon={TYPE_ICONS[election.type]} text={ballot} />
+			{picks !== null && <Fact large icon="check" text={t('publish.picks', { count: picks })} />}
 			<Fact large icon="book" text={ruleSentence(election)} />
 			{!problem && (
 				<ScheduleSentence large scheduleAt={(now) => scheduleOnPublishing(election, now)} />

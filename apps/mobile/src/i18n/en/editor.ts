@@ -162,6 +162,8 @@ export const editor = {
 		locks: 'Its question, type, options and rules will be locked.',
 		motion: 'Motion',
 		optionCount: '{{total}} options',
+		picks_one: 'Each voter may pick one.',
+		picks_other: 'Each voter may pick up to {{count}}.',
 		confirm: 'Publish now',
 		notYet: 'Not yet',
 		textList: 'Text the invitation to my list',

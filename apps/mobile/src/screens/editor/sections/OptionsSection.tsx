@@ -7,6 +7,7 @@ import { Fact } from '../../../components/ui/Fact';
 import { FieldError } from '../../../components/ui/FieldError';
 import { useLook } from '../../../theme/useLook';
 import { filledRows, presetRows, suitsPreset } from '../values/option-rows';
+import { usualPicks } from '../values/picks';
 import { CountField } from './CountField';
 import { FormSection } from './FormSection';
 import { MotionLine } from './MotionLine';
@@ -18,10 +19,11 @@ export const OptionsSection = memo(function OptionsSection({
 	type,
 	options,
 	motionChoice,
+	seats,
+	maxSelections,
 	errors,
 	change,
 	anchor,
-	...counts
 }: SectionProps<'type' | 'options' | 'motionChoice' | 'maxSelections' | 'seats'>): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
@@ -29,6 +31,7 @@ export const OptionsSection = memo(function OptionsSection({
 	const [isReordering, setReordering] = useState(false);
 	const filled = filledRows(options);
 	const optionCount = Math.max(LIMITS.options.min, filled.length);
+	const counts = { seats, maxSelections: maxSelections ?? usualPicks(seats) };
 	// An abstention comes last, after at least two real options.
 	const lastSpare = filled.slice(LIMITS.options.min).pop();
 
@@ -86,7 +89,7 @@ export const OptionsSection = memo(function OptionsSection({
 				<MotionLine type={type} options={options} motionChoice={motionChoice} change={change} />
 			</View>
 			{type === 'multiple' &&
-				(['maxSelections', 'seats'] as const).map((field) => (
+				(['seats', 'maxSelections'] as const).map((field) => (
 					<CountField
 						key={field}
 						label={t(`editor.${field}`)}

@@ -18,6 +18,7 @@ import { halfSavedRevision } from '../../../api/elections/save-attempt';
 import type { FormErrors, FormValues } from './form-values';
 import { isMotion } from './motion';
 import { filledRows } from './option-rows';
+import { usualPicks } from './picks';
 
 export function scheduleOf(
 	values: Pick<FormValues, 'opensAt' | 'closesAt' | 'lengthMs'>,
@@ -72,6 +73,7 @@ function rulesOf(values: FormValues): Rules {
 
 export function toFields(values: FormValues, now: number): ElectionFields & { id: string } {
 	const { id, title, description, type, resultVisibility, group } = values;
+	const picks = values.maxSelections ?? usualPicks(values.seats);
 	return {
 		id,
 		title,
@@ -90,7 +92,7 @@ export function toFields(values: FormValues, now: number): ElectionFields & { id
 			label,
 			isAbstain: isAbstain && type === 'single',
 		})),
-		maxSelections: type === 'multiple' ? upToOptionCount(values.maxSelections, values) : null,
+		maxSelections: type === 'multiple' ? upToOptionCount(picks, values) : null,
 		votesPerVoter: type === 'open' ? values.votesPerVoter : null,
 		isMotion: isMotion(values),
 		rules: rulesOf(values),

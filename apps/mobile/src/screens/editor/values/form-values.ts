@@ -23,7 +23,8 @@ export const FormValuesSchema = v.object({
 	description: v.optional(v.string(), ''),
 	type: v.optional(v.picklist(ELECTION_TYPES), 'single'),
 	options: v.pipe(v.array(OptionRowSchema), v.readonly()),
-	maxSelections: v.nullish(v.number(), 2),
+	/** Null while the seats decide. */
+	maxSelections: v.nullish(v.number(), null),
 	votesPerVoter: v.nullish(v.number(), 3),
 	/** Null for "now". */
 	opensAt: instantOrNull,

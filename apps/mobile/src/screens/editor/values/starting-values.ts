@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { FormValuesSchema, type FormValues } from './form-values';
 import { motionChoiceFor } from './motion';
 import { paddedRows, withAbstentionMarked } from './option-rows';
+import { usualPicks } from './picks';
 
 function quorumValues(quorum?: Quorum | null): Partial<FormValues> {
 	if (!quorum) return {};
@@ -21,7 +22,7 @@ function rounded(lengthMs: number): number {
 
 /** A new election with whatever `start` gives: its length, but not its times. */
 export function newValues(start: Partial<Election> = {}): FormValues {
-	const { options = [], rules, opensAt, closesAt } = start;
+	const { options = [], rules, maxSelections, opensAt, closesAt } = start;
 	const rows = options.map(({ label, isAbstain }) => ({ key: uuid(), label, isAbstain }));
 	// Other types store no marks, so their words decide if the type is changed.
 	const isSingle = start.type === 'single';
@@ -37,6 +38,7 @@ export function newValues(start: Partial<Election> = {}): FormValues {
 		needed: start.isMotion && rules?.needed === 'majority' ? 'most' : rules?.needed,
 		base: rules?.of,
 		seats: rules?.seats,
+		maxSelections: maxSelections === usualPicks(rules?.seats) ? null : maxSelections,
 		knowsEligible: rules?.of === 'eligible' || Boolean(start.group ?? start.listedOnly),
 		...quorumValues(rules?.quorum),
 	});
