@@ -43,6 +43,9 @@ test('the chair moves a vote, opens it early and adds time, each exactly once', 
 	await pickHour('Opening', '20');
 	await phone.tap('Save times');
 	await inspect(phone, 'change-times', 'Voting must close after it opens');
+	await phone.tap(/^Closing day/);
+	// The first day on offer is the opening's, or the times below would be refused.
+	await phone.press(phone.page.getByRole('button', { name: /^\d\d?$/, disabled: false }).first());
 	await pickHour('Closing', '21');
 	await tapAndLoseLine(phone, 'Save times');
 	await reconnect(phone);

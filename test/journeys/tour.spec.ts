@@ -64,9 +64,13 @@ test('the form is accessible', async ({ server, openPhone }) => {
 	await phone.choose('Pick a closing time');
 	await phone.choose('Live');
 	await inspect(phone, 'editor-schedule', 'Live results can give away');
+	await phone.tap(/^Opening day/, 'Next', '20');
+	await phone.sees('Voting must close after it opens');
+	await phone.doesNotSee('Voting opens');
 	await phone.tap(/^Closing day/);
+	await expect(phone.button('19')).toBeDisabled();
 	await inspect(phone, 'editor-day', 'Closing day');
-	await phone.tap('Cancel', /^Closing time/);
+	await phone.tap('21', /^Closing time/);
 	await inspect(phone, 'editor-time', 'Closing time');
 	await phone.tap('Save', 'Preview ballot');
 	await inspect(phone, 'ballot-preview', 'Everyone who joins will be listed');

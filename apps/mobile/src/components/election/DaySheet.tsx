@@ -14,14 +14,23 @@ registerTranslation('en', en);
 export interface MomentSheetProps {
 	readonly title: string;
 	readonly current: Date;
+	/** No day before this instant's is offered, nor any before today. */
+	readonly earliest?: number | null;
 	readonly onPick: (day: Date, hours: number, minutes: number) => void;
 	readonly onDismiss: () => void;
 }
 
-export function DaySheet({ title, current, onPick, onDismiss }: MomentSheetProps): ReactNode {
+export function DaySheet({
+	title,
+	current,
+	earliest,
+	onPick,
+	onDismiss,
+}: MomentSheetProps): ReactNode {
 	const { t, i18n } = useTranslation();
 	const { tw } = useLook();
 	const today = moment(useServices().connection.now()).startOf('day');
+	const first = moment.max(today, moment(earliest ?? today));
 	const { judge, unlessStray } = useLibraryTapGuard();
 	function judgeTap(event: GestureResponderEvent): false {
 		judge(event);
@@ -42,8 +51,10 @@ export function DaySheet({ title, current, onPick, onDismiss }: MomentSheetProps
 							locale={i18n.language}
 							startWeekOnMonday
 							startYear={today.year()}
-							endYear={Math.max(today.year() + 2, current.getFullYear())}
-							validRange={{ startDate: today.toDate() }}
+							endYear={Math.max(first.year() + 2, current.getFullYear())}
+							validRange={{ startDate: first.toDate() }}
+							// It opens on this month, so never on one that has no day to pick.
+							startDate={moment.max(first, moment(current)).toDate()}
 							date={current}
 							onChange={({ date }) =>
 								unlessStray(() => onPick(date ?? current, current.getHours(), current.getMinutes()))

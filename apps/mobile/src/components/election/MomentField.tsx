@@ -4,16 +4,16 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { ButtonRow } from '../layout/ActionBar';
 import { Button } from '../ui/Button';
 import { ClockSheet } from './ClockSheet';
-import { DaySheet } from './DaySheet';
+import { DaySheet, type MomentSheetProps } from './DaySheet';
 
-interface Props {
+interface Props extends Pick<MomentSheetProps, 'earliest'> {
 	readonly field: 'opensAt' | 'closesAt';
 	readonly value: number;
 	readonly onChange: (value: number) => void;
 }
 
 /** A day and a time in the phone's zone. It shows the instant, so a time that clocks skip appears as it will be used. */
-export function MomentField({ field, value, onChange }: Props): ReactNode {
+export function MomentField({ field, value, earliest, onChange }: Props): ReactNode {
 	const { t } = useTranslation();
 	const format = useTimeFormat();
 	const [picking, setPicking] = useState<'day' | 'clock' | null>(null);
@@ -45,6 +45,7 @@ export function MomentField({ field, value, onChange }: Props): ReactNode {
 				<Picker
 					title={t(`editor.picker.${field}.${picking}`)}
 					current={new Date(value)}
+					earliest={earliest}
 					onPick={pick}
 					onDismiss={() => setPicking(null)}
 				/>

@@ -95,6 +95,7 @@ export function ElectionForm({ editsDraft, start, stored, onDiscard }: Props): R
 						opensAt={values.opensAt}
 						closesAt={values.closesAt}
 						lengthMs={values.lengthMs}
+						savedOpensAt={values.savedOpensAt}
 					/>
 					<SettingsSection {...section} resultVisibility={values.resultVisibility} />
 					<VotersSection

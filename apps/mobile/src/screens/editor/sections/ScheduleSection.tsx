@@ -7,10 +7,11 @@ import { MomentField } from '../../../components/election/MomentField';
 import { ScheduleSentence } from '../../../components/election/ScheduleSentence';
 import { ChipChoice } from '../../../components/ui/ChipChoice';
 import { FieldError } from '../../../components/ui/FieldError';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { durationText } from '../../../i18n/duration-text';
 import { useServices } from '../../../session/services';
 import { useLook } from '../../../theme/useLook';
-import { scheduleOf } from '../values/form-fields';
+import { scheduleErrors, scheduleOf } from '../values/form-fields';
 import { FormSection } from './FormSection';
 import type { SectionProps } from './section-props';
 
@@ -22,7 +23,7 @@ export const ScheduleSection = memo(function ScheduleSection({
 	change,
 	anchor,
 	...values
-}: SectionProps<'opensAt' | 'closesAt' | 'lengthMs'>): ReactNode {
+}: SectionProps<'opensAt' | 'closesAt' | 'lengthMs' | 'savedOpensAt'>): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { connection } = useServices();
@@ -33,6 +34,13 @@ export const ScheduleSection = memo(function ScheduleSection({
 			...USUAL_LENGTHS.filter((usual) => durationText(usual) !== durationText(lengthMs)),
 			lengthMs,
 		].sort((a, b) => a - b),
+	);
+	// These do not wait for a save, or the sentence would state an impossible plan as fact.
+	const openingError = useServerTime(
+		(now) => scheduleErrors(values, now).opensAt ?? errors.opensAt ?? '',
+	);
+	const closingError = useServerTime(
+		(now) => scheduleErrors(values, now).closesAt ?? errors.closesAt ?? '',
 	);
 
 	const openLater = (): void =>
@@ -63,7 +71,7 @@ export const ScheduleSection = memo(function ScheduleSection({
 						onChange={(value) => change({ opensAt: value })}
 					/>
 				)}
-				<FieldError message={errors.opensAt} />
+				<FieldError message={openingError} />
 			</View>
 			<View ref={anchor('closesAt')} style={tw`gap-2`}>
 				<ChipChoice
@@ -81,12 +89,13 @@ export const ScheduleSection = memo(function ScheduleSection({
 					<MomentField
 						field="closesAt"
 						value={closesAt}
+						earliest={opensAt}
 						onChange={(value) => change({ closesAt: value })}
 					/>
 				)}
-				<FieldError message={errors.closesAt} />
+				<FieldError message={closingError} />
 			</View>
-			{!errors.opensAt && !errors.closesAt && (
+			{!openingError && !closingError && (
 				<ScheduleSentence scheduleAt={(now) => scheduleOf(values, now)} />
 			)}
 		</FormSection>

@@ -132,22 +132,26 @@ function keepsHalfList({ id, replaces, listedOnly, list }: FormValues): boolean 
 	return replaces.includes(halfSavedRevision(id)) && listedOnly && isBlank(list);
 }
 
-export function errorsOf(values: FormValues, now: number): FormErrors {
-	const fields = toFields(values, now);
-	const checked = checkElection(fields);
-	const problems = checked.ok ? {} : { ...checked.problems };
+export function scheduleErrors(
+	values: Pick<FormValues, 'opensAt' | 'closesAt' | 'lengthMs' | 'savedOpensAt'>,
+	now: number,
+): Partial<Record<keyof Schedule, string>> {
 	const { opensAt, savedOpensAt } = values;
 	if (opensAt !== null && opensAt < now && opensAt !== savedOpensAt) {
-		problems.opensAt = 'openingPassed';
-	} else {
-		const closing = closingProblem(fields, now);
-		if (closing) problems.closesAt = closing;
+		return { opensAt: t('problem.openingPassed') };
 	}
-	const messages = Object.entries(problems).map(
+	const problem = closingProblem(scheduleOf(values, now), now);
+	return problem ? { closesAt: t(`problem.${problem}`) } : {};
+}
+
+export function errorsOf(values: FormValues, now: number): FormErrors {
+	const checked = checkElection(toFields(values, now));
+	const messages = Object.entries(checked.ok ? {} : checked.problems).map(
 		([path, key]) => [path, t(`problem.${key}`)] as const,
 	);
 	return toFormErrors(values, {
 		...Object.fromEntries(messages),
+		...scheduleErrors(values, now),
 		...(keepsHalfList(values) && { list: t('editor.voters.pasteAgain') }),
 	});
 }

@@ -59,6 +59,7 @@ export function ChangeTimesSheet(props: ChairSheetProps): ReactNode {
 					<MomentField
 						field={field}
 						value={toMillis(times[field])}
+						earliest={field === 'closesAt' ? toMillis(times.opensAt) : null}
 						onChange={(value) => pick(field, value)}
 					/>
 					<FieldError message={errors[field]} />
