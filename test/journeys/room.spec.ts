@@ -43,21 +43,22 @@ test('the room follows a group from vote to verdict to vote', async ({ server, o
 		opensAt: server.fromNow(5 * MINUTE),
 		closesAt: server.fromNow(15 * MINUTE),
 		isMotion: true,
-		rules: { quorum: { ballots: 2 } },
+		rules: { needed: 'two_thirds', quorum: { ballots: 2 } },
 	});
+	const rule = 'Rule: Carried by two-thirds of the votes.';
 	await project(phone, 'room-joining', 'until voting opens', '3 joined', /^1 waiting$/);
 	await inspect(phone, 'room-joining');
 
 	await group.chair.ok(`POST ${motion.path}/schedule`, { opensAt: server.fromNow(0) });
 	await first.vote(motion, ['Yes']);
-	await project(phone, 'room-voting', 'left to vote', '1 of 3 voted', 'No quorum yet');
+	await project(phone, 'room-voting', 'left to vote', '1 of 3 voted', 'No quorum yet', rule);
 	await expect(phone.page.getByRole('listitem')).toHaveText(['Yes', 'No', 'Abstain']);
 	await expect(phone.control('img', 'QR code of the invite link')).toBeInViewport({ ratio: 1 });
 	await inspect(phone, 'room-voting');
 
 	await second.vote(motion, ['Yes']);
 	await server.closeAndCount(motion);
-	await project(phone, 'room-verdict', 'Carried', '2 for, 0 against');
+	await project(phone, 'room-verdict', /^Carried$/, '2 for, 0 against', rule);
 	await inspect(phone, 'room-verdict');
 
 	const delegates = await group.publish({
@@ -95,7 +96,7 @@ test('the room shows a live count, and goes on with the group made of its people
 	await project(phone, 'room-live', 'Results so far');
 	await chair.ok(`POST ${path}/withdraw`, { reason: 'The sum should read 4,000' });
 	await project(phone, 'room-withdrawn', 'Withdrawn', 'The sum should read 4,000');
-	await phone.doesNotSee('Scan to join');
+	await phone.doesNotSee(/Scan to join|Rule:/);
 
 	const group = await chair.ok('POST /groups', { name: 'Rowers', fromElectionId: election.id });
 	const wordy = options(...CANDIDATES.map((name) => `${name}, of the allotments by the old mill`));

@@ -22,7 +22,7 @@ export function Banner({ tone, icon, ...words }: PillLook & VerdictWords): React
 			role="status"
 			style={[
 				tw.style(`items-center rounded-2xl bg-${tone}Tint`, isWide && 'flex-row'),
-				{ gap: px(28, 8), padding: px(24, 20) },
+				{ gap: px(28, 8), paddingHorizontal: px(24, 20), paddingVertical: px(12, 20) },
 			]}
 		>
 			<View

@@ -23,17 +23,19 @@ interface Props extends PropsWithChildren {
 	/** The top line, such as the group's name and the state of its vote. */
 	readonly caption: string;
 	readonly title: string;
+	/** What it takes to pass. */
+	readonly rule?: string;
 	readonly door: Door | null;
 }
 
 /** Side by side on a projector. On a phone that is held up, the code comes before all but a verdict. */
-export function Slide({ phase, caption, title, door, children }: Props): ReactNode {
+export function Slide({ phase, caption, title, rule, door, children }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const navigation = useStack();
 	const { bottom } = useSafeAreaInsets();
 	const { isWide, px } = useScale();
-	const gap = px(phase === 'decided' ? 18 : 34, 12);
+	const gap = px(phase === 'decided' ? 12 : 24, 12);
 	const panel = door && <JoinPanel door={door} large={phase === 'joining'} />;
 	const isPanelInside = !isWide && phase !== 'decided';
 	return (
@@ -58,9 +60,12 @@ export function Slide({ phase, caption, title, door, children }: Props): ReactNo
 				]}
 			>
 				<View style={[tw.style('justify-center', isWide && 'flex-1'), { gap }]}>
-					<RoomText role="heading" bold size={fitted(title, 28, TITLE_SIZES[phase])}>
-						{title}
-					</RoomText>
+					<View style={{ gap: px(4, 4) }}>
+						<RoomText role="heading" bold size={fitted(title, 28, TITLE_SIZES[phase])}>
+							{title}
+						</RoomText>
+						{rule !== undefined && <RoomText size={[24, 16]}>{rule}</RoomText>}
+					</View>
 					{isPanelInside && panel}
 					{children}
 				</View>

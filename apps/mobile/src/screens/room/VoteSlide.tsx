@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useElectionOnShow } from '../../api/elections/elections';
 import { useResult } from '../../api/elections/results';
 import { useStanding } from '../../hooks/useStanding';
+import { ruleSentence } from '../../i18n/rule-text';
 import { turnoutText } from '../../i18n/turnout-text';
 import { Counts } from './Counts';
 import { Countdown, Figures } from './Figures';
@@ -76,12 +77,16 @@ export function VoteSlide({ vote, group, alsoOpen = 0 }: Props): ReactNode {
 		t(`room.phase.${PHASES[status]}`),
 		alsoOpen > 0 && t('room.alsoOpen', { count: alsoOpen }),
 	];
+	// The figures and the verdict speak of the quorum, and a slide has one line to spare.
+	const rule = ruleSentence({ ...election, rules: { ...election.rules, quorum: null } });
+	const isCalledOff = status === 'cancelled' || election.withdrawal !== null;
 	const ownDoor = isUnderway(status) ? { ...election, admitted: election.turnout.admitted } : null;
 	return (
 		<Slide
 			phase={PHASES[status]}
 			caption={caption.filter(Boolean).join(' · ')}
 			title={election.title}
+			rule={isCalledOff ? undefined : t('rule.labelled', { rule })}
 			door={group ?? ownDoor}
 		>
 			{content()}
