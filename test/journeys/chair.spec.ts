@@ -85,7 +85,11 @@ test('a withdrawn vote says so, with its reason, wherever it shows', async ({
 	server,
 	openPhone,
 }) => {
-	const { phone, voters, election } = await chairing({ server, openPhone });
+	const { phone, voters, election } = await chairing(
+		{ server, openPhone },
+		{ description: 'Whereas it is so. '.repeat(40), rules: { quorum: { ballots: 2 } } },
+	);
+	await expect(phone.text('No quorum yet')).toBeInViewport({ ratio: 1 });
 	await voters[0].vote(election, ['Yes']);
 	await phone.tap('Withdraw and redo', 'Withdraw vote');
 	await inspect(phone, 'withdraw', 'At least 3 characters');

@@ -86,6 +86,7 @@ test('a secretary runs a meeting in which members join once and a guest is kept 
 	await inspect(secretary, 'group-organizer', '1 waiting for review', 'Agenda');
 	await secretary.loseReply('**/open');
 	await secretary.tap('Publish: Buy a shed', 'Publish now');
+	await expect(secretary.button(/Buy a shed.*0 of 2 voted/)).toBeVisible();
 	await inspect(member, 'receipt-next', 'Next vote is open');
 	expect(await tapsFor(member, () => voteInNext(member, 'Buy a shed', 'No'))).toBe(4);
 

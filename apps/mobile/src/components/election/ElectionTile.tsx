@@ -55,11 +55,17 @@ export const ElectionTile = memo(function ElectionTile({
 	const { status, waitingCount } = standing;
 	const fate = useBallotFate(election);
 	const action = shortcut(standing);
+	// An organizer who is no voter has it as their mark.
+	const addsTurnout = inGroup && election.canManage && election.me !== null;
 	const params = { electionId: election.id };
 	return (
 		<Card style={tw`gap-0 p-0`}>
-			<Tappable onPress={() => navigation.navigate('Overview', params)} style={tw`rounded-xl p-4`}>
+			<Tappable
+				onPress={() => navigation.navigate('Overview', params)}
+				style={tw`gap-2 rounded-xl p-4`}
+			>
 				<ElectionSummary election={election} status={status} inGroup={inGroup} />
+				{addsTurnout && <Fact icon="users" text={turnoutText(election.turnout)} />}
 			</Tappable>
 			{status !== 'cancelled' && (
 				<View

@@ -21,13 +21,22 @@ interface Props {
 	readonly votes: readonly Election[];
 }
 
+interface NoneOpenProps {
+	readonly hint: 'member' | 'organizer' | 'agenda';
+	/** The tile of an organizer who also votes has one more line, for the turnout. */
+	readonly tall: boolean;
+}
+
 /** As tall as the tile that takes its place. */
-function NoneOpen({ hint }: { readonly hint: 'member' | 'organizer' | 'agenda' }): ReactNode {
+function NoneOpen({ hint, tall }: NoneOpenProps): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	return (
 		<View
-			style={tw`min-h-[171px] justify-center gap-1 rounded-xl border border-dashed border-edge px-4 py-6`}
+			style={tw.style(
+				'justify-center gap-1 rounded-xl border border-dashed border-edge px-4 py-6',
+				tall ? 'min-h-[199px]' : 'min-h-[171px]',
+			)}
 		>
 			<AppText bold centered>
 				{t('group.noneOpen')}
@@ -45,7 +54,7 @@ function useTopPlaces(openIds: readonly string[]): readonly string[] {
 }
 
 /** A group's open votes, its scheduled ones, and for organizers its drafts. */
-export function VotesAhead({ group: { canManage }, votes }: Props): ReactNode {
+export function VotesAhead({ group: { canManage, me }, votes }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw } = useLook();
 	const { dayAndClock } = useTimeFormat();
@@ -67,7 +76,9 @@ export function VotesAhead({ group: { canManage }, votes }: Props): ReactNode {
 
 	return (
 		<>
-			{onTop.length === 0 && <NoneOpen hint={canManage ? organizerHint : 'member'} />}
+			{onTop.length === 0 && (
+				<NoneOpen hint={canManage ? organizerHint : 'member'} tall={canManage && me !== null} />
+			)}
 			{onTop.map((vote) => (
 				<ElectionTile key={vote.id} election={vote} inGroup />
 			))}

@@ -32,6 +32,8 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 	const { tw } = useLook();
 	const standing = useStanding(election);
 	const [asking, ask] = useState<Ask | null>(null);
+	// Settled once, so that the first person to join moves nothing under the chair's finger.
+	const [leadsWithCode] = useState(election.turnout.admitted === 0);
 	const { status, waitingCount } = standing;
 	const { id: electionId, inviteCode, withdrawal, group, canManage } = election;
 	const AskedSheet =
@@ -39,6 +41,9 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 	const followUp = useFollowUp(election);
 	const actions = { election, standing, followUp, ask };
 	const menu = <OverviewMenu {...actions} />;
+	const turnoutCard = status !== 'draft' && status !== 'cancelled' && (
+		<TurnoutCard election={election} />
+	);
 	const inviteCard = isUnderway(status) && inviteCode !== null && (
 		<InviteCodeCard electionId={electionId} code={inviteCode} />
 	);
@@ -69,9 +74,11 @@ function Overview({ election }: { readonly election: Election }): ReactNode {
 						count={waitingCount}
 					/>
 				)}
-				{canManage && inviteCard}
+				{canManage && leadsWithCode && inviteCard}
+				{canManage && turnoutCard}
+				{canManage && !leadsWithCode && inviteCard}
 				{election.description !== '' && <AppText style={tw`py-1`}>{election.description}</AppText>}
-				{status !== 'draft' && status !== 'cancelled' && <TurnoutCard election={election} />}
+				{!canManage && turnoutCard}
 				{status !== 'draft' && menu}
 				<BallotOutline election={election} />
 				<Timeline election={election} status={status} />
