@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { DAY } from '@quorate/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList, Modal, ScrollView } from 'react-native';
+import { LIGHT } from '../../../apps/mobile/src/theme/palette';
 import { newPhone } from '../../support/people';
 import { chairing, newGroup } from '../../support/rolls';
 import {
@@ -54,6 +55,8 @@ test("the form's sheets open and close", async () => {
 		fireEvent(view, 'layout', { nativeEvent: { layout } });
 	}
 	await sees('28');
+	expect(screen.getAllByText('28')[0]).toHaveStyle({ fontSize: 16 });
+	expect(screen.getAllByText(/^\w+ \d{4}$/)[0]).toHaveStyle({ color: LIGHT.ink });
 	// Jest's ScrollView does not complain of a list inside it, as the real one does.
 	const scrolls = ({ type }) => type === ScrollView || type === FlatList;
 	expect(sheets()[0].findAll(scrolls)[0].type).toBe(FlatList);

@@ -2,9 +2,11 @@ import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type GestureResponderEvent } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { useLibraryTapGuard } from '../../hooks/useTapGuard';
 import { useServices } from '../../session/services';
+import { calendarTheme } from '../../theme/calendar-theme';
 import { useLook } from '../../theme/useLook';
 import { Sheet } from '../layout/Sheet';
 import { Button } from '../ui/Button';
@@ -28,7 +30,7 @@ export function DaySheet({
 	onDismiss,
 }: MomentSheetProps): ReactNode {
 	const { t, i18n } = useTranslation();
-	const { tw } = useLook();
+	const { tw, paper } = useLook();
 	const today = moment(useServices().connection.now()).startOf('day');
 	const first = moment.max(today, moment(earliest ?? today));
 	const { judge, unlessStray } = useLibraryTapGuard();
@@ -46,20 +48,24 @@ export function DaySheet({
 				ListHeaderComponentStyle={tw`h-108`}
 				ListHeaderComponent={
 					<View style={tw`flex-1`} onStartShouldSetResponderCapture={judgeTap}>
-						<Calendar
-							mode="single"
-							locale={i18n.language}
-							startWeekOnMonday
-							startYear={today.year()}
-							endYear={Math.max(first.year() + 2, current.getFullYear())}
-							validRange={{ startDate: first.toDate() }}
-							// It opens on this month, so never on one that has no day to pick.
-							startDate={moment.max(first, moment(current)).toDate()}
-							date={current}
-							onChange={({ date }) =>
-								unlessStray(() => onPick(date ?? current, current.getHours(), current.getMinutes()))
-							}
-						/>
+						<ThemeProvider theme={calendarTheme(paper)}>
+							<Calendar
+								mode="single"
+								locale={i18n.language}
+								startWeekOnMonday
+								startYear={today.year()}
+								endYear={Math.max(first.year() + 2, current.getFullYear())}
+								validRange={{ startDate: first.toDate() }}
+								// It opens on this month, so never on one that has no day to pick.
+								startDate={moment.max(first, moment(current)).toDate()}
+								date={current}
+								onChange={({ date }) =>
+									unlessStray(() =>
+										onPick(date ?? current, current.getHours(), current.getMinutes()),
+									)
+								}
+							/>
+						</ThemeProvider>
 					</View>
 				}
 			/>
