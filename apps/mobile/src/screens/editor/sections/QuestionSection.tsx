@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '../../../components/ui/TextField';
-import { onOneLine } from '../values/option-text';
+import { WrappingField } from '../../../components/ui/WrappingField';
 import { FormSection } from './FormSection';
 import type { SectionProps } from './section-props';
 
@@ -18,16 +18,12 @@ export const QuestionSection = memo(function QuestionSection({
 	return (
 		<FormSection title={t('editor.question')}>
 			<View ref={anchor('title')}>
-				<TextField
-					// It wraps so that a long motion can be read whole, but stays one line of text.
-					multiline
-					submitBehavior="blurAndSubmit"
-					enterKeyHint="done"
+				<WrappingField
 					autoFocus={title === ''}
 					label={t('editor.title')}
 					placeholder={t('editor.titleExample')}
 					value={title}
-					onChangeText={(text) => change({ title: onOneLine(text) })}
+					onChangeText={(text) => change({ title: text })}
 					error={errors.title}
 					limit={LIMITS.title.max}
 				/>

@@ -1,4 +1,5 @@
 import { cleanText, isBlank, lookKey } from '@quorate/core';
+import { onOneLine } from '../../../components/ui/one-line';
 
 // The private characters are Word's bullets. A dash needs its space, or "-5 °C" would lose its sign.
 const BULLET = /^(?:[•◦▪▫■□●○‣⁃·☐\uf0a7\uf0b7]\s*|[-–—*]\s+)(?:\[[ x]\]\s*)?/;
@@ -31,10 +32,6 @@ function isNumbered(lines: readonly string[]): boolean {
 	if (/^(a,b|A,B,C)/.test(ordinals.join())) return true;
 	const remainders = new Set(lines.map((line) => line.replace(ORDINAL, '')));
 	return Number(ordinals[1]) === Number(ordinals[0]) + 1 && remainders.size > 1;
-}
-
-export function onOneLine(text: string): string {
-	return text.replace(/[\t\n\v\f\r\u0085\u2028\u2029]+/g, ' ');
 }
 
 export function isList(text: string): boolean {

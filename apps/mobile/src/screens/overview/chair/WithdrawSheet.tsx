@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChairAction } from '../../../api/elections/chair';
 import { AppText } from '../../../components/ui/AppText';
-import { TextField } from '../../../components/ui/TextField';
+import { WrappingField } from '../../../components/ui/WrappingField';
 import { useCheckedForm } from '../../../hooks/useCheckedForm';
 import { ChairSheet, type ChairSheetProps } from './ChairSheet';
 
@@ -24,11 +24,10 @@ export function WithdrawSheet(props: ChairSheetProps & { readonly onDone: () => 
 			onConfirm={() => form.handleSubmit()}
 			isDone={withdrawal !== null}
 		>
-			<TextField
+			<WrappingField
 				label={t('chair.withdraw.reason')}
 				hint={t('chair.withdraw.reasonHint')}
 				limit={LIMITS.withdrawalReason.max}
-				enterKeyHint="done"
 				{...form.text('reason')}
 			/>
 			<AppText>{t(`chair.withdraw.text.${resultVisibility}`)}</AppText>
