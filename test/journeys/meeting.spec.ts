@@ -63,12 +63,16 @@ test('the core job works by keyboard alone', async ({ server, openPhone }) => {
 	}
 
 	await phone.sees('Nothing to vote on');
+	await press(phone.control('tab', 'Organizing'));
+	await expect(phone.control('tab', 'Organizing')).toHaveAttribute('aria-selected', 'true');
 	await pressAll('Create election');
 	await expect(phone.field('Title')).toBeFocused();
 	await keyboard.type('Adopt the budget');
 	await pressAll('Yes / No / Abstain', 'Publish');
 	await confirm('Publish now');
 	await pressAll('Join as a voter', 'Vote now');
+	await press(phone.control('radio', 'Yes'));
+	await expect(phone.control('radio', 'Yes')).toBeChecked();
 	await press(phone.control('radio', 'No'), 'Space');
 	await pressAll('Review vote');
 	await confirm('Cast vote');

@@ -15,7 +15,8 @@ let latest: { readonly tap: Tap; readonly control: string } | null = null;
 
 /** Null for a keyboard or a screen reader, which press a control and not a place. */
 function tapOf(event: GestureResponderEvent | undefined): Tap | null {
-	if (!event?.nativeEvent.pageY) return null;
+	// For Enter, react-native-web passes the browser's own event, which has no `nativeEvent`.
+	if (!event?.nativeEvent?.pageY) return null;
 	const { pageX, pageY, timestamp } = event.nativeEvent;
 	// The event's own time, because drawing the next screen can hold a second tap up.
 	return { x: pageX, y: pageY, at: timestamp || event.timeStamp };
