@@ -187,4 +187,9 @@ test('a ballot sent after an early close leads to the results', async ({ server,
 	await phone.choose('Yes');
 	await phone.tap('Review vote', 'Cast vote');
 	await phone.sees('Voting has closed', 'Your vote was not cast', 'Nobody voted');
+
+	// An opening on this screen is not made up for on Home, with news that was just seen.
+	await phone.returnToApp();
+	await Promise.all([phone.page.waitForResponse('**/read'), phone.tap('Back')]);
+	expect(await phone.text('New alert').count()).toBe(0);
 });

@@ -54,6 +54,8 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 	}, [isForeground]);
 
 	useEffect(() => {
+		// Under another screen the list is not fetched, and by the return its news has been seen.
+		if (!navigation.isFocused()) openedAt.current = null;
 		// Once for each opening, and only on a list fetched since.
 		if (openedAt.current === null || query.dataUpdatedAt < openedAt.current) return;
 		openedAt.current = null;
@@ -61,7 +63,7 @@ export function useArrival({ items, unreadCount, query }: Alerts): void {
 		const invite = followsInvite.current ? unread.find((alert) => alert.inviteCode) : undefined;
 		followsInvite.current = false;
 		const [newest] = unread;
-		if (!newest || newest.id === announcedId.current || !navigation.isFocused()) return;
+		if (!newest || newest.id === announcedId.current) return;
 		announcedId.current = newest.id;
 
 		if (invite?.inviteCode) {
