@@ -14,7 +14,8 @@ export const ballots = {
 		pickPeople_one: 'Pick one person you trust',
 		pickPeople_other: 'Pick up to {{count}} people you trust',
 		rank: 'Rank one or more',
-		rankHint: 'Tap candidates in your order of preference. Drag or use the arrows to reorder.',
+		rankHint:
+			'Tap candidates in your order of preference. To reorder, use the arrows, or hold the dots and drag.',
 		selected: '{{picked}} of {{max}} selected',
 		capReached: 'You can pick at most {{max}}. Unselect one first.',
 		unranked: 'Not ranked',

@@ -1,6 +1,6 @@
 import type { BallotEntry } from '@quorate/core';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { AppText } from '../../components/ui/AppText';
 import { ArrangeButtons } from '../../components/ui/ArrangeButtons';
@@ -8,8 +8,8 @@ import { Icon } from '../../components/ui/Icon';
 import { useLook } from '../../theme/useLook';
 import type { Marks } from './useMarks';
 
-// Long enough to tell from the start of a scroll.
-const LIFT_MS = 200;
+// Longer than a tap: a row that lifts after the finger has left moves with the next scroll.
+const LIFT_MS = 150;
 
 interface Props extends Pick<Marks, 'move' | 'toggle'> {
 	readonly entry: BallotEntry;
@@ -37,6 +37,8 @@ export const RankedRow = memo(function RankedRow({
 					testID={`drag-handle-${index + 1}`}
 					onLongPress={drag}
 					delayLongPress={LIFT_MS}
+					// In a browser no scroll starts on the handle, so a move need not wait.
+					onPressMove={Platform.OS === 'web' ? drag : undefined}
 					// A browser would otherwise take the drag for a scroll.
 					style={tw.style('w-12 items-center justify-center', { touchAction: 'none' })}
 				>
