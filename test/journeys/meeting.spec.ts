@@ -154,6 +154,31 @@ test('labels are whole, literal and in their own direction on ballot, confirmati
 
 	await phone.tap(`Vote now: ${title}`, ...labels.map((label) => `Rank ${label}`));
 	await expectLabelsIn(phone.page);
+
+	await test.step('a row held near the bottom edge scrolls the ranking', async () => {
+		const { mouse } = phone.page;
+		const last = phone.page.getByTestId(`drag-handle-${labels.length}`);
+		const footer = await phone.button('Review vote').boundingBox();
+		await phone.page.getByTestId('drag-handle-1').hover();
+		await expect(last).not.toBeInViewport();
+		const { x, y } = await phone.page.getByTestId('drag-handle-1').boundingBox();
+		const input = await phone.page.context().newCDPSession(phone.page);
+		await mouse.down();
+		const start = Date.now();
+		// Stamped a frame apart however slow this machine is, since the list reads their speed.
+		for (let step = 1; step <= 20; step += 1) {
+			await input.send('Input.dispatchMouseEvent', {
+				type: 'mouseMoved',
+				button: 'left',
+				x,
+				y: y + 100 + ((footer.y - y - 150) * step) / 20,
+				timestamp: (start + 16 * step) / 1000,
+			});
+		}
+		await expect(last).toBeInViewport();
+		await mouse.up();
+	});
+
 	await phone.tap('Review vote');
 	await expectLabelsIn(phone.page.getByRole('dialog'));
 	await phone.tap('Cast vote', 'Done', 'See results');

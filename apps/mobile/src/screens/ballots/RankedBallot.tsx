@@ -12,6 +12,9 @@ import { BallotHeading } from './BallotHeading';
 import { RankedRow } from './RankedRow';
 import type { Marks } from './useMarks';
 
+// The list must see two moves in this share of its height, and places the finger short of where it is.
+const SCROLLING_EDGE = 0.25;
+
 export function RankedBallot({
 	content,
 	marks,
@@ -29,8 +32,10 @@ export function RankedBallot({
 				data={[...picked]}
 				keyExtractor={({ id }) => id}
 				onReorder={({ from, to }) => move(from, to)}
+				autoscrollThreshold={SCROLLING_EDGE}
 				style={tw`flex-1`}
-				contentContainerStyle={tw`p-4`}
+				// In a browser, a row dragged past the end would lengthen the list, and scroll on forever.
+				contentContainerStyle={tw`grow overflow-hidden p-4`}
 				renderItem={({ item, index }) => (
 					<RankedRow
 						entry={item}
