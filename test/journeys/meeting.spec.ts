@@ -154,6 +154,10 @@ test('labels are whole, literal and in their own direction on ballot, confirmati
 
 	await phone.tap(`Vote now: ${title}`, ...labels.map((label) => `Rank ${label}`));
 	await expectLabelsIn(phone.page);
+	// At this width even the longest label has its arrows beside it.
+	const longest = await phone.text(labels[0]).boundingBox();
+	const arrow = await phone.button(`Move ${labels[0]} up`).boundingBox();
+	expect(longest.x + longest.width).toBeLessThan(arrow.x);
 
 	await test.step('a row held near the bottom edge scrolls the ranking', async () => {
 		const { mouse } = phone.page;

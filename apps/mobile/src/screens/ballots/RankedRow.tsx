@@ -5,6 +5,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { AppText } from '../../components/ui/AppText';
 import { ArrangeButtons } from '../../components/ui/ArrangeButtons';
 import { Icon } from '../../components/ui/Icon';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLook } from '../../theme/useLook';
 import type { Marks } from './useMarks';
 
@@ -25,6 +26,7 @@ export const RankedRow = memo(function RankedRow({
 	toggle,
 }: Props): ReactNode {
 	const { tw } = useLook();
+	const hasLargeText = useHasLargeText();
 	const drag = useReorderableDrag();
 	return (
 		// The list measures rows to move them, so the space between rows is their own padding.
@@ -45,7 +47,11 @@ export const RankedRow = memo(function RankedRow({
 					<Icon name="grip-vertical" size={18} />
 				</Pressable>
 				<View style={tw`flex-1 flex-row flex-wrap items-center`}>
-					<View accessible style={tw`max-w-full flex-row gap-2 py-[15px]`}>
+					{/* A set width, so that the buttons wrap in every row or in none. */}
+					<View
+						accessible
+						style={tw.style('grow flex-row gap-2 py-[15px] pr-3', hasLargeText ? 'w-full' : 'w-36')}
+					>
 						<AppText bold color="success" style={tw`shrink-0`}>
 							{index + 1}.
 						</AppText>
