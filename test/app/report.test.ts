@@ -191,6 +191,17 @@ test('a report on ranked choice gives each round and names its tie-breaks', asyn
 	`);
 });
 
+test('a report folds the rounds that only remove options with no votes', async () => {
+	const report = await reportOn({ type: 'ranked', options: options(...'ABCDE') }, ['B', 'D']);
+	expect(fromCounts(report).split('\n').slice(0, 5)).toEqual([
+		'Rounds 1 to 3: Eliminated with no votes, in list order: A, C and E. The others’ votes are as in round 4.',
+		'',
+		'Round 4',
+		'B: 1 vote',
+		'D: 1 vote',
+	]);
+});
+
 test('a report on open voting gives rounded scores, and how many more are level', async () => {
 	const lines = fromCounts(await reportOn({ type: 'open' }, ['2', '1', '2'])).split('\n');
 	expect([...lines.slice(0, 2), ...lines.slice(10)]).toMatchInlineSnapshot(`

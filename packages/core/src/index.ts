@@ -26,6 +26,7 @@ export * from './participants/types';
 export * from './people-list/people-list';
 export type { ListedPerson, ListProblem, PeopleList } from './people-list/types';
 export * from './phone-numbers/phone-numbers';
+export * from './results/folded-rounds';
 export * from './results/instant-runoff';
 export * from './results/places';
 export * from './results/plurality';

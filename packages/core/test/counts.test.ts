@@ -4,6 +4,7 @@ import {
 	countInstantRunoff,
 	countPlurality,
 	countTrust,
+	foldRounds,
 	scoreTrust,
 	wholePercent,
 	withPlaces,
@@ -105,6 +106,34 @@ describe('instant runoff', () => {
 			exhausted: rounds.at(-1).exhausted,
 			winner: winnerIds.join(),
 		}).toEqual(expected);
+	});
+
+	test('every round can be told again from the folded ones', () => {
+		const candidates = [...'XABYCDE'];
+		const runs = new Set();
+		forAll(fc.integer({ min: 0, max: 2 }), piles, (dropped, cast) => {
+			const listed = candidates.filter((id) => !'XY'.slice(0, dropped).includes(id));
+			const counted = finish(countInstantRunoff(listed, cast)).rounds;
+			const { unvotedIds, rounds } = foldRounds(counted);
+			runs.add(unvotedIds.length);
+			const unfolded = unvotedIds.map((eliminatedId, index) => {
+				const unvoted = unvotedIds.slice(index).map((optionId) => ({ optionId, count: 0 }));
+				const counts = [...unvoted, ...rounds[0].counts];
+				return {
+					number: index + 1,
+					counts: listed.flatMap((id) => counts.filter(({ optionId }) => optionId === id)),
+					exhausted: 0,
+					eliminatedId,
+					tieBreak: unvoted.length > 1 ? 'position' : null,
+				};
+			});
+			expect([...unfolded, ...rounds]).toEqual(
+				counted.map((round, index) => ({ ...round, number: index + 1 })),
+			);
+			const later = rounds.filter(({ number }) => number > 1).flatMap(({ counts }) => counts);
+			expect(later.filter(({ count }) => count === 0)).toEqual([]);
+		});
+		expect([...runs].sort()).toEqual([0, 2, 3, 4, 5]);
 	});
 
 	test('no ballots give no rounds', () => {

@@ -11,6 +11,7 @@ import {
 } from '@quorate/core';
 import { t } from 'i18next';
 import { inSentence } from './name-text';
+import { toldRounds } from './round-text';
 import { ruleSentence } from './rule-text';
 import type { TimeFormat } from './time-format';
 import { timelineWords } from './timeline-text';
@@ -71,13 +72,15 @@ function optionCounts(election: Election, result: PluralityResult): Paragraph {
 
 function roundCounts(election: Election, result: RankedResult): Paragraph[] {
 	const nameOf = nameFinder(election, result);
-	return result.tallies.rounds.map(({ counts, exhausted, eliminatedId, tieBreak }, index) => [
-		t('results.round', { number: index + 1 }),
+	const { opening, rounds } = toldRounds(election, result);
+	const inFull = rounds.map(({ number, counts, exhausted, eliminatedId, tieBreak }): Paragraph => [
+		t('results.round', { number }),
 		...counts.map(({ optionId, count }) => votesEntry(nameOf(optionId), count)),
 		exhausted > 0 && t('results.exhausted', { count: exhausted }),
 		eliminatedId !== null && entry(t('results.eliminated'), inSentence(nameOf(eliminatedId))),
 		tieBreak !== null && t(`results.tieBreak.${tieBreak}`),
 	]);
+	return opening ? [[entry(opening.title, opening.text)], ...inFull] : inFull;
 }
 
 function trustScores({ tallies: { scores, moreLevel } }: TrustResult): Paragraph {

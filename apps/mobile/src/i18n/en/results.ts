@@ -73,6 +73,10 @@ export const results = {
 		percentNoteRanked:
 			'Percentages are of the ballots still in each round. A ballot is exhausted once all its candidates are out.',
 		round: 'Round {{number}}',
+		foldedRounds: 'Rounds 1 to {{last}}',
+		unvoted: 'Eliminated with no votes, in list order: {{names}}.',
+		unvotedSoFar: 'No votes so far: {{names}}.',
+		othersAsIn: 'The others’ votes are as in round {{number}}.',
 		eliminated: 'Eliminated',
 		lastSoFar: 'Last so far',
 		exhausted_one: '{{count}} ballot exhausted',

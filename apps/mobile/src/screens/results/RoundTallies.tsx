@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { barTone, fateOf, type Fate } from '../../components/election/fate';
-import { Caption, Heading } from '../../components/ui/AppText';
+import { AppText, Caption, Heading } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Fact } from '../../components/ui/Fact';
+import { toldRounds } from '../../i18n/round-text';
 import type { Tone } from '../../theme/palette';
 import { useLook } from '../../theme/useLook';
 import { TallyRow } from './TallyRow';
@@ -21,7 +22,7 @@ export function RoundTallies({
 	const { tw } = useLook();
 	const { final, ballotCount } = result;
 	const nameOf = nameFinder(election, result);
-	const { rounds } = result.tallies;
+	const { opening, rounds } = toldRounds(election, result);
 
 	function lookIn(round: Round, id: string): { fate: Fate | null; tone: Tone } {
 		if (id === round.eliminatedId) {
@@ -34,8 +35,14 @@ export function RoundTallies({
 
 	return (
 		<>
-			{rounds.map((round, index) => {
-				const title = t('results.round', { number: index + 1 });
+			{opening && (
+				<Card>
+					<Heading>{opening.title}</Heading>
+					<AppText>{opening.text}</AppText>
+				</Card>
+			)}
+			{rounds.map((round) => {
+				const title = t('results.round', { number: round.number });
 				return (
 					<Card key={title}>
 						<Heading>{title}</Heading>
