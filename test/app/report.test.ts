@@ -169,6 +169,14 @@ test("a report on a group's vote starts with the group", async () => {
 	expect(await reportAfter(election)).toMatch(/^Choir\nAdopt the budget\n\n/);
 });
 
+test.each([
+	{ ...SEATS, maxSelections: 3 },
+	{ type: 'open', votesPerVoter: 3 },
+])('a report says how many picks a ballot of type $type allowed', async (fields) => {
+	const report = await reportAfter(await chair.publish(server.electionInput(fields)));
+	expect(report).toMatch(/^Type: .*\nPicks allowed per ballot: 3$/m);
+});
+
 const fromCounts = (report) => report.split('\n\n').slice(3).join('\n\n');
 
 test('a report on ranked choice gives each round and names its tie-breaks', async () => {

@@ -1,4 +1,5 @@
 import {
+	maxChoices,
 	nameFinder,
 	optionTotals,
 	scorePercent,
@@ -51,8 +52,10 @@ function thresholdsOf({ outcome, quorum, needed, base }: Verdict): Paragraph {
 function rulesOf(election: Election, result: Result | null): Paragraph {
 	const { admitted, voted, notJoined } = election.turnout;
 	const eligible = result?.verdict?.eligible ?? election.turnout.eligible;
+	const hasCap = election.type === 'multiple' || election.type === 'open';
 	return [
 		entry(t('report.type'), t(`type.${election.type}`)),
+		hasCap && entry(t('report.picks'), maxChoices(election)),
 		t('rule.labelled', { rule: ruleSentence(election, eligible) }),
 		entry(t('report.eligible'), eligible),
 		entry(t('report.admitted'), admitted),

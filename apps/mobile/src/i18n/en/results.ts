@@ -99,6 +99,7 @@ export const results = {
 		share: 'Share report',
 		shareNames: 'Share names of those admitted',
 		type: 'Type',
+		picks: 'Picks allowed per ballot',
 		eligible: 'Eligible',
 		admitted: 'Admitted',
 		voted: 'Voted',
