@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@quorate/core';
 import { newPhone, options } from '../support/people';
 import { expect, test } from './fixtures';
+import { inspect } from './inspect';
 
 test('a whole meeting, from sign-in to result, at 320 points with 200% text', async ({
 	openPhone,
@@ -183,7 +184,9 @@ test('labels are whole, literal and in their own direction on ballot, confirmati
 		await mouse.up();
 	});
 
-	await phone.tap('Review vote');
+	await phone.tap('Back');
+	await inspect(phone, 'ballot-leave', 'Leave this ballot?');
+	await phone.tap('Stay', 'Review vote');
 	await expectLabelsIn(phone.page.getByRole('dialog'));
 	await phone.tap('Cast vote', 'Done', 'See results');
 	await phone.sees('Results so far');

@@ -49,9 +49,15 @@ test('the first to join an open vote is told that nobody else has', async () => 
 	await sees('Nobody else has joined yet');
 });
 
-test('Back during a cast waits for the receipt', async () => {
+test('Back asks before dropping three marks, and during a cast waits for the receipt', async () => {
 	await launch((await server.meeting(1, { type: 'ranked' })).voters[0]);
-	await tap(/^Vote now/, 'Rank B', 'Rank A', 'Review vote');
+	await tap(/^Vote now/, 'Rank B', 'Rank A', 'Rank C');
+	await goBack();
+	await tap('Leave', /^Vote now/, 'Rank B', 'Rank A', 'Rank C');
+	await goBack();
+	await sees('Leave this ballot?');
+	await goBack();
+	await tap('Review vote');
 	const reply = await holdReply('/ballots', () => tap('Cast vote'));
 	await goBack();
 	expect(sheets()).toHaveLength(1);

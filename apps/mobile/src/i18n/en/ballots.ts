@@ -24,6 +24,11 @@ export const ballots = {
 		nobodyElseTitle: 'Nobody else has joined yet',
 		nobodyElse: 'People appear here once they are admitted. You can vote until voting closes.',
 		previewPeople: 'Everyone who joins will be listed here, with a search field.',
+		leaveTitle: 'Leave this ballot?',
+		leaveText:
+			'To keep them secret, your choices are not saved. You would have to make them again.',
+		leave: 'Leave',
+		stay: 'Stay',
 		review: 'Review vote',
 		confirmTitle: 'Confirm your vote',
 		notCastYet: 'Your vote is not cast yet.',

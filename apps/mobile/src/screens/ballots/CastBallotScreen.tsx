@@ -7,6 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import type { ScreenProps } from '../../routes';
 import { ConfirmVoteSheet } from './ConfirmVoteSheet';
+import { LeaveGuard } from './LeaveGuard';
 import { MarkCount } from './MarkCount';
 import { OptionBallot } from './OptionBallot';
 import { PeopleBallot } from './PeopleBallot';
@@ -54,6 +55,7 @@ function Ballot({ election }: { readonly election: Election }): ReactNode {
 					onDismiss={() => setConfirming(false)}
 				/>
 			)}
+			<LeaveGuard markCount={marks.picked.length} />
 		</>
 	);
 }
