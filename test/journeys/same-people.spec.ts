@@ -32,6 +32,8 @@ test('a tie, its runoff, a redo and the next motion need no new code', async ({
 	await phone.type('Option 2', 'Clio');
 	await phone.tap('Publish', 'Publish now');
 	await phone.sees('Closes in', 'Clio');
+	await phone.tap('Back', /^Treasurer/, 'Go to the runoff');
+	await phone.sees('Closes in', 'Clio');
 
 	await phone.tap('Next vote, same people');
 	await phone.type('Title', 'Adjourn');

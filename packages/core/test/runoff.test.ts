@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checkElection, decide, DEFAULT_RULES, runoffAfter, SHARES_NEEDED } from '../src';
+import {
+	checkElection,
+	decide,
+	DEFAULT_RULES,
+	findRunoff,
+	runoffAfter,
+	SHARES_NEEDED,
+} from '../src';
 import { forAll } from './seeded';
 
 const FORM = { title: 'Runoff', opensAt: '2030-01-01T00:00:00Z', closesAt: '2030-01-02T00:00:00Z' };
@@ -85,4 +92,20 @@ test.each([
 		type,
 		options: scores.slice(0, optionCount).map(({ displayName }) => ({ label: displayName })),
 	});
+});
+
+test.each([
+	['Runoff: Chair', {}, true],
+	['Runoff: Chair', { status: 'draft', options: [{ label: 'Corrected' }] }, true],
+	['Runoff: Chair', { status: 'cancelled' }, false],
+	['Runoff: Chair', { withdrawal: { reason: 'A typo' } }, false],
+	['Runoff: Chair', { createdAt: '2029-01-01T00:00:00Z' }, false],
+	['Runoff: Chair', { title: 'Treasurer' }, false],
+	['Chair', {}, true],
+	['Chair', { options: [{ label: 'Cleo' }] }, false],
+])('a runoff to be called "%s" is found in a vote with %j: %s', (title, change, isFound) => {
+	const runoff = { title, options: [{ label: 'Ada' }, { label: 'Ben' }] };
+	const vote = { ...runoff, status: 'closed', createdAt: FORM.closesAt, ...change };
+	const election = { title: 'Chair', closedAt: FORM.opensAt };
+	expect(findRunoff(election, runoff, [vote])).toBe(isFound ? vote : undefined);
 });

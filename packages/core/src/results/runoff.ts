@@ -1,6 +1,7 @@
 import { DEFAULT_RULES } from '../elections/rules';
 import type { Election, Option } from '../elections/types';
 import { LIMITS } from '../limits';
+import { toMillis } from '../time';
 import { nameFinder, optionTotals } from './reading';
 import type { PluralityResult, Result, TrustResult } from './types';
 
@@ -61,4 +62,27 @@ export function runoffAfter(election: Election, result: Result): Runoff | null {
 	return result.type === 'open'
 		? amongPeople(election, result, verdict.tiedIds)
 		: amongOptions(election, result, verdict.tiedIds);
+}
+
+const labelsOf = ({ options }: Runoff): string => options.map(({ label }) => label).join('\n');
+
+/**
+ * The first of a group's votes that stands as this runoff. Nothing stored links the two, so it is
+ * known by its title, and also by its options if that title is the election's own.
+ */
+export function findRunoff(
+	election: Election,
+	runoff: Runoff & Pick<Election, 'title'>,
+	votes: readonly Election[],
+): Election | undefined {
+	return votes
+		.filter(
+			(vote) =>
+				vote.status !== 'cancelled' &&
+				!vote.withdrawal &&
+				toMillis(vote.createdAt) > toMillis(election.closedAt ?? election.closesAt) &&
+				vote.title === runoff.title &&
+				(vote.title !== election.title || labelsOf(vote) === labelsOf(runoff)),
+		)
+		.sort((a, b) => toMillis(a.createdAt) - toMillis(b.createdAt))[0];
 }

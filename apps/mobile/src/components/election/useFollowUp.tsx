@@ -1,7 +1,15 @@
-import { codePointCount, DEFAULT_RULES, LIMITS, runoffAfter, type Election } from '@quorate/core';
+import {
+	codePointCount,
+	DEFAULT_RULES,
+	findRunoff,
+	LIMITS,
+	runoffAfter,
+	type Election,
+} from '@quorate/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResult } from '../../api/elections/results';
+import { useGroupVotes } from '../../api/groups/group-votes';
 import { useFlash } from '../../hooks/useFlash';
 import { useStack } from '../../routes';
 import type { IconName } from '../ui/Icon';
@@ -21,7 +29,7 @@ interface Action {
 export interface FollowUp {
 	readonly next: Action;
 	readonly redo: Action;
-	/** False unless the verdict calls for one. */
+	/** Starts one, or leads to the one that there is. False unless the verdict calls for one. */
 	readonly runoff: Action | false;
 	/** For the screen to render. */
 	readonly sheet: ReactNode;
@@ -36,6 +44,7 @@ export function useFollowUp(election: Election): FollowUp {
 	const { id, status, canManage, withdrawal, opensAt, closesAt, rules } = election;
 	const result = useResult(election, canManage && status === 'closed' && !withdrawal).data;
 	const runoff = canManage && result ? runoffAfter(election, result) : null;
+	const votes = useGroupVotes(runoff ? election.group?.id : undefined).items;
 
 	function openForm({ kind, start }: Plan, group: NamedGroup): void {
 		setWaiting(null);
@@ -52,6 +61,7 @@ export function useFollowUp(election: Election): FollowUp {
 
 	const prefixed = t('followUp.runoffTitle', { title: election.title });
 	const title = codePointCount(prefixed) > LIMITS.title.max ? election.title : prefixed;
+	const existing = runoff && findRunoff(election, { ...runoff, title }, votes);
 	return {
 		next: {
 			icon: 'forward',
@@ -69,8 +79,10 @@ export function useFollowUp(election: Election): FollowUp {
 		},
 		runoff: runoff !== null && {
 			icon: 'scale-balanced',
-			label: t('followUp.runoff'),
-			onPress: begin({ kind: 'runoff', start: { ...election, ...runoff, title } }),
+			label: t(existing ? 'results.goToRunoff' : 'followUp.runoff'),
+			onPress: existing
+				? () => navigation.push('Overview', { electionId: existing.id })
+				: begin({ kind: 'runoff', start: { ...election, ...runoff, title } }),
 		},
 		sheet: waiting && (
 			<SamePeopleSheet

@@ -55,6 +55,7 @@ export const results = {
 			'{{count}} ballot could not be read. It counts towards turnout and quorum only.',
 		unreadable_other:
 			'{{count}} ballots could not be read. They count towards turnout and quorum only.',
+		goToRunoff: 'Go to the runoff',
 		winner: 'Winner',
 		elected: 'Elected',
 		tied: 'Tied',
