@@ -7,6 +7,7 @@ export default defineConfig({
 		testTimeout: 60_000,
 		hookTimeout: 60_000,
 		maxWorkers: '100%',
+		isolate: false,
 		expect: { poll: { timeout: 15_000 } },
 		projects: [
 			{
@@ -14,7 +15,6 @@ export default defineConfig({
 				test: {
 					name: 'rules',
 					include: ['{packages,apps}/*/test/*.test.ts', 'test/{app,phones}/*.test.ts'],
-					isolate: false,
 				},
 			},
 			{
@@ -23,7 +23,6 @@ export default defineConfig({
 					name: 'memory',
 					include: [API_SUITE],
 					provide: { store: 'memory' },
-					isolate: false,
 				},
 			},
 			{
@@ -32,7 +31,6 @@ export default defineConfig({
 					name: 'postgres',
 					include: [API_SUITE, 'test/{postgres,upgrade}/*.test.ts'],
 					provide: { store: 'postgres' },
-					isolate: false,
 				},
 			},
 			{

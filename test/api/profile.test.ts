@@ -3,12 +3,20 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { portraitJpeg, selfieForm } from '../../dev/samples/api-client';
 import { portraitSvg } from '../../dev/samples/portrait';
+import { newPhone } from '../support/people';
 import { expectInvalid, serverForFile, statusOf } from './suite';
 
 const server = await serverForFile();
 const blank = (width, height, background = 'white') =>
 	sharp({ create: { width, height, channels: 3, background } });
 const upload = (person, image) => person.call('POST /me/selfie', selfieForm(image));
+
+test('signing up leaves the account that other tests start from', async () => {
+	const [signedUp, enrolled] = [await server.member('Ana', newPhone()), await server.member('Ana')];
+	const text = expect.any(String);
+	const own = { id: text, phone: text, selfieUrl: text, createdAt: text };
+	expect(await enrolled.ok('GET /me')).toEqual({ ...(await signedUp.ok('GET /me')), ...own });
+});
 
 test('a name is trimmed, composed and counted in code points', async () => {
 	const person = await server.signIn();

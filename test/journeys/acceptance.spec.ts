@@ -2,6 +2,8 @@ import { codeHalves } from '@quorate/core';
 import { newPhone } from '../support/people';
 import { expect, test } from './fixtures';
 
+test.use({ store: 'postgres' });
+
 test('1. the right code leads to Selfie, and a wrong one stays with an error', async ({
 	server,
 	openPhone,

@@ -13,10 +13,8 @@ async function chairing({ server, openPhone }, fields = {}) {
 
 /** The action arrives, and then the phone hears nothing until `reconnect`. */
 async function tapAndLoseLine(phone, button) {
-	await phone.page.route('**/api/**', async (route) => {
-		if (route.request().method() === 'POST') await route.fetch();
-		await route.abort();
-	});
+	await phone.goOffline();
+	await phone.page.route('**/elections/*/*', (route) => route.fetch().then(() => route.abort()));
 	await phone.tap(button);
 	await phone.sees('Not confirmed', 'Go back');
 }

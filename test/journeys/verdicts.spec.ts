@@ -3,6 +3,9 @@ import { newPhone, options } from '../support/people';
 import { expect, test } from './fixtures';
 import { inspect } from './inspect';
 
+// One of these damages a stored ballot.
+test.use({ store: 'postgres' });
+
 const rows = (phone) => phone.page.getByRole('listitem');
 
 async function cast({ election, voters }, ballots) {

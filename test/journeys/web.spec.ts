@@ -136,6 +136,9 @@ test('tabs share a sign-in, a missed script is fetched again, and a finger ranks
 	await expect(first.button('Rank L')).not.toBeInViewport();
 	await slideUp(first, first.button('Rank F'), 400, 0);
 	await expect.soft(first.button('Rank L')).toBeInViewport();
+	await first.tap('Rank L');
+	await first.page.goBack();
+	await expect(first.page.getByRole('dialog')).toBeVisible();
 
 	const second = await openTab();
 	await second.tab('Profile');

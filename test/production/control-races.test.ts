@@ -1,12 +1,13 @@
 import { HOUR } from '@quorate/core';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { repeat, statusesOf, statusOf } from '../api/suite';
 import { newGroup } from '../support/rolls';
 import { finalResult, overlap, twoServers } from './deployment';
 
+const site = await twoServers(afterAll);
+
 async function hall(memberCount) {
-	const site = await twoServers();
 	const group = await newGroup(site.servers[0], {}, memberCount);
 
 	/** A vote lasts five minutes at least, so its close is brought forward in the database. */
@@ -38,7 +39,7 @@ async function hall(memberCount) {
 	}
 	const jobsDone = () =>
 		expect.poll(() => site.sql('SELECT FROM jobs WHERE due_at < now()')).toEqual([]);
-	return { ...site, ...group, closingIn, race, jobsDone, inAnHour: site.servers[0].fromNow(HOUR) };
+	return { ...group, closingIn, race, jobsDone, inAnHour: site.servers[0].fromNow(HOUR) };
 }
 
 const MOMENTS_MS = [0, 200, 280, 400];
@@ -74,8 +75,7 @@ test('a vote withdrawn around the timed close has a withdrawal or a verdict, nev
 });
 
 test('a timed close and a late ballot that wait behind the chair follow what the chair did', async () => {
-	const site = await hall(1);
-	const { chair, closingIn, jobsDone, inAnHour } = site;
+	const { chair, members, closingIn, jobsDone, inAnHour } = await hall(1);
 	async function behind(move, body) {
 		const vote = await closingIn(2500);
 		const [moved, , ballot] = await overlap(
@@ -83,7 +83,7 @@ test('a timed close and a late ballot that wait behind the chair follow what the
 			'elections',
 			() => chair.call(`POST ${vote.path}/${move}`, body),
 			() => 'the timed close comes by itself',
-			() => site.via(1, site.members[0]).vote(vote, ['Yes']),
+			() => site.via(1, members[0]).vote(vote, ['Yes']),
 		);
 		await jobsDone();
 		const results = await statusOf(chair.call(`GET ${vote.path}/results`));

@@ -5,11 +5,11 @@ import { runSql, scratchDatabase } from '../../dev/server/local-database';
 import { spawnBuiltServer, startLocalGateway } from '../../dev/server/production-process';
 import { peopleAt, times } from '../support/people';
 
-/** An empty database and an SMS gateway, on which the running test starts built servers. */
-export async function deployment() {
+/** An empty database and an SMS gateway, on which to start built servers. By default they end with the running test. */
+export async function deployment(atEnd = onTestFinished) {
 	const [database, gateway] = await Promise.all([scratchDatabase(), startLocalGateway()]);
-	onTestFinished(database.drop);
-	onTestFinished(() => void gateway.close());
+	atEnd(database.drop);
+	atEnd(() => void gateway.close());
 
 	async function start(settings = {}) {
 		const server = await spawnBuiltServer({
@@ -17,7 +17,7 @@ export async function deployment() {
 			SMS_GATEWAY_URL: gateway.template,
 			...settings,
 		});
-		onTestFinished(() => server.stop('SIGKILL'));
+		atEnd(() => server.stop('SIGKILL'));
 		return {
 			...server,
 			...peopleAt(server.url, gateway.sms),
@@ -38,8 +38,8 @@ export async function finalResult(person, path) {
 }
 
 /** Two processes that start, and so migrate, at the same moment. */
-export async function twoServers() {
-	const site = await deployment();
+export async function twoServers(atEnd?) {
+	const site = await deployment(atEnd);
 	const servers = await times(2, () => site.start());
 	return { ...site, servers, via: (index, person) => servers[index % 2].as(person) };
 }

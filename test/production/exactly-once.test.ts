@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { repeat, statusesOf, statusOf } from '../api/suite';
 import { options, times } from '../support/people';
 import { databaseLink } from './database-link';
 import { deployment, finalResult, stall, twoServers } from './deployment';
 
+const pair = await twoServers(afterAll);
+const { servers, via } = pair;
+
 test('duplicate joins and ballots through two processes count once', async () => {
-	const { servers, via } = await twoServers();
 	const { chair, election, path } = await servers[0].meeting();
 	const voters = await times(10, () => servers[1].member());
 	const fromEachTwentyTimes = (act) =>
@@ -25,7 +27,6 @@ test('duplicate joins and ballots through two processes count once', async () =>
 });
 
 test('of ballots racing a close, exactly the acknowledged ones are counted', async () => {
-	const { servers, via } = await twoServers();
 	const { chair, voters } = await servers[0].meeting(30);
 	for (let race = 0; race < 6; race += 1) {
 		const election = await chair.publish(servers[0].electionInput());
@@ -46,17 +47,16 @@ test('of ballots racing a close, exactly the acknowledged ones are counted', asy
 });
 
 test('a close waits for a ballot that is being cast', async () => {
-	const site = await twoServers();
 	const {
 		chair,
 		voters: [voter],
 		election,
 		path,
-	} = await site.servers[0].meeting(1);
-	const box = await stall(site, 'sealed_ballots');
+	} = await servers[0].meeting(1);
+	const box = await stall(pair, 'sealed_ballots');
 	const cast = voter.vote(election, ['Yes']);
 	await box.untilWaiting(1);
-	const closed = site.via(1, chair).ok(`POST ${path}/close`);
+	const closed = via(1, chair).ok(`POST ${path}/close`);
 	await box.untilWaiting(2);
 	await box.release();
 	expect([await statusOf(cast), (await closed).turnout.voted]).toEqual([201, 1]);
@@ -64,7 +64,6 @@ test('a close waits for a ballot that is being cast', async () => {
 });
 
 test('an edit racing a publish is either published whole or refused', async () => {
-	const { servers, via } = await twoServers();
 	const chair = await servers[0].member();
 	await times(20, async (i) => {
 		const draft = await chair.ok('POST /elections', servers[0].electionInput());

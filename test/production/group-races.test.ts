@@ -1,16 +1,18 @@
 import { HOUR } from '@quorate/core';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { statusOf } from '../api/suite';
 import { times } from '../support/people';
 import { chairing, newGroup } from '../support/rolls';
 import { overlap, twoServers } from './deployment';
 
+const pair = await twoServers(afterAll);
+const { servers, via } = pair;
+
 const namesIn = async (roll) =>
 	(await roll.rows('?state=admitted')).map(({ displayName }) => displayName).sort();
 
 test('votes published amid joining, admitting, leaving and removing hold exactly the members', async () => {
-	const { servers, via } = await twoServers();
 	const group = await newGroup(servers[0], {}, 12);
 	const elsewhere = chairing(via(1, group.chair), group);
 	const [listed, guests] = await times(2, (kind) =>
@@ -49,12 +51,11 @@ test('votes published amid joining, admitting, leaving and removing hold exactly
 });
 
 test('whichever is under way, a publish or a change of members, the other waits and then sees it', async () => {
-	const site = await twoServers();
-	const group = await newGroup(site.servers[0], {}, 1);
-	const elsewhere = chairing(site.via(1, group.chair), group);
+	const group = await newGroup(servers[0], {}, 1);
+	const elsewhere = chairing(via(1, group.chair), group);
 
 	for (const publishesFirst of [true, false]) {
-		const [listed, guest] = await times(2, () => site.servers[1].member());
+		const [listed, guest] = await times(2, () => servers[1].member());
 		await group.list([listed]);
 		await guest.join(group);
 		for (const [person, change, ballot] of [
@@ -65,7 +66,7 @@ test('whichever is under way, a publish or a change of members, the other waits 
 			const vote = await group.draft();
 			const publish = () => group.chair.ok(`POST ${vote.path}/open`);
 			await overlap(
-				site,
+				pair,
 				'headcounts',
 				...(publishesFirst ? [publish, change] : [change, publish]),
 			);

@@ -75,7 +75,7 @@ test('when texts fail, two processes mail the operator once, by SMTP', async () 
 });
 
 test('an election is finished from a dump taken while it was open', async () => {
-	const [original, restored] = await times(2, deployment);
+	const [original, restored] = await times(2, () => deployment());
 	const {
 		chair,
 		voters: [early, late],

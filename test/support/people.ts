@@ -1,7 +1,7 @@
 import { DAY, toIso } from '@quorate/core';
 import { Caller, portraitJpeg, signInByText } from '../../dev/samples/api-client';
 
-const thumbnail = portraitJpeg(0, 32);
+export const thumbnail = portraitJpeg(0, 32);
 let phonesMade = 0;
 
 export const newPhone = () => `+447400${String(200_000 + phonesMade++)}`;
@@ -19,12 +19,12 @@ const BALLOTS = {
 	open: { votesPerVoter: 2 },
 };
 
-/** Ways to set a scene through the routes of the server at `url`. */
-export function peopleAt(url, sms, now = () => new Date()) {
+/** Ways to set a scene through the routes of the server at `url`. `enrol` is a quicker way to a new account. */
+export function peopleAt(url, sms, now = () => new Date(), enrol?) {
 	const fromNow = (ms) => toIso(now().getTime() + ms);
 	const signIn = (phone = newPhone()) => signInByText(url, sms, phone);
 	const member = async (name = 'Ana', phone?) =>
-		(await signIn(phone)).completeProfile(name, await thumbnail);
+		enrol && !phone ? enrol(name) : (await signIn(phone)).completeProfile(name, await thumbnail);
 
 	const electionInput = ({ type = 'single', ...fields } = {}) => ({
 		title: 'Adopt the budget',

@@ -3,6 +3,7 @@ import { startServer } from '../../apps/server/src/server';
 import { Person } from '../../dev/samples/api-client';
 import { runSql, scratchDatabase } from '../../dev/server/local-database';
 import { DEV_KEYS, standInContext } from '../../dev/server/stand-in-context';
+import { enrol } from './enrol';
 import { memoryStore } from './memory-store/memory-store';
 import { peopleAt } from './people';
 
@@ -32,7 +33,12 @@ export async function startTestServer(storeKind, settings = {}, backup?) {
 
 	return {
 		...context,
-		...peopleAt(url, context.sms, () => context.clock.now()),
+		...peopleAt(
+			url,
+			context.sms,
+			() => context.clock.now(),
+			(name) => enrol(context, url, name),
+		),
 		sql,
 		scheduler,
 		logLines,
