@@ -20,8 +20,8 @@ export function chromiumOptions(): LaunchOptions {
 			'--disable-sync',
 			'--disable-quic',
 			'--disable-gpu',
-			// Each window would otherwise start a renderer for an address bar that nobody sees.
-			'--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI,Translate,MediaRouter,OptimizationHints,PaintHolding',
+			// Each window would otherwise start a spare renderer, and one for an address bar that nobody sees.
+			'--disable-features=SpareRendererForSitePerProcess,WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI,Translate,MediaRouter,OptimizationHints,PaintHolding',
 		],
 	};
 }

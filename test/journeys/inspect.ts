@@ -5,7 +5,7 @@ const README_PICTURES = ['home', 'editor-motion', 'ballot-single', 'results-sing
 
 const takesPictures = process.env.npm_lifecycle_event === 'screenshots';
 // The audits are a third of the journeys' time.
-const audits = takesPictures || Boolean(process.env.AUDIT_SCREENS);
+export const audits = takesPictures || Boolean(process.env.AUDIT_SCREENS);
 
 const SMALL = { width: 320, height: 600 };
 const USUAL = { width: 390, height: 780 };
