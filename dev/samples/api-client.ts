@@ -7,12 +7,13 @@ import {
 	type User,
 } from '@quorate/core';
 import sharp from 'sharp';
+import { request, type Dispatcher } from 'undici';
 import type { CapturingSms } from '../server/capturing-senders';
 import { portraitSvg } from './portrait';
 
 export interface Answer<Body> {
 	readonly status: number;
-	readonly headers: Headers;
+	readonly headers: Dispatcher.ResponseData['headers'];
 	readonly body: Body;
 }
 
@@ -26,17 +27,21 @@ export class Caller {
 	async call<Body>(route: string, body?: unknown): Promise<Answer<Body>> {
 		const [method, path] = route.split(' ');
 		const isJson = body !== undefined && !(body instanceof FormData);
-		const response = await fetch(this.url + path, {
-			method,
+		// `fetch` would take nearly as long as the server does to answer.
+		const {
+			statusCode: status,
+			headers,
+			body: reply,
+		} = await request(this.url + path, {
+			method: method as Dispatcher.HttpMethod,
 			headers: { ...(isJson && { 'content-type': 'application/json' }), ...this.headers },
-			body: isJson ? JSON.stringify(body) : body,
+			body: isJson ? JSON.stringify(body) : (body as Dispatcher.RequestOptions['body']),
 		});
-		const { status, headers } = response;
-		const gaveJson = headers.get('content-type')?.includes('json');
+		const gaveJson = headers['content-type']?.includes('json');
 		return {
 			status,
 			headers,
-			body: (gaveJson ? await response.json() : Buffer.from(await response.arrayBuffer())) as Body,
+			body: (gaveJson ? await reply.json() : Buffer.from(await reply.arrayBuffer())) as Body,
 		};
 	}
 

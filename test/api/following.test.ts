@@ -99,7 +99,7 @@ test('an answer has the time at which it left, and stopping releases whoever wai
 	own.clock.freezeAt(Date.now() + MINUTE);
 	await own.stop();
 	const { status, headers } = await waiting;
-	expect([status, Number(headers.get('server-time'))]).toEqual([503, own.clock.now().getTime()]);
+	expect([status, Number(headers['server-time'])]).toEqual([503, own.clock.now().getTime()]);
 });
 
 test('a member hears of a new code, and someone removed does not get it', async () => {

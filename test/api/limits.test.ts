@@ -18,7 +18,7 @@ const from = (address) =>
 async function expectLimited(answer) {
 	const { status, headers } = await answer;
 	expect(status).toBe(429);
-	expect(Number(headers.get('retry-after'))).toBeGreaterThan(60);
+	expect(Number(headers['retry-after'])).toBeGreaterThan(60);
 }
 
 function askForCode(address, phone = newPhone()) {

@@ -25,7 +25,7 @@ test('with a backlog, a poll is turned away at once and a ballot is taken', asyn
 	await stall.holds(768);
 
 	const { status, headers, body } = await voters[0].call(`GET ${path}`);
-	expect([status, headers.get('retry-after'), body.error.code]).toEqual([503, '5', 'busy']);
+	expect([status, headers['retry-after'], body.error.code]).toEqual([503, '5', 'busy']);
 	expect(await statusOf(voters[0].vote(election, ['Yes']))).toBe(201);
 	stall.release();
 	expect(new Set(await backlog)).toEqual(new Set([200]));

@@ -64,9 +64,7 @@ describe('sign-in codes', () => {
 		const together = await times(5, () => visitor.call('POST /auth/phone', { phone }));
 		expect(statusesOf(together)).toEqual([204, ...repeat(429, 4)]);
 		clock.advance(29 * SECOND);
-		expect((await visitor.call('POST /auth/phone', { phone })).headers.get('retry-after')).toBe(
-			'1',
-		);
+		expect((await visitor.call('POST /auth/phone', { phone })).headers['retry-after']).toBe('1');
 		clock.advance(SECOND);
 		await requestCode(phone);
 		expect(sms.textsTo(phone)).toHaveLength(2);

@@ -4,6 +4,11 @@ import { expect, test } from './fixtures';
 
 test.use({ store: 'postgres' });
 
+async function closeAndSeeResults(chair, { id }, phone) {
+	await chair.ok(`POST /elections/${id}/close`);
+	await phone.tap('Voting closed. See results');
+}
+
 test('1. the right code leads to Selfie, and a wrong one stays with an error', async ({
 	server,
 	openPhone,
@@ -46,7 +51,7 @@ test('4. one option cannot be published', async ({ server, openPhone }) => {
 });
 
 test('5. a third pick of two is refused', async ({ server, openPhone }) => {
-	const { chair, voters } = await server.meeting(1, { type: 'multiple' });
+	const { chair, voters, election } = await server.meeting(1, { type: 'multiple' });
 	const phone = await openPhone(voters[0]);
 	await phone.tap(/^Vote now/);
 	for (const name of ['B', 'C', 'A']) await phone.tick(name);
@@ -54,9 +59,8 @@ test('5. a third pick of two is refused', async ({ server, openPhone }) => {
 	await expect(phone.control('checkbox', 'A')).not.toBeChecked();
 	await phone.cast();
 
-	const chairs = await openPhone(chair);
-	await chairs.closeEarly();
-	await expect(chairs.page.getByRole('listitem')).toHaveText([
+	await closeAndSeeResults(chair, election, phone);
+	await expect(phone.page.getByRole('listitem')).toHaveText([
 		/^1\.B.*Tied1 vote100%/,
 		/^1\.C.*Tied1 vote100%/,
 		'3.A0 votes0%',
@@ -101,9 +105,8 @@ test('7. C is eliminated in round 1, and B wins 7 to 5', async ({ server, openPh
 	await expect(phone.button('Move C up')).toBeDisabled();
 	await phone.cast();
 
-	const chairs = await openPhone(chair);
-	await chairs.closeEarly();
-	const round = (name) => chairs.control('list', name).getByRole('listitem');
+	await closeAndSeeResults(chair, election, phone);
+	const round = (name) => phone.control('list', name).getByRole('listitem');
 	await expect(round('Round 1')).toHaveText([/^A5 votes/, /^B4 votes/, /^C.*Eliminated3 votes/]);
 	await expect(round('Round 2')).toHaveText([/^B.*Winner7 votes/, /^A5 votes/]);
 });
@@ -123,17 +126,16 @@ test('8. Q ranks first and is marked as the winner', async ({ server, openPhone 
 	await expect(phone.page.getByRole('checkbox')).toHaveText(['Q']);
 	await phone.tick('Q');
 	await phone.cast();
+	await expect.poll(phone.stored).toContain('receiptCode');
+	expect(await phone.stored()).not.toContain(q.id);
 
-	const chairs = await openPhone(chair);
-	await chairs.closeEarly();
-	await expect(chairs.page.getByRole('row')).toHaveText([
+	await closeAndSeeResults(chair, election, phone);
+	await expect(phone.page.getByRole('row')).toHaveText([
 		/^Rank/,
 		/^1Q.*Winner50%$/,
 		'2P45%',
 		'3R5%',
 	]);
-	await expect.poll(phone.stored).toContain('receiptCode');
-	expect(await phone.stored()).not.toContain(q.id);
 });
 
 test('9. an invitee awaits review until the organizer taps Admit', async ({

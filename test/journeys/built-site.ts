@@ -34,30 +34,28 @@ export const test = base.extend({
 		await provide({ ...launchOptions, args: [...launchOptions.args, ...camera] });
 	},
 
-	built: [
+	site: [
 		// eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-		async ({}, provide) => provide(await promisify(exec)('npm run build')),
-		{ scope: 'worker', auto: true, timeout: 300_000 },
+		async ({}, provide) => {
+			await promisify(exec)('npm run build');
+			const [database, gateway, PORT] = await Promise.all([
+				scratchDatabase(),
+				startLocalGateway(),
+				freePort(),
+			]);
+			const server = await spawnBuiltServer({
+				PORT,
+				PUBLIC_URL: `http://127.0.0.1:${PORT}`,
+				DATABASE_URL: database.url,
+				SMS_GATEWAY_URL: gateway.template,
+			});
+			await provide(peopleAt(server.url, gateway.sms));
+			await server.stop();
+			gateway.close();
+			await database.drop();
+		},
+		{ scope: 'worker', timeout: 300_000 },
 	],
-
-	// eslint-disable-next-line no-empty-pattern -- As above.
-	async site({}, provide) {
-		const [database, gateway, PORT] = await Promise.all([
-			scratchDatabase(),
-			startLocalGateway(),
-			freePort(),
-		]);
-		const server = await spawnBuiltServer({
-			PORT,
-			PUBLIC_URL: `http://127.0.0.1:${PORT}`,
-			DATABASE_URL: database.url,
-			SMS_GATEWAY_URL: gateway.template,
-		});
-		await provide(peopleAt(server.url, gateway.sms));
-		await server.stop();
-		gateway.close();
-		await database.drop();
-	},
 
 	/** Starts a browser of one's own, and gives the way to open a tab in it. */
 	async newBrowser({ browser, site }, provide) {

@@ -41,7 +41,7 @@ test('a phone follows the chair without asking again', async ({ server, openPhon
 	await test.step('any answer also brings word of an invitation from elsewhere', async () => {
 		await phone.tap('Back');
 		await phone.tab('Alerts');
-		await phone.sees('Voting is open');
+		await phone.sees('Voting opened');
 		await phone.tab('Home');
 		await (await newGroup(server)).list([member]);
 		await chair.ok(`POST /elections/${id}/schedule`, { closesAt: server.fromNow(2.5 * HOUR) });

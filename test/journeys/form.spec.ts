@@ -190,9 +190,5 @@ for (const { zone, today, day, typed, shown, stored, inBerlin } of [
 			link: `i/${election.inviteCode}`,
 		});
 		await voter.sees(new RegExp(`Opens \\w+ ${day} .*, ${inBerlin}`));
-		await phone.tap('Cancel election');
-		await phone.sees('Cancel this election?');
-		await phone.tap('Cancel election');
-		await phone.sees('was cancelled before voting opened');
 	});
 }

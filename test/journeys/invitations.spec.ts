@@ -38,7 +38,7 @@ test('an SMS invitee with no account gets from the text to their receipt', async
 	await chairs.sees('Accepted');
 });
 
-test('an invite link outlasts a restart, sign-in and the selfie, and joins nobody by itself', async ({
+test('an invite link outlasts restarts, sign-in and the selfie, and joins nobody by itself', async ({
 	server,
 	openPhone,
 }) => {
@@ -47,6 +47,9 @@ test('an invite link outlasts a restart, sign-in and the selfie, and joins nobod
 	await phone.sees('Welcome to Quorate', 'Sign in to open your invitation');
 	await phone.page.goto(new URL('/', phone.page.url()).href);
 	await phone.signIn(newPhone());
+	await phone.sees('Take a selfie');
+	await phone.restart();
+	await phone.tap(/^Add a selfie to/);
 	await phone.takeSelfie('Ben');
 	await phone.sees('Adopt the budget', 'Accept');
 	expect((await chair.ok(`GET ${path}`)).turnout.admitted).toBe(0);

@@ -51,26 +51,21 @@ test('a sign-in that expires under Cast vote says so, and the next person finds 
 	expect(await phone.stored()).not.toContain(voters[0].id);
 });
 
-test('a restart at the camera keeps the invitation, whether it came by link or by text', async ({
+test('a restart at the camera keeps an invitation that came by text', async ({
 	server,
 	openPhone,
 }) => {
-	const { chair, election, path } = await server.meeting();
+	const { chair, path } = await server.meeting();
 	const texted = newPhone();
 	await chair.ok(`POST ${path}/invitations`, { channel: 'sms', phones: [texted] });
-	for (const [number, link] of [
-		[newPhone(), `i/${election.inviteCode}`],
-		[texted, ''],
-	]) {
-		const phone = await openPhone(null, { link });
-		await phone.signIn(number);
-		await phone.sees('Take a selfie');
-		await phone.restart();
-		await phone.tap(/^Add a selfie to/);
-		await phone.sees('Take a selfie');
-		await phone.restart();
-		await phone.sees('Adopt the budget');
-	}
+	const phone = await openPhone();
+	await phone.signIn(texted);
+	await phone.sees('Take a selfie');
+	await phone.restart();
+	await phone.tap(/^Add a selfie to/);
+	await phone.sees('Take a selfie');
+	await phone.restart();
+	await phone.sees('Adopt the budget');
 });
 
 test('tokens that another tab renewed are taken over, and damaged ones lead to sign-in', async ({
@@ -121,6 +116,7 @@ test('a retake leaves the name alone, and a lost reply hides neither a rename no
 	await phone.sees('Name saved', 'Ana Souza');
 
 	await phone.tap('Delete account');
+	await phone.sees('Votes you have cast still count');
 	await phone.loseReply('**/me');
 	await phone.tap('Delete for good');
 	await phone.sees('Your account was deleted');
