@@ -94,6 +94,8 @@ test('a withdrawn vote says so, with its reason, wherever it shows', async ({
 	await phone.type('Reason', 'The sum is wrong. '.repeat(11));
 	expect((await phone.field('Reason').boundingBox()).height).toBeGreaterThan(96);
 	await phone.type('Reason', 'The sum should\nread 4,000');
+	// A tap outside the sheet, as to put the keyboard away.
+	await phone.page.mouse.click(195, 10);
 	await tapAndLoseLine(phone, 'Withdraw vote');
 	await reconnect(phone);
 	await phone.returnToApp();

@@ -1,6 +1,13 @@
-import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import {
+	useEffect,
+	useEffectEvent,
+	useReducer,
+	type PropsWithChildren,
+	type ReactNode,
+} from 'react';
 import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NoteTypingContext } from '../../hooks/useNoteTyping';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { useServices } from '../../session/services';
 import { useLook } from '../../theme/useLook';
@@ -18,7 +25,9 @@ interface Props extends PropsWithChildren {
 export function Sheet({ title, onDismiss, tall, children }: Props): ReactNode {
 	const { tw } = useLook();
 	const insets = useSafeAreaInsets();
-	const pressScrim = useTapGuard(onDismiss);
+	const [holdsText, noteTyping] = useReducer(() => true, false);
+	// People tap outside to put the keyboard away, which must not cost them their text.
+	const pressScrim = useTapGuard(() => (holdsText ? Keyboard.dismiss() : onDismiss()));
 	const { tab } = useServices().device;
 	const dismiss = useEffectEvent(onDismiss);
 	useEffect(() => Keyboard.dismiss(), []);
@@ -44,7 +53,7 @@ export function Sheet({ title, onDismiss, tall, children }: Props): ReactNode {
 					<View style={tw`px-4 pb-3 pt-5`}>
 						<Heading>{title}</Heading>
 					</View>
-					{children}
+					<NoteTypingContext value={noteTyping}>{children}</NoteTypingContext>
 				</View>
 				<Pressable
 					aria-hidden

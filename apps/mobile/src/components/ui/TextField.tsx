@@ -2,6 +2,7 @@ import { cleanText, codePointCount } from '@quorate/core';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useNoteTyping } from '../../hooks/useNoteTyping';
 import { useLook } from '../../theme/useLook';
 import { Caption } from './AppText';
 import { FieldError } from './FieldError';
@@ -32,6 +33,7 @@ export function TextField({
 }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { tw, colors } = useLook();
+	const noteTyping = useNoteTyping();
 	const [focused, setFocused] = useState(false);
 	const [isFull, setFull] = useState(false);
 	const maxHeight = StyleSheet.flatten(style)?.maxHeight;
@@ -44,6 +46,7 @@ export function TextField({
 				</Caption>
 			)}
 			<TextInput
+				onChange={() => noteTyping()}
 				aria-label={label}
 				placeholder={compact ? label : undefined}
 				placeholderTextColor={colors.muted}
