@@ -8,7 +8,7 @@ export async function readDatabase(sql) {
 	return Object.fromEntries(await Promise.all(tables.map(read)));
 }
 
-export const asText = (value) =>
+const asText = (value) =>
 	Buffer.isBuffer(value) ? value.toString('latin1') : JSON.stringify(value);
 
 export const textOfRows = (rows) => rows.flatMap(Object.values).map(asText).join('\n');

@@ -55,14 +55,17 @@ const pressing =
 		for (const name of names) {
 			const wanted = { name, disabled: false };
 			// Looked up again, because a render just after the wait can replace what it found.
-			do await screen.findAllByRole(role, wanted);
-			while (screen.queryAllByRole(role, wanted).length === 0);
+			let found = [];
+			while (found.length === 0) {
+				await screen.findAllByRole(role, wanted);
+				found = screen.queryAllByRole(role, wanted);
+			}
 			// A sheet comes last, and may repeat the name of the button that opened it.
-			fireEvent.press(screen.getAllByRole(role, wanted).at(-1));
+			fireEvent.press(found.at(-1));
 		}
 	};
 
-export const TAB_ROLE = isAndroid ? 'tab' : 'button';
+const TAB_ROLE = isAndroid ? 'tab' : 'button';
 export const tap = pressing('button');
 export const choose = pressing('radio');
 export const tick = pressing('checkbox');

@@ -1,15 +1,16 @@
-import { openDatabase } from '../../apps/server/src/database/data-source';
 import { startServer } from '../../apps/server/src/server';
 import { Person } from '../../dev/samples/api-client';
-import { runSql, scratchDatabase } from '../../dev/server/local-database';
 import { DEV_KEYS, standInContext } from '../../dev/server/stand-in-context';
 import { enrol } from './enrol';
 import { memoryStore } from './memory-store/memory-store';
 import { peopleAt } from './people';
 
-export const STORES = {
+const STORES = {
 	memory: async () => ({ store: memoryStore(), close: async () => {} }),
 	async postgres(dump?) {
+		// TypeORM takes seconds to load, and most processes never need it.
+		const { openDatabase } = await import('../../apps/server/src/database/data-source');
+		const { runSql, scratchDatabase } = await import('../../dev/server/local-database');
 		const scratch = await scratchDatabase();
 		if (dump) await runSql(scratch.url, dump);
 		const database = await openDatabase(scratch.url, DEV_KEYS);
