@@ -76,8 +76,9 @@ export function selfieReader(): (userId: string, req: Request, res: Response) =>
 	const underway = new Map<string, Set<Request>>();
 	return (userId, req, res) => {
 		const own = underway.get(userId) ?? new Set();
-		if (own.size >= LIMITS.selfiesAtOnce)
-			{throw new Refusal('too_often', { retryAfterMs: 10 * SECOND });}
+		if (own.size >= LIMITS.selfiesAtOnce) {
+			throw new Refusal('too_often', { retryAfterMs: 10 * SECOND });
+		}
 		underway.set(userId, own.add(req));
 		return readSelfie(req, res).finally(() => {
 			own.delete(req);
