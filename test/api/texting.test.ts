@@ -2,7 +2,7 @@ import { HOUR } from '@quorate/core';
 import { expect, test } from 'vitest';
 import { QUOTAS, spend } from '../../apps/server/src/domain/quotas';
 import { newPhone, times } from '../support/people';
-import { newElection, newGroup, refusalOf } from '../support/rolls';
+import { newElection, newGroup } from '../support/rolls';
 import { expectInvalid, serverForFile, statusOf } from './suite';
 
 // An organizer has a quarter of the day's texts.
@@ -12,7 +12,10 @@ const { sms, member, clock } = server;
 
 const invite = ({ chair, path }, ...phones) =>
 	chair.call(`POST ${path}/invitations`, { channel: 'sms', phones });
-const remind = ({ chair, path }) => refusalOf(chair.call(`POST ${path}/reminders`));
+async function remind({ chair, path }) {
+	const { status, body } = await chair.call(`POST ${path}/reminders`);
+	return body.error ? `${status} ${body.error.code}` : status;
+}
 const allSent = (roll) => expect.poll(roll.totals).toMatchObject({ sending: 0 });
 
 async function electionWithTextsLeft(count) {
@@ -34,7 +37,7 @@ test("a member's number is refused and charged like any other", async () => {
 
 test("a list is texted as far as the day's texts go, and a reminder only if they reach everyone", async () => {
 	const election = await electionWithTextsLeft(2);
-	expect(await remind(election)).toBe('too_often');
+	expect(await remind(election)).toBe('429 too_often');
 	const phones = await times(5, newPhone);
 	expect(await election.list(phones, true)).toMatchObject({ added: 5, texting: 2, notTexted: 3 });
 	await allSent(election);
@@ -152,16 +155,16 @@ test('a roll gets one reminder in 12 hours, and only of an open vote', async () 
 		await group.publish({ opensAt: server.fromNow(HOUR) }),
 		ended,
 	]) {
-		expect(await remind(vote)).toBe('wrong_state');
+		expect(await remind(vote)).toBe('409 wrong_state');
 	}
 	expect([await remind(first), await remind(first), await remind(second)]).toEqual([
-		undefined,
-		'reminded_already',
-		'reminded_already',
+		202,
+		'429 reminded_already',
+		'429 reminded_already',
 	]);
 	clock.advance(11 * HOUR);
 	const chair = await server.renewed(group.chair);
-	expect(await remind({ ...second, chair })).toBe('reminded_already');
+	expect(await remind({ ...second, chair })).toBe('429 reminded_already');
 	clock.advance(HOUR);
-	expect(await remind({ ...second, chair: await server.renewed(chair) })).toBeUndefined();
+	expect(await remind({ ...second, chair: await server.renewed(chair) })).toBe(202);
 });

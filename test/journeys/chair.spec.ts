@@ -123,6 +123,7 @@ test('a sheet gives way to what a second phone did first', async ({ server, open
 	}
 
 	await phone.tap('Cancel election');
+	await phone.sees('Cancel this election?');
 	await elsewhere('schedule', { opensAt: server.fromNow(0) });
 	await phone.sees('Voting opened in the meantime');
 	await phone.tap('Done', 'Add time');
