@@ -152,9 +152,9 @@ export async function refusalsOf(
 ): Promise<(Refusal | null)[]> {
 	const keyed = withKeys(context, quotas);
 	const counters = await tx.counters.findAll(keyed.map(({ key }) => key));
-	return keyed.map(({ key, max }) => {
+	return keyed.map(({ key, max, refusal = 'too_often' }) => {
 		const spent = counters.find((counter) => counter.key === key && counter.count >= max);
 		const retryAfterMs = (spent?.expiresAt.getTime() ?? 0) - context.clock.now().getTime();
-		return retryAfterMs > 0 ? new Refusal('too_often', { retryAfterMs }) : null;
+		return retryAfterMs > 0 ? new Refusal(refusal, { retryAfterMs }) : null;
 	});
 }
