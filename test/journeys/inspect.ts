@@ -1,5 +1,5 @@
+import { expect } from '@playwright/test';
 import axe from 'axe-core';
-import { expect } from './fixtures';
 
 const README_PICTURES = ['home', 'editor-motion', 'ballot-single', 'results-single'];
 

@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from '../../dev/server/chromium';
+import { audits } from './inspect';
 
 const chromium = chromiumOptions();
 // No page lives long enough to repay the optimizing compilers. The face detector and axe do.
@@ -30,7 +31,7 @@ export default defineConfig({
 		{
 			name: 'preview',
 			testIgnore: 'web.spec.ts',
-			use: { launchOptions: process.env.AUDIT_SCREENS ? chromium : UNOPTIMIZED },
+			use: { launchOptions: audits ? chromium : UNOPTIMIZED },
 		},
 	],
 });
